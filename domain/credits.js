@@ -1,0 +1,19 @@
+import { toEpochMs } from './gymTime.js';
+
+export const isBatchExpired = (batch, today) => batch.validUntil < today;
+
+export const isBatchUsable = (batch, date) =>
+    batch.remaining > 0 && batch.validFrom <= date && date <= batch.validUntil;
+
+// The tie-breakers make the app's preview and the server's charge select the same batch.
+const compareByExpiry = (first, second) =>
+    first.validUntil.localeCompare(second.validUntil) ||
+    toEpochMs(first.createdAt) - toEpochMs(second.createdAt) ||
+    first.id.localeCompare(second.id);
+
+/**
+ * @param {import('./records.js').CreditBatch[]} batches
+ * @returns {import('./records.js').CreditBatch | undefined} The usable batch that expires first.
+ */
+export const selectCreditBatch = (batches, sessionDate) =>
+    batches.filter(batch => isBatchUsable(batch, sessionDate)).sort(compareByExpiry)[0];

@@ -1,0 +1,55 @@
+import moment from 'moment-timezone';
+
+/**
+ * @typedef {string} CalendarDate `YYYY-MM-DD`, with no timezone. Sorts and compares as a string.
+ * @typedef {string} TimeOfDay `HH:mm`, from `00:00` to `24:00`.
+ * @typedef {Date | string | number} Instant A Date, an ISO 8601 string or epoch milliseconds.
+ * @typedef {{start: Instant, end: Instant}} Interval Includes `start`, excludes `end`.
+ */
+
+export const DATE_FORMAT = 'YYYY-MM-DD';
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// UTC has no daylight saving, so calendar arithmetic is independent of the process timezone.
+const parseDate = date => moment.utc(Date.parse(date));
+
+export const toEpochMs = instant => new Date(instant).getTime();
+
+export const addMilliseconds = (instant, durationMs) => new Date(toEpochMs(instant) + durationMs);
+
+/** @returns {CalendarDate} The date in `timezone` at `instant`. */
+export const toGymDate = (instant, timezone) =>
+    moment.tz(toEpochMs(instant), timezone).format(DATE_FORMAT);
+
+/**
+ * A time that daylight saving skips moves forward; a repeated one resolves to its first occurrence.
+ * @returns {Date} The instant at which clocks in `timezone` show `time` on `date`.
+ */
+export const toInstant = (date, time, timezone) => {
+    const [year, month, day] = date.split('-').map(Number);
+    const [hour, minute] = time.split(':').map(Number);
+    return moment.tz([year, month - 1, day, hour, minute], timezone).toDate();
+};
+
+export const addDays = (date, dayCount) =>
+    parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+
+/** @returns {number} 0 for Sunday to 6 for Saturday. */
+export const getWeekday = date => parseDate(date).day();
+
+export const listDates = (firstDate, dayCount) =>
+    Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+
+/** @returns {Interval} From the start of `firstDate` to the end of `lastDate` in `timezone`. */
+export const getDateRangeInterval = (firstDate, lastDate, timezone) => ({
+    start: toInstant(firstDate, '00:00', timezone),
+    end: toInstant(lastDate, '24:00', timezone),
+});
+
+export const hasOverlap = (first, second) =>
+    toEpochMs(first.start) < toEpochMs(second.end) &&
+    toEpochMs(second.start) < toEpochMs(first.end);
+
+export const hasStarted = (interval, now) => toEpochMs(interval.start) <= toEpochMs(now);

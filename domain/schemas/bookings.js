@@ -1,0 +1,37 @@
+import Joi from 'joi';
+import { BOOKING_SCOPES, BOOKING_STATUSES } from '../bookings.js';
+import { idSchema, memberScopeSchema } from './common.js';
+import { allowBlank, dateField, idField, instantField, pageField, reasonField } from './fields.js';
+
+const requireUnlessGroup = field =>
+    field.when('groupWindowId', {
+        is: Joi.exist(),
+        then: Joi.forbidden(),
+        otherwise: Joi.required(),
+    });
+
+const statusField = Joi.string().valid(...BOOKING_STATUSES);
+
+export const createBookingSchema = memberScopeSchema.keys({
+    groupWindowId: idField,
+    providerId: requireUnlessGroup(idField),
+    start: requireUnlessGroup(instantField),
+});
+
+export const bookingsQuerySchema = memberScopeSchema.keys({
+    scope: Joi.string()
+        .valid(...BOOKING_SCOPES)
+        .default('all'),
+    date: dateField,
+    status: statusField,
+    page: pageField,
+});
+
+export const cancelBookingSchema = idSchema.keys({
+    reason: allowBlank(reasonField),
+    restoreCredit: Joi.boolean().default(true),
+});
+
+export const bookingStatusSchema = idSchema.keys({
+    status: statusField.invalid('cancelled').required(),
+});

@@ -1,0 +1,9 @@
+import Joi from 'joi';
+import { idField } from './fields.js';
+
+export const emptySchema = Joi.object({});
+
+export const idSchema = Joi.object({ id: idField.required() });
+
+/** Members omit `memberId`; employees must send it. */
+export const memberScopeSchema = Joi.object({ memberId: idField });

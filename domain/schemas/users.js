@@ -1,0 +1,55 @@
+import Joi from 'joi';
+import { ALL_ROLES } from '../roles.js';
+import { idSchema } from './common.js';
+import {
+    addRule,
+    affectedField,
+    allowBlank,
+    createTextField,
+    dateField,
+    emailField,
+    phoneField,
+} from './fields.js';
+
+export const nameField = createTextField(100);
+const roleField = Joi.string().valid(...ALL_ROLES);
+const dobField = addRule(dateField, {
+    type: 'date.future',
+    message: 'must not be in the future',
+    isValid: (value, { context }) => value <= context.today,
+});
+
+const optionalUserFields = {
+    email: allowBlank(emailField),
+    dob: allowBlank(dobField),
+    speciality: allowBlank(createTextField(100)),
+};
+
+export const profileSchema = Joi.object({
+    name: nameField,
+    phone: phoneField,
+    dob: allowBlank(dobField),
+});
+
+export const onboardingSchema = Joi.object({
+    name: nameField.required(),
+    dob: dobField.required(),
+    phone: phoneField.required(),
+    declarationAccepted: Joi.boolean().valid(true).required(),
+});
+
+export const createUserSchema = Joi.object({
+    role: roleField.required(),
+    name: nameField.required(),
+    phone: phoneField.required(),
+    ...optionalUserFields,
+});
+
+export const updateUserSchema = idSchema.keys({
+    role: roleField,
+    name: nameField,
+    phone: phoneField,
+    ...optionalUserFields,
+    active: Joi.boolean(),
+    affected: affectedField,
+});
