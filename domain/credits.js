@@ -17,3 +17,7 @@ const compareByExpiry = (first, second) =>
  */
 export const selectCreditBatch = (batches, sessionDate) =>
     batches.filter(batch => isBatchUsable(batch, sessionDate)).sort(compareByExpiry)[0];
+
+/** @param {import('./records.js').Booking} booking */
+export const canRestoreCredit = (booking, today) =>
+    !booking.creditRestored && booking.creditValidUntil >= today;

@@ -94,6 +94,7 @@
  * @property {number} capacity
  * @property {number} bookedCount
  * @property {boolean} cancelled
+ * @property {boolean} suspended Its provider is away or inactive, or the gym is closed.
  */
 
 /**

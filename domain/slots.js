@@ -27,14 +27,23 @@ export const isWithinHorizon = (session, horizon) =>
     toEpochMs(horizon.start) < toEpochMs(session.start) &&
     toEpochMs(session.start) < toEpochMs(horizon.end);
 
-const listRuleSlots = (rule, date, timezone) => {
-    const ruleStartMs = toInstant(date, rule.startTime, timezone).getTime();
-    const ruleEndMs = toInstant(date, rule.endTime, timezone).getTime();
-    const durationMs = rule.slotMinutes * MINUTE_MS;
+/** The rules of `date`'s weekday as instants, in start order. */
+const listShifts = (rules, date, timezone) => {
+    const weekday = getWeekday(date);
+    return rules
+        .filter(rule => rule.weekday === weekday)
+        .map(rule => ({
+            startMs: toInstant(date, rule.startTime, timezone).getTime(),
+            endMs: toInstant(date, rule.endTime, timezone).getTime(),
+            slotMs: rule.slotMinutes * MINUTE_MS,
+        }))
+        .sort((first, second) => first.startMs - second.startMs);
+};
 
+const splitIntoSlots = ({ startMs, endMs, slotMs }) => {
     const slots = [];
-    for (let startMs = ruleStartMs; startMs + durationMs <= ruleEndMs; startMs += durationMs) {
-        slots.push({ start: new Date(startMs), end: new Date(startMs + durationMs) });
+    for (let slotStartMs = startMs; slotStartMs + slotMs <= endMs; slotStartMs += slotMs) {
+        slots.push({ start: new Date(slotStartMs), end: new Date(slotStartMs + slotMs) });
     }
     return slots;
 };
@@ -43,12 +52,19 @@ const listRuleSlots = (rule, date, timezone) => {
  * Every slot that the availability rules define on `date`, busy or not, in start order.
  * @param {import('./records.js').AvailabilityRule[]} rules
  */
-export const listScheduledSlots = (rules, date, timezone) => {
-    const weekday = getWeekday(date);
-    return rules
-        .filter(rule => rule.weekday === weekday)
-        .flatMap(rule => listRuleSlots(rule, date, timezone))
-        .sort((first, second) => first.start - second.start);
+export const listScheduledSlots = (rules, date, timezone) =>
+    listShifts(rules, date, timezone).flatMap(splitIntoSlots);
+
+/** True if the rules cover all of `session`. Adjacent rules count as one shift. */
+export const isWithinAvailability = (session, rules, timezone) => {
+    const date = toGymDate(session.start, timezone);
+    let coveredUntilMs = toEpochMs(session.start);
+    for (const shift of listShifts(rules, date, timezone)) {
+        if (shift.startMs <= coveredUntilMs) {
+            coveredUntilMs = Math.max(coveredUntilMs, shift.endMs);
+        }
+    }
+    return coveredUntilMs >= toEpochMs(session.end);
 };
 
 export const isIntervalFree = (interval, busyIntervals) =>

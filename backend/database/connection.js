@@ -1,0 +1,105 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+/**
+ * @typedef {import('sql-template-tag').Sql} Sql
+ *
+ * @typedef {object} Queryable The pool or an open transaction. Models accept either.
+ * @property {(statement: Sql) => Promise<object[]>} queryRows
+ * @property {(statement: Sql) => Promise<object | undefined>} queryRow
+ * @property {(statement: Sql) => Promise<number>} execute Resolves to the affected row count.
+ */
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 10000;
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+
+// By default pg converts `date` to a Date in the process timezone, and `numeric` to a string.
+pg.types.setTypeParser(pg.types.builtins.DATE, value => value);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// pg reads its default user from $USER, which can be unset. psql asks the operating system.
+pg.defaults.user ??= userInfo().username;
+
+export class DatabaseUnavailableError extends Error {
+    constructor(cause) {
+        super(`PostgreSQL is unavailable: ${cause.message || cause.code}`, { cause });
+        this.name = 'DatabaseUnavailableError';
+    }
+}
+
+const statementNamesByText = new Map();
+
+// A named statement is parsed once per connection. Values are parameters, so the map is bounded.
+const getStatementName = text => {
+    if (!statementNamesByText.has(text)) {
+        statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
+    }
+    return statementNamesByText.get(text);
+};
+
+const runStatement = async (client, { text, values }) => {
+    try {
+        return await client.query({ name: getStatementName(text), text, values });
+    } catch (error) {
+        const isQueryError =
+            error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE_PATTERN.test(error.code);
+        throw isQueryError ? error : new DatabaseUnavailableError(error);
+    }
+};
+
+const createQueryable = query => ({
+    query,
+    queryRows: async statement => (await query(statement)).rows,
+    queryRow: async statement => (await query(statement)).rows[0],
+    execute: async statement => (await query(statement)).rowCount,
+});
+
+const runWithClient = async (pool, work) => {
+    const client = await pool.connect().catch(error => {
+        throw new DatabaseUnavailableError(error);
+    });
+    try {
+        return await work(client);
+    } finally {
+        client.release();
+    }
+};
+
+const runTransaction = async (client, work) => {
+    await runStatement(client, { text: 'BEGIN' });
+    try {
+        const result = await work(createQueryable(statement => runStatement(client, statement)));
+        await runStatement(client, { text: 'COMMIT' });
+        return result;
+    } catch (error) {
+        await runStatement(client, { text: 'ROLLBACK' });
+        throw error;
+    }
+};
+
+export const createPool = (databaseUrl, { logger, size = POOL_SIZE }) => {
+    const pool = new pg.Pool({
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        keepAlive: true,
+        max: size,
+    });
+    // Without these listeners, a dropped connection is an unhandled event that ends the process.
+    const logConnectionError = error => logger.warn({ err: error }, 'Database connection lost');
+    pool.on('error', logConnectionError);
+    pool.on('connect', client => client.on('error', logConnectionError));
+    return pool;
+};
+
+export const connectDatabase = (databaseUrl, logger) => {
+    const pool = createPool(databaseUrl, { logger });
+    return {
+        ...createQueryable(statement =>
+            runWithClient(pool, client => runStatement(client, statement)),
+        ),
+        /** @param {(transaction: Queryable) => Promise<unknown>} work Rolled back if it throws. */
+        runTransaction: work => runWithClient(pool, client => runTransaction(client, work)),
+        close: () => pool.end(),
+    };
+};
