@@ -1,0 +1,35 @@
+import { requireRecord } from '../errors.js';
+import { findOpenBookings } from '../models/bookings.js';
+import { lockSchedule } from '../models/scheduleLocks.js';
+import { findTimeOff, insertTimeOff } from '../models/timeOff.js';
+import { resolveAffectedBookings } from '../services/bookingCancellation.js';
+import { authorizeScheduleAccess } from '../services/permissions.js';
+import { requireProvider } from '../services/providers.js';
+
+export const getTimeOff = async ({ id }, context) => {
+    const timeOff = requireRecord(await findTimeOff(context.db, id), 'Time off', id);
+    authorizeScheduleAccess(timeOff.providerId, context);
+    return timeOff;
+};
+
+export const createTimeOff = async ({ providerId, start, end, affected }, context) => {
+    const { db } = context;
+    authorizeScheduleAccess(providerId, context);
+    await lockSchedule(db, { wholeGym: true });
+    if (providerId) {
+        await requireProvider(providerId, context);
+    }
+
+    const timeOff = await insertTimeOff(db, { providerId, start, end });
+    await resolveAffectedBookings(
+        {
+            bookings: await findOpenBookings(db, { providerId, overlaps: { start, end } }),
+            affected,
+            reason: providerId
+                ? 'The provider is away at that time.'
+                : 'The gym is closed at that time.',
+        },
+        context,
+    );
+    return timeOff;
+};

@@ -1,0 +1,80 @@
+import { isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
+import { createFieldError, requireRecord } from '../errors.js';
+import { findOpenBookings } from '../models/bookings.js';
+import { lockSchedule } from '../models/scheduleLocks.js';
+import { findUser, hasOtherActiveStaff, insertUser, updateUser } from '../models/users.js';
+import { assignUserEmail } from '../services/accounts.js';
+import { endUserAuthSessions } from '../services/authSessions.js';
+import { resolveAffectedBookings } from '../services/bookingCancellation.js';
+
+export const getUser = async ({ id }, { db }) => requireRecord(await findUser(db, id), 'User', id);
+
+export const createUser = async ({ email, ...profile }, context) => {
+    const { id } = await insertUser(context.db, { ...profile, now: context.now });
+    if (email) {
+        await assignUserEmail({ userId: id, email }, context);
+    }
+    return getUser({ id }, context);
+};
+
+/** True if the user is active and satisfies `hasRole` before the change, but not after it. */
+const isRoleRevoked = ({ before, after }, hasRole) =>
+    before.active && hasRole(before) && !(after.active && hasRole(after));
+
+const checkRoleRules = async (change, { db, caller }) => {
+    const { before, after } = change;
+    if (before.id === caller.id && after.role !== before.role) {
+        throw createFieldError({
+            code: 'FORBIDDEN',
+            field: 'role',
+            type: 'role.own',
+            message: 'cannot be changed by its own user',
+        });
+    }
+    if (isRoleRevoked(change, isGeneralStaff) && !(await hasOtherActiveStaff(db, before.id))) {
+        throw createFieldError({
+            code: 'FORBIDDEN',
+            field: after.active ? 'role' : 'active',
+            type: 'role.lastStaff',
+            message: 'cannot be changed on the last active user with role "staff"',
+        });
+    }
+};
+
+const findAffectedBookings = async (change, { db, now }) => {
+    const overlaps = { start: now, end: null };
+    if (isRoleRevoked(change, isMember)) {
+        return findOpenBookings(db, { memberId: change.before.id, overlaps });
+    }
+    if (isRoleRevoked(change, isProvider)) {
+        return findOpenBookings(db, { providerId: change.before.id, overlaps });
+    }
+    return [];
+};
+
+export const editUser = async ({ id, email, affected, ...changes }, context) => {
+    const { db } = context;
+    await lockSchedule(db, { wholeGym: true });
+    const before = await getUser({ id }, context);
+    const change = { before, after: { ...before, ...changes } };
+
+    await checkRoleRules(change, context);
+    if (email !== undefined) {
+        await assignUserEmail({ userId: id, email }, context);
+    }
+    await updateUser(db, id, changes);
+    await resolveAffectedBookings(
+        {
+            bookings: await findAffectedBookings(change, context),
+            affected,
+            reason: isMember(before)
+                ? 'The member account was closed.'
+                : 'The provider is no longer available.',
+        },
+        context,
+    );
+    if (!change.after.active) {
+        await endUserAuthSessions({ userId: id }, context);
+    }
+    return getUser({ id }, context);
+};

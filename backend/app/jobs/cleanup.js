@@ -1,0 +1,11 @@
+import { DAY_MS, addMilliseconds } from '@kettlebook/domain';
+import { deleteAuthSessionsIdleSince } from '../models/authSessions.js';
+import { deleteIdempotencyKeysBefore } from '../models/idempotencyKeys.js';
+import { SESSION_IDLE_TIMEOUT_MS } from '../services/authSessions.js';
+
+const IDEMPOTENCY_KEY_RETENTION_MS = 30 * DAY_MS;
+
+export const deleteExpiredRecords = async (payload, { db, now }) => {
+    await deleteAuthSessionsIdleSince(db, addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS));
+    await deleteIdempotencyKeysBefore(db, addMilliseconds(now, -IDEMPOTENCY_KEY_RETENTION_MS));
+};

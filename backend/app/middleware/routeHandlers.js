@@ -1,0 +1,89 @@
+import express from 'express';
+import { createContext, runInTransaction } from '../context.js';
+import { ApiError, validateInput } from '../errors.js';
+import { authenticateAccessToken } from '../services/authSessions.js';
+import { createIdempotently, readIdempotencyKey } from './idempotency.js';
+import { createRateLimiter } from './rateLimiter.js';
+
+const MAX_JSON_BYTES = 100 * 1024;
+const parseJsonBody = express.json({ limit: MAX_JSON_BYTES });
+
+const readBearerToken = request => request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+
+// Runs before the body parser, so that an unauthorized request's body is never buffered.
+const createAuthorizer = (route, dependencies) => async (request, response, next) => {
+    const now = dependencies.clock.getTime();
+    // The app corrects the phone's clock from this Date header.
+    response.setHeader('Date', now.toUTCString());
+    response.setHeader('Cache-Control', 'no-store');
+    request.context = createContext(dependencies, { now });
+
+    if (route.roles !== 'public') {
+        const { caller, settings } = await authenticateAccessToken(
+            readBearerToken(request),
+            request.context,
+        );
+        if (!route.roles.includes(caller.role)) {
+            throw new ApiError(
+                'FORBIDDEN',
+                `Role "${caller.role}" cannot call ${route.method} ${route.path}`,
+            );
+        }
+        request.context = createContext(dependencies, { now, caller, settings });
+    }
+    next();
+};
+
+const readInput = (request, schema) => {
+    const { settings, today } = request.context;
+    const fields = request.method === 'GET' ? request.query : request.body;
+    return validateInput(
+        schema,
+        { ...fields, ...request.params },
+        { country: settings?.country, today },
+    );
+};
+
+const callController = (route, request, input) => {
+    const { controller, method, isTransactional = method !== 'GET' } = route;
+    if (!isTransactional) {
+        return controller(input, request.context);
+    }
+    const idempotencyKey = route.readCreated && readIdempotencyKey(request);
+    return runInTransaction(request.context, context =>
+        idempotencyKey
+            ? createIdempotently({ route, input, idempotencyKey }, context)
+            : controller(input, context),
+    );
+};
+
+const createResponder = (route, dependencies) => {
+    const rateLimiters = (route.rateLimits ?? []).map(limit =>
+        createRateLimiter(limit, dependencies.db),
+    );
+
+    return async (request, response) => {
+        const input = readInput(request, route.schema);
+        const attempt = { input, ip: request.ip, caller: request.context.caller };
+        for (const rateLimiter of rateLimiters) {
+            await rateLimiter.recordAttempt(attempt);
+        }
+        const result = await callController(route, request, input);
+        for (const rateLimiter of rateLimiters) {
+            await rateLimiter.recordSuccess(attempt);
+        }
+
+        if (result === undefined) {
+            response.status(204).end();
+        } else {
+            response.status(route.readCreated ? 201 : 200).json(result);
+        }
+    };
+};
+
+/** @param {import('../../routes/index.js').Route} route */
+export const createRouteHandlers = (route, dependencies) => [
+    createAuthorizer(route, dependencies),
+    parseJsonBody,
+    createResponder(route, dependencies),
+];

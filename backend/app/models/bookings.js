@@ -1,0 +1,123 @@
+import sql from 'sql-template-tag';
+import { includeIf, matchOverlap, matchStartWithin, queryPage } from './fragments.js';
+import { PROVIDER_JSON, selectPhotoUrl } from './users.js';
+
+/**
+ * @typedef {object} BookingFilter Every property is optional, and they combine with AND.
+ * @property {string} [memberId]
+ * @property {string} [providerId]
+ * @property {string} [groupWindowId]
+ * @property {'trainer' | 'group'} [type]
+ * @property {string} [status]
+ * @property {import('@kettlebook/domain').Interval} [startsWithin]
+ * @property {import('@kettlebook/domain').Interval} [overlaps] A null `end` is unbounded.
+ */
+
+const IS_OPEN = sql`status IN ('tentative', 'confirmed')`;
+
+const selectBookingsFrom = source => sql`
+    SELECT bookings.id, type, status, bookings.starts_at AS start, bookings.ends_at AS end,
+        bookings.member_id AS "memberId",
+        json_build_object(
+            'id', member.id, 'name', member.name, 'memberNo', member.member_no,
+            'photoUrl', ${selectPhotoUrl('member')}
+        ) AS member,
+        bookings.provider_id AS "providerId", ${PROVIDER_JSON} AS provider,
+        group_window_id AS "groupWindowId", group_windows.title,
+        credit_batch_id AS "creditBatchId", credit_batches.valid_until AS "creditValidUntil",
+        credit_restored AS "creditRestored", cancelled_by AS "cancelledBy",
+        cancel_reason AS "cancelReason", updated_at AS "updatedAt"
+    FROM ${source} AS bookings
+    JOIN users AS member ON member.id = bookings.member_id
+    JOIN credit_batches ON credit_batches.id = credit_batch_id
+    LEFT JOIN users AS provider ON provider.id = bookings.provider_id
+    LEFT JOIN group_windows ON group_windows.id = group_window_id`;
+
+const SELECT_BOOKINGS = selectBookingsFrom(sql`bookings`);
+
+const matchFilter = ({
+    memberId,
+    providerId,
+    groupWindowId,
+    type,
+    status,
+    startsWithin,
+    overlaps,
+}) => sql`
+    ${includeIf(memberId, sql`AND bookings.member_id = ${memberId}`)}
+    ${includeIf(providerId, sql`AND bookings.provider_id = ${providerId}`)}
+    ${includeIf(groupWindowId, sql`AND group_window_id = ${groupWindowId}`)}
+    ${includeIf(type, sql`AND type = ${type}`)}
+    ${includeIf(status, sql`AND status = ${status}`)}
+    AND ${startsWithin ? matchStartWithin('bookings', startsWithin) : sql`true`}
+    AND ${overlaps ? matchOverlap('bookings', overlaps) : sql`true`}`;
+
+const matchScope = (scope, now) =>
+    ({
+        upcoming: sql`${IS_OPEN} AND bookings.ends_at > ${now}`,
+        past: sql`bookings.starts_at <= ${now}
+            AND (bookings.ends_at <= ${now} OR status IN ('attended', 'no_show'))`,
+        all: sql`true`,
+    })[scope];
+
+const EARLIEST_FIRST = sql`ORDER BY bookings.starts_at, bookings.id`;
+const LATEST_FIRST = sql`ORDER BY bookings.starts_at DESC, bookings.id DESC`;
+
+export const findBooking = (db, id) =>
+    db.queryRow(sql`${SELECT_BOOKINGS} WHERE bookings.id = ${id}`);
+
+export const findBookingPage = (db, { filter, scope, isLatestFirst, page, now }) =>
+    queryPage(
+        db,
+        sql`${SELECT_BOOKINGS}
+            WHERE ${matchScope(scope, now)} ${matchFilter(filter)}
+            ${isLatestFirst ? LATEST_FIRST : EARLIEST_FIRST}`,
+        page,
+    );
+
+/**
+ * The tentative and confirmed bookings that match `filter`.
+ * @param {BookingFilter} filter
+ */
+export const findOpenBookings = (db, filter) =>
+    db.queryRows(sql`${SELECT_BOOKINGS} WHERE ${IS_OPEN} ${matchFilter(filter)} ${EARLIEST_FIRST}`);
+
+export const isClientOfProvider = async (db, { memberId, providerId }) =>
+    Boolean(
+        await db.queryRow(sql`
+            SELECT FROM bookings
+            WHERE member_id = ${memberId} AND provider_id = ${providerId} AND status <> 'cancelled'
+            LIMIT 1`),
+    );
+
+/** Runs an INSERT or UPDATE of one booking and returns the resulting Booking record. */
+const writeBooking = (db, statement) =>
+    db.queryRow(
+        sql`WITH written AS (${statement} RETURNING *) ${selectBookingsFrom(sql`written`)}`,
+    );
+
+export const insertBooking = (db, { memberId, session, status, creditBatchId, now }) =>
+    writeBooking(
+        db,
+        sql`
+        INSERT INTO bookings (member_id, provider_id, group_window_id, starts_at, ends_at,
+            status, credit_batch_id, updated_at)
+        VALUES (${memberId}, ${session.providerId}, ${session.groupWindowId}, ${session.start},
+            ${session.end}, ${status}, ${creditBatchId}, ${now})`,
+    );
+
+export const updateBookingStatus = (db, { id, status, now }) =>
+    writeBooking(
+        db,
+        sql`UPDATE bookings SET status = ${status}, updated_at = ${now} WHERE id = ${id}`,
+    );
+
+export const markBookingCancelled = (db, { id, reason, creditRestored, actorId, now }) =>
+    writeBooking(
+        db,
+        sql`
+        UPDATE bookings
+        SET status = 'cancelled', cancel_reason = ${reason}, cancelled_by = ${actorId},
+            credit_restored = ${creditRestored}, updated_at = ${now}
+        WHERE id = ${id}`,
+    );

@@ -1,0 +1,38 @@
+import sql from 'sql-template-tag';
+
+const COLUMNS = sql`
+    id, member_id AS "memberId", total, remaining, valid_from AS "validFrom",
+    valid_until AS "validUntil", created_by AS "createdBy", created_at AS "createdAt"`;
+
+export const selectUnexpiredBatches = (memberId, today) => sql`
+    SELECT ${COLUMNS} FROM credit_batches WHERE member_id = ${memberId} AND valid_until >= ${today}`;
+
+export const findCreditBatches = (db, memberId) =>
+    db.queryRows(sql`
+        SELECT ${COLUMNS} FROM credit_batches WHERE member_id = ${memberId}
+        ORDER BY valid_until, valid_from, created_at, id`);
+
+export const findCreditBatch = (db, id) =>
+    db.queryRow(sql`SELECT ${COLUMNS} FROM credit_batches WHERE id = ${id}`);
+
+export const insertCreditBatch = (db, { memberId, total, validFrom, validUntil, actorId, now }) =>
+    db.queryRow(sql`
+        WITH batch AS (
+            INSERT INTO credit_batches
+                (member_id, total, remaining, valid_from, valid_until, created_by, created_at)
+            VALUES (${memberId}, ${total}, ${total}, ${validFrom}, ${validUntil}, ${actorId}, ${now})
+            RETURNING *
+        ), ledger_entry AS (
+            INSERT INTO credit_ledger (batch_id, kind, delta, created_by, created_at)
+            SELECT id, 'grant', total, created_by, created_at FROM batch
+        )
+        SELECT ${COLUMNS} FROM batch`);
+
+/** The only statement that changes `remaining`, so every change has a ledger entry. */
+export const applyCreditChange = (db, { batchId, kind, delta, bookingId, reason, actorId, now }) =>
+    db.execute(sql`
+        WITH batch AS (
+            UPDATE credit_batches SET remaining = remaining + ${delta} WHERE id = ${batchId}
+        )
+        INSERT INTO credit_ledger (batch_id, kind, delta, booking_id, reason, created_by, created_at)
+        VALUES (${batchId}, ${kind}, ${delta}, ${bookingId}, ${reason}, ${actorId}, ${now})`);

@@ -1,0 +1,43 @@
+import { PROVIDER_ROLES } from '@kettlebook/domain';
+import sql from 'sql-template-tag';
+import { matchStartWithin } from './fragments.js';
+import { PROVIDER_JSON } from './users.js';
+
+// Derived, so that the window is bookable again once the time off or the provider is replaced.
+export const IS_SUSPENDED = sql`(
+    (provider.active AND provider.role = ANY(${PROVIDER_ROLES})) IS FALSE
+    OR EXISTS (
+        SELECT FROM time_off
+        WHERE (time_off.provider_id = provider.id OR time_off.provider_id IS NULL)
+            AND tstzrange(time_off.starts_at, time_off.ends_at)
+                && tstzrange(group_windows.starts_at, group_windows.ends_at)))`;
+
+const SELECT_GROUP_WINDOWS = sql`
+    SELECT group_windows.id, title, provider_id AS "providerId", ${PROVIDER_JSON} AS provider,
+        starts_at AS start, ends_at AS end, capacity, booked_count AS "bookedCount",
+        cancelled, ${IS_SUSPENDED} AS suspended
+    FROM group_windows LEFT JOIN users AS provider ON provider.id = provider_id`;
+
+export const findGroupWindow = (db, id) =>
+    db.queryRow(sql`${SELECT_GROUP_WINDOWS} WHERE group_windows.id = ${id}`);
+
+/** The windows that start within `interval` and are not cancelled. */
+export const findGroupWindows = (db, interval) =>
+    db.queryRows(sql`
+        ${SELECT_GROUP_WINDOWS}
+        WHERE NOT cancelled AND ${matchStartWithin('group_windows', interval)}
+        ORDER BY starts_at, group_windows.id`);
+
+export const insertGroupWindow = (db, { title, providerId, start, end, capacity }) =>
+    db.queryRow(sql`
+        INSERT INTO group_windows (title, provider_id, starts_at, ends_at, capacity)
+        VALUES (${title}, ${providerId}, ${start}, ${end}, ${capacity})
+        RETURNING id`);
+
+export const adjustBookedCount = (db, id, delta) =>
+    db.execute(
+        sql`UPDATE group_windows SET booked_count = booked_count + ${delta} WHERE id = ${id}`,
+    );
+
+export const markGroupWindowCancelled = (db, id) =>
+    db.execute(sql`UPDATE group_windows SET cancelled = true WHERE id = ${id}`);

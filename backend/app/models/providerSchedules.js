@@ -1,0 +1,33 @@
+import { PROVIDER_ROLES } from '@kettlebook/domain';
+import sql from 'sql-template-tag';
+import { selectAvailabilityRules } from './availabilityRules.js';
+import { aggregateRows, matchOverlap } from './fragments.js';
+
+/**
+ * @typedef {object} ProviderSchedule
+ * @property {boolean} active
+ * @property {import('@kettlebook/domain').AvailabilityRule[]} rules
+ * @property {{id: string, start: string, end: string}[]} busyIntervals One-to-one bookings, group
+ *   windows, time off and gym closures.
+ */
+
+const selectBusyIntervals = (providerId, interval) => sql`
+    SELECT id, starts_at AS start, ends_at AS end FROM bookings
+    WHERE provider_id = ${providerId} AND status <> 'cancelled' AND group_window_id IS NULL
+        AND ${matchOverlap('bookings', interval)}
+    UNION ALL
+    SELECT id, starts_at, ends_at FROM group_windows
+    WHERE provider_id = ${providerId} AND NOT cancelled AND ${matchOverlap('group_windows', interval)}
+    UNION ALL
+    SELECT id, starts_at, ends_at FROM time_off
+    WHERE (provider_id = ${providerId} OR provider_id IS NULL)
+        AND ${matchOverlap('time_off', interval)}`;
+
+/** @returns {Promise<ProviderSchedule | undefined>} Undefined if the id is not a provider's. */
+export const findProviderSchedule = (db, providerId, interval) =>
+    db.queryRow(sql`
+        SELECT active,
+            ${aggregateRows(selectAvailabilityRules(providerId))} AS rules,
+            ${aggregateRows(selectBusyIntervals(providerId, interval))} AS "busyIntervals"
+        FROM users
+        WHERE id = ${providerId} AND role = ANY(${PROVIDER_ROLES})`);

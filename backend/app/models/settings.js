@@ -1,0 +1,26 @@
+import sql from 'sql-template-tag';
+import { assignDefinedColumns } from './fragments.js';
+
+export const SETTINGS_COLUMNS = sql`
+    settings.name, timezone, country, cancel_lead_hours AS "cancelLeadHours",
+    auto_confirm AS "autoConfirm", health_declaration AS "healthDeclaration"`;
+
+export const findSettings = db => db.queryRow(sql`SELECT ${SETTINGS_COLUMNS} FROM settings`);
+
+export const upsertGymLocale = (db, { timezone, country }) =>
+    db.execute(sql`
+        INSERT INTO settings (timezone, country) VALUES (${timezone}, ${country})
+        ON CONFLICT (is_singleton) DO UPDATE
+        SET timezone = excluded.timezone, country = excluded.country`);
+
+export const updateSettings = (db, changes) =>
+    db.queryRow(sql`
+        UPDATE settings SET ${assignDefinedColumns({
+            name: changes.name,
+            timezone: changes.timezone,
+            country: changes.country,
+            cancel_lead_hours: changes.cancelLeadHours,
+            auto_confirm: changes.autoConfirm,
+            health_declaration: changes.healthDeclaration,
+        })}
+        RETURNING ${SETTINGS_COLUMNS}`);

@@ -1,0 +1,56 @@
+import { PROVIDER_ROLES } from '@kettlebook/domain';
+import sql, { raw } from 'sql-template-tag';
+import { assignDefinedColumns } from './fragments.js';
+
+export const selectPhotoUrl = table => raw(`'/photos/' || ${table}.photo_id`);
+
+/** The Provider record of the `users` row joined as `provider`, or NULL if there is none. */
+export const PROVIDER_JSON = sql`
+    CASE WHEN provider.id IS NOT NULL THEN json_build_object(
+        'id', provider.id, 'role', provider.role, 'name', provider.name,
+        'speciality', provider.speciality, 'photoUrl', ${selectPhotoUrl('provider')}
+    ) END`;
+
+export const USER_COLUMNS = sql`
+    users.id, role, name, email, phone, dob, ${selectPhotoUrl('users')} AS "photoUrl",
+    member_no AS "memberNo", speciality, onboarded, active,
+    password_hash IS NOT NULL AS "hasPassword", users.created_at AS "createdAt"`;
+
+const SELECT_USERS = sql`SELECT ${USER_COLUMNS} FROM users LEFT JOIN accounts USING (id)`;
+
+export const findUser = (db, id) => db.queryRow(sql`${SELECT_USERS} WHERE id = ${id}`);
+
+export const findActiveProviders = db =>
+    db.queryRows(sql`
+        SELECT id, role, name, speciality, ${selectPhotoUrl('users')} AS "photoUrl"
+        FROM users
+        WHERE role <> 'member' AND role = ANY(${PROVIDER_ROLES}) AND active
+        ORDER BY name, id`);
+
+export const hasOtherActiveStaff = async (db, userId) =>
+    Boolean(
+        await db.queryRow(sql`
+            SELECT FROM users WHERE role = 'staff' AND active AND id <> ${userId} LIMIT 1`),
+    );
+
+export const insertUser = (db, { role, name, phone, dob, speciality, now }) =>
+    db.queryRow(sql`
+        INSERT INTO users (role, name, phone, dob, speciality, member_no, created_at)
+        VALUES (${role}, ${name}, ${phone}, ${dob}, ${speciality},
+            CASE WHEN ${role === 'member'} THEN generate_member_no() END, ${now})
+        RETURNING id`);
+
+export const updateUser = (db, id, { role, name, phone, dob, speciality, onboarded, active }) =>
+    db.execute(sql`
+        UPDATE users
+        SET ${assignDefinedColumns({ role, name, phone, dob, speciality, onboarded, active })},
+            member_no = coalesce(
+                member_no, CASE WHEN ${role === 'member'} THEN generate_member_no() END)
+        WHERE id = ${id}`);
+
+/** Keeps the first acceptance, so that a retried request does not change its time or text. */
+export const insertHealthDeclaration = (db, { memberId, text, now }) =>
+    db.execute(sql`
+        INSERT INTO health_declarations (member_id, text, accepted_at)
+        VALUES (${memberId}, ${text}, ${now})
+        ON CONFLICT DO NOTHING`);

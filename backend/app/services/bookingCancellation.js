@@ -1,0 +1,61 @@
+import { canRestoreCredit } from '@kettlebook/domain';
+import { ApiError } from '../errors.js';
+import { markBookingCancelled } from '../models/bookings.js';
+import { applyCreditChange } from '../models/creditBatches.js';
+import { adjustBookedCount } from '../models/groupWindows.js';
+
+/** Cancels a tentative or confirmed booking that was read under the schedule locks. */
+export const cancelOpenBooking = async ({ booking, reason, restoreCredit = true }, context) => {
+    const { db, caller, now, today } = context;
+    const creditRestored = restoreCredit && canRestoreCredit(booking, today);
+
+    if (booking.groupWindowId) {
+        await adjustBookedCount(db, booking.groupWindowId, -1);
+    }
+    if (creditRestored) {
+        await applyCreditChange(db, {
+            batchId: booking.creditBatchId,
+            kind: 'refund',
+            delta: 1,
+            bookingId: booking.id,
+            actorId: caller.id,
+            now,
+        });
+    }
+    return markBookingCancelled(db, {
+        id: booking.id,
+        reason,
+        creditRestored,
+        actorId: caller.id,
+        now,
+    });
+};
+
+/**
+ * Applies the caller's decision to the bookings that a change invalidates, or throws
+ * AFFECTS_BOOKINGS to ask for one. The caller holds the whole-gym schedule lock.
+ * @param {object} change
+ * @param {import('@kettlebook/domain').Booking[]} change.bookings
+ * @param {'cancel' | 'keep'} [change.affected]
+ * @param {string} change.reason Shown to the members.
+ * @param {boolean} [change.canKeep] False if keeping the bookings would break a booking rule.
+ */
+export const resolveAffectedBookings = async (
+    { bookings, affected, reason, canKeep = true },
+    context,
+) => {
+    if (bookings.length === 0 || (affected === 'keep' && canKeep)) {
+        return;
+    }
+    if (affected !== 'cancel') {
+        const options = canKeep ? '"cancel" or "keep"' : '"cancel"';
+        throw new ApiError(
+            'AFFECTS_BOOKINGS',
+            `The change affects ${bookings.length} booking(s); repeat it with affected: ${options}`,
+            { bookings, canKeep },
+        );
+    }
+    for (const booking of bookings) {
+        await cancelOpenBooking({ booking, reason }, context);
+    }
+};

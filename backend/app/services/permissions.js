@@ -1,0 +1,53 @@
+import { isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
+import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
+import { isClientOfProvider } from '../models/bookings.js';
+import { findUser } from '../models/users.js';
+
+const createMemberAccessError = memberId =>
+    new ApiError('FORBIDDEN', `The caller cannot access member ${memberId}`);
+
+/**
+ * @param {string} [memberId] Optional for a member, required for an employee.
+ * @returns {Promise<string>} The id of the member whom the request is about.
+ */
+export const authorizeMemberAccess = async (memberId, { db, caller }) => {
+    if (isMember(caller)) {
+        if (memberId && memberId !== caller.id) {
+            throw createMemberAccessError(memberId);
+        }
+        return caller.id;
+    }
+    if (!memberId) {
+        throw createRequiredFieldError('memberId');
+    }
+    if (
+        caller.role === 'trainer' &&
+        !(await isClientOfProvider(db, { memberId, providerId: caller.id }))
+    ) {
+        throw createMemberAccessError(memberId);
+    }
+    const user = await findUser(db, memberId);
+    requireRecord(user && isMember(user), 'Member', memberId);
+    return memberId;
+};
+
+/** General Staff manage every schedule, and a provider only their own. */
+export const authorizeScheduleAccess = (providerId, { caller }) => {
+    if (!isGeneralStaff(caller) && !(isProvider(caller) && providerId === caller.id)) {
+        throw new ApiError(
+            'FORBIDDEN',
+            `The caller cannot manage the schedule of providerId ${providerId}`,
+        );
+    }
+};
+
+export const authorizeBookingAccess = (booking, context) => {
+    if (!isMember(context.caller)) {
+        authorizeScheduleAccess(booking.providerId, context);
+    } else if (booking.memberId !== context.caller.id) {
+        throw new ApiError('FORBIDDEN', `Booking ${booking.id} belongs to another member`);
+    }
+};
+
+/** The `providerId` filter that limits a provider to their own schedule; undefined for other roles. */
+export const getProviderScope = caller => (isProvider(caller) ? caller.id : undefined);

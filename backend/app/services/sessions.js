@@ -1,0 +1,93 @@
+import {
+    getBookingHorizon,
+    getDateRangeInterval,
+    getRemainingCapacity,
+    isIntervalFree,
+    isWithinHorizon,
+    listScheduledSlots,
+    toGymDate,
+} from '@kettlebook/domain';
+import { ApiError, requireRecord } from '../errors.js';
+import { findProviderSchedule } from '../models/providerSchedules.js';
+
+/**
+ * @typedef {object} Session A slot or group window at a time that the caller is allowed to book.
+ * @property {Date} start
+ * @property {Date} end
+ * @property {?string} providerId
+ * @property {string} [groupWindowId]
+ * @property {'SLOT_TAKEN' | 'WINDOW_FULL' | null} conflict Null while it is free.
+ */
+
+const getCallerHorizon = ({ caller, now, settings }) =>
+    getBookingHorizon(caller, now, settings.timezone);
+
+/**
+ * Listing slots and booking one both use this function, so they cannot disagree.
+ * @param {{providerId: string, dates: string[]}} query `dates` is in ascending order.
+ * @returns {Promise<Session[][]>} The provider's slots, free or taken, for each date.
+ */
+export const listSlotSessions = async ({ providerId, dates }, context) => {
+    const { timezone } = context.settings;
+    const interval = getDateRangeInterval(dates[0], dates.at(-1), timezone);
+    const schedule = await findProviderSchedule(context.db, providerId, interval);
+    const { active, rules, busyIntervals } = requireRecord(schedule, 'Provider', providerId);
+    const horizon = getCallerHorizon(context);
+
+    return dates.map(date =>
+        listScheduledSlots(active ? rules : [], date, timezone)
+            .filter(slot => isWithinHorizon(slot, horizon))
+            .map(slot => ({
+                ...slot,
+                providerId,
+                conflict: isIntervalFree(slot, busyIntervals) ? null : 'SLOT_TAKEN',
+            })),
+    );
+};
+
+/** @returns {Promise<Session>} */
+export const requireSlotSession = async ({ providerId, start }, context) => {
+    const date = toGymDate(start, context.settings.timezone);
+    const [sessions] = await listSlotSessions({ providerId, dates: [date] }, context);
+    const session = sessions.find(candidate => candidate.start.getTime() === start.getTime());
+    if (!session) {
+        throw new ApiError(
+            'NOT_BOOKABLE',
+            `start ${start.toISOString()} is in the past, too far ahead or not a slot of provider ${providerId}`,
+        );
+    }
+    return session;
+};
+
+const getWindowConflict = groupWindow => {
+    if (groupWindow.suspended) {
+        return 'SLOT_TAKEN';
+    }
+    return getRemainingCapacity(groupWindow) > 0 ? null : 'WINDOW_FULL';
+};
+
+/** @returns {Session[]} The windows, free or full, that are not cancelled, started or too far ahead. */
+export const toWindowSessions = (groupWindows, context) => {
+    const horizon = getCallerHorizon(context);
+    return groupWindows
+        .filter(groupWindow => !groupWindow.cancelled && isWithinHorizon(groupWindow, horizon))
+        .map(groupWindow => ({
+            start: groupWindow.start,
+            end: groupWindow.end,
+            providerId: groupWindow.providerId,
+            groupWindowId: groupWindow.id,
+            conflict: getWindowConflict(groupWindow),
+        }));
+};
+
+/** @returns {Session} */
+export const requireWindowSession = (groupWindow, context) => {
+    const [session] = toWindowSessions([groupWindow], context);
+    if (!session) {
+        throw new ApiError(
+            'NOT_BOOKABLE',
+            `Group window ${groupWindow.id} is cancelled, has started or is too far ahead`,
+        );
+    }
+    return session;
+};

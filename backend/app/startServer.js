@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { connectDatabase } from '../database/connection.js';
+import { migrateDatabase } from '../database/migrate.js';
+import { createApp } from './createApp.js';
+import { startWorker } from './jobs/worker.js';
+
+const IDLE_CONNECTION_SWEEP_MS = 50;
+
+// close() waits for keep-alive connections, so each is closed as soon as its request has finished.
+const closeHttpServer = async httpServer => {
+    const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
+    await once(httpServer.close(), 'close');
+    clearInterval(timer);
+};
+
+/**
+ * Migrates the database, then starts the API and the job worker.
+ * @param {import('./context.js').Dependencies} injectedDependencies
+ * @returns {Promise<{port: number, stop: () => Promise<void>}>} `stop` waits for work in flight.
+ */
+export const startServer = async injectedDependencies => {
+    const { config, logger } = injectedDependencies;
+    await migrateDatabase(config.databaseUrl, logger);
+
+    const db = connectDatabase(config.databaseUrl, logger);
+    const dependencies = { ...injectedDependencies, db };
+    const worker = await startWorker(dependencies);
+    const httpServer = createServer(createApp(dependencies));
+    await once(httpServer.listen(config.port, config.host), 'listening');
+
+    const { port } = httpServer.address();
+    logger.info({ port }, 'Server listening');
+
+    const shutDown = async () => {
+        await closeHttpServer(httpServer);
+        await worker.stop();
+        await db.close();
+    };
+    let shutdownPromise;
+    return { port, stop: () => (shutdownPromise ??= shutDown()) };
+};
