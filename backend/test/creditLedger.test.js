@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import sql from 'sql-template-tag';
+import { createLogger } from '../app/logger.js';
+import { expectError, expectSuccess } from './support/apiClient.js';
+import { cancelBooking, cancelWindow, requestSlot } from './support/bookingRequests.js';
+import { dumpTables } from './support/databaseDump.js';
+import { startTestGym } from './support/testGym.js';
+
+// One test causes a 500, which the server logs as an error.
+const gym = await startTestGym({ logger: createLogger('silent') });
+let trainer;
+let member;
+
+const readLedger = () =>
+    gym.db.queryRows(sql`
+        SELECT kind, delta, booking_id AS "bookingId", created_by AS "actorId"
+        FROM credit_ledger WHERE batch_id = ${member.batch.id} ORDER BY id`);
+
+beforeEach(async () => {
+    await gym.reset();
+    trainer = await gym.createProvider();
+    member = await gym.createMember();
+});
+after(() => gym.stop());
+
+test('a grant, a booking and a refund each write one entry', async () => {
+    const booking = await gym.bookSlot(member, trainer);
+    await expectSuccess(cancelBooking(trainer, booking, { reason: 'Unwell' }));
+    assert.deepEqual(await readLedger(), [
+        { kind: 'grant', delta: 10, bookingId: null, actorId: gym.staff.id },
+        { kind: 'booking', delta: -1, bookingId: booking.id, actorId: member.id },
+        { kind: 'refund', delta: 1, bookingId: booking.id, actorId: trainer.id },
+    ]);
+});
+
+test('a cancellation without a refund writes no entry', async () => {
+    const booking = await gym.bookSlot(member, trainer);
+    await expectSuccess(cancelBooking(trainer, booking, { reason: 'Late', restoreCredit: false }));
+    assert.deepEqual(
+        (await readLedger()).map(entry => entry.delta),
+        [10, -1],
+    );
+});
+
+test('cancelling a group window writes a refund entry', async () => {
+    const groupWindow = await gym.createWindow();
+    await gym.bookWindow(member, groupWindow);
+    await expectSuccess(cancelWindow(gym.staff, groupWindow));
+    assert.deepEqual(
+        (await readLedger()).map(entry => entry.delta),
+        [10, -1, 1],
+    );
+});
+
+test('a booking is rolled back when its entry cannot be written', async testContext => {
+    await gym.db.execute(
+        sql`ALTER TABLE credit_ledger ADD CONSTRAINT no_charges CHECK (delta > 0)`,
+    );
+    testContext.after(() =>
+        gym.db.execute(sql`ALTER TABLE credit_ledger DROP CONSTRAINT no_charges`),
+    );
+    const dump = await dumpTables(gym.db);
+    await expectError(requestSlot(member, trainer), 500, 'INTERNAL');
+    assert.deepEqual(await dumpTables(gym.db), dump);
+});
