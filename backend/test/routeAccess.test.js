@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { routes } from '../routes/index.js';
+import { startTestGym } from './support/testGym.js';
+
+const MEMBER = ['member'];
+const STAFF = ['staff'];
+const EMPLOYEES = ['trainer', 'doctor', 'physio', 'staff'];
+const SIGNED_IN = [...MEMBER, ...EMPLOYEES];
+const PUBLIC = ['anonymous', ...SIGNED_IN];
+
+const EXPECTED_CALLERS_BY_ROUTE = {
+    'GET /health': PUBLIC,
+    'POST /auth/sign-in': PUBLIC,
+    'POST /auth/refresh': PUBLIC,
+    'POST /auth/forgot': PUBLIC,
+    'POST /auth/reset': PUBLIC,
+    'POST /auth/sign-out': SIGNED_IN,
+    'GET /users/me': SIGNED_IN,
+    'PUT /users/me': SIGNED_IN,
+    'POST /users/me/onboarding': MEMBER,
+    'POST /users': STAFF,
+    'GET /users/:id': STAFF,
+    'PATCH /users/:id': STAFF,
+    'GET /settings': SIGNED_IN,
+    'PATCH /settings': STAFF,
+    'GET /providers': SIGNED_IN,
+    'GET /providers/:id/availability': SIGNED_IN,
+    'PUT /providers/:id/availability': STAFF,
+    'POST /time-off': EMPLOYEES,
+    'GET /slots': SIGNED_IN,
+    'GET /booking-days': SIGNED_IN,
+    'GET /group-windows': SIGNED_IN,
+    'POST /group-windows': STAFF,
+    'GET /group-windows/:id': SIGNED_IN,
+    'POST /group-windows/:id/cancel': EMPLOYEES,
+    'GET /bookings': SIGNED_IN,
+    'POST /bookings': SIGNED_IN,
+    'GET /bookings/:id': SIGNED_IN,
+    'POST /bookings/:id/cancel': SIGNED_IN,
+    'POST /bookings/:id/status': EMPLOYEES,
+    'GET /credits': SIGNED_IN,
+    'POST /credits': STAFF,
+    'GET /membership': SIGNED_IN,
+    'POST /memberships': STAFF,
+};
+
+// No request reaches a controller, so the tests share one set of users.
+const gym = await startTestGym();
+await gym.reset();
+const clientsByCaller = { anonymous: gym.anonymous };
+for (const role of SIGNED_IN) {
+    clientsByCaller[role] = await gym.createUser(role);
+}
+after(() => gym.stop());
+
+/** Every schema rejects an unknown field, so a caller who passes the role check receives a 400. */
+const sendInvalidRequest = (client, routeName) => {
+    const [method, pathPattern] = routeName.split(' ');
+    const path = pathPattern.replace(/:\w+/g, randomUUID());
+    const input = { unknownField: true };
+    return method === 'GET' ? client.get(path, input) : client.sendRequest(method, path, input);
+};
+
+const getExpectedOutcome = (caller, expectedCallers) => {
+    if (expectedCallers.includes(caller)) {
+        return '400 INVALID_INPUT';
+    }
+    return caller === 'anonymous' ? '401 UNAUTHENTICATED' : '403 FORBIDDEN';
+};
+
+test('the route table and the expectations name the same routes', () => {
+    const routeNames = routes.map(({ method, path }) => `${method} ${path}`);
+    assert.deepEqual(routeNames.sort(), Object.keys(EXPECTED_CALLERS_BY_ROUTE).sort());
+});
+
+for (const [routeName, expectedCallers] of Object.entries(EXPECTED_CALLERS_BY_ROUTE)) {
+    test(`${routeName} admits only ${expectedCallers.join(', ')}`, async () => {
+        const actual = {};
+        const expected = {};
+        for (const [caller, client] of Object.entries(clientsByCaller)) {
+            const { status, body } = await sendInvalidRequest(client, routeName);
+            actual[caller] = `${status} ${body.error?.code}`;
+            expected[caller] = getExpectedOutcome(caller, expectedCallers);
+        }
+        assert.deepEqual(actual, expected);
+    });
+}
