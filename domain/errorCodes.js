@@ -25,3 +25,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
     INTERNAL: 500,
     UNAVAILABLE: 503,
 };
+
+/** True if someone else has the slot or the window's last unit of capacity. */
+export const isBookingConflict = code => code === 'SLOT_TAKEN' || code === 'WINDOW_FULL';

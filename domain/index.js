@@ -3,7 +3,6 @@ export * from './credits.js';
 export * from './errorCodes.js';
 export * from './gymTime.js';
 export * from './memberships.js';
-export * from './records.js';
 export * from './roles.js';
 export * from './slots.js';
 export * from './schemas/auth.js';

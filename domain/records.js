@@ -117,5 +117,3 @@
  * @property {?string} cancelReason
  * @property {Instant} updatedAt
  */
-
-export {};

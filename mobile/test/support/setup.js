@@ -19,3 +19,6 @@ setUpTests();
 // The preset reports version 1000.0.0, for which React Navigation selects a deprecated API.
 const { major, minor, patch } = ReactNativeVersion;
 Platform.constants.reactNativeVersion = { major, minor, patch };
+
+// Testing Library advances fake timers while it waits, so no test depends on the machine's speed.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });

@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { closeDialog, useFeedbackStore } from '../../src/store/feedbackStore';
+import AppButton from '../ui/AppButton';
+import AppText from '../ui/AppText';
+import Column from '../ui/Column';
+
+const DialogHost = () => {
+    const { t } = useTranslation();
+    const dialog = useFeedbackStore(state => state.dialog);
+
+    useEffect(() => {
+        if (dialog) {
+            Keyboard.dismiss();
+        }
+    }, [dialog]);
+
+    if (!dialog) {
+        return null;
+    }
+    return (
+        <Dialog visible onDismiss={() => closeDialog()} style={styles.dialog}>
+            <Column role="alertdialog" aria-label={dialog.title} style={styles.content}>
+                <AppText variant="titleLarge" role="heading">
+                    {dialog.title}
+                </AppText>
+                <ScrollView contentContainerStyle={styles.body}>
+                    {dialog.message ? <AppText color="muted">{dialog.message}</AppText> : null}
+                </ScrollView>
+                <Column gap={8}>
+                    {dialog.actions.map(({ label, value, isDestructive }) => (
+                        <AppButton
+                            key={label}
+                            variant="tonal"
+                            label={label}
+                            isDestructive={isDestructive}
+                            onPress={() => closeDialog(value)}
+                        />
+                    ))}
+                    <AppButton
+                        variant="text"
+                        label={dialog.dismissLabel ?? t('common.notNow')}
+                        onPress={closeDialog}
+                    />
+                </Column>
+            </Column>
+        </Dialog>
+    );
+};
+
+const styles = StyleSheet.create({
+    dialog: { borderRadius: 24, maxHeight: '88%' },
+    content: { flexShrink: 1, paddingBottom: 12, paddingHorizontal: 20 },
+    body: { gap: 12, paddingBottom: 4 },
+});
+
+export default DialogHost;

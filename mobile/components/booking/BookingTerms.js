@@ -1,0 +1,39 @@
+import { getCancelDeadline, isPastCancelDeadline } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import { useGym } from '../../src/hooks/useGym';
+import { useNow } from '../../src/store/clockStore';
+import { formatDate } from '../../src/utils/formatting';
+import Callout from '../ui/Callout';
+import DetailRow from '../ui/DetailRow';
+
+/** The batch that will pay for `session`, if there is one, and the cancellation deadline. */
+const BookingTerms = ({ session, batch }) => {
+    const { t } = useTranslation();
+    const { settings, gymTime } = useGym();
+    const now = useNow();
+
+    if (!batch) {
+        return <Callout tone="error" message={t('errors.NO_VALID_CREDITS')} />;
+    }
+    const deadline = gymTime.formatDateTime(getCancelDeadline(session, settings));
+    return (
+        <>
+            <DetailRow
+                icon="ticket-confirmation-outline"
+                text={t('book.usesCredit')}
+                caption={t('book.batch', {
+                    expiry: formatDate(batch.validUntil),
+                    remaining: batch.remaining,
+                    total: batch.total,
+                })}
+            />
+            {isPastCancelDeadline(session, settings, now) ? (
+                <Callout tone="warning" message={t('book.deadlinePassed')} />
+            ) : (
+                <DetailRow icon="backup-restore" text={t('book.cancelUntil', { deadline })} />
+            )}
+        </>
+    );
+};
+
+export default BookingTerms;

@@ -1,0 +1,79 @@
+import { isBookingConflict, selectCreditBatch } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import { useBookSession } from '../../src/hooks/bookings';
+import { useGym } from '../../src/hooks/useGym';
+import { displayToast } from '../../src/store/feedbackStore';
+import { describeError } from '../../src/utils/requestError';
+import AppButton from '../ui/AppButton';
+import Callout from '../ui/Callout';
+import Column from '../ui/Column';
+import QueryContent from '../ui/QueryContent';
+import Sheet from '../ui/Sheet';
+import BookingTerms from './BookingTerms';
+import SessionSummary from './SessionSummary';
+
+const getFailureCallout = ({ error, isDisabled }, t) => {
+    if (error?.code === 'OFFLINE') {
+        return {
+            tone: 'warning',
+            message: t(isDisabled ? 'book.outcomeUnknown' : 'book.retryIsSafe'),
+        };
+    }
+    if (isDisabled) {
+        return { tone: 'warning', message: t('book.offline') };
+    }
+    return error && { tone: 'error', message: describeError(error, t) };
+};
+
+const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onClose }) => {
+    const { t } = useTranslation();
+    const { gymTime } = useGym();
+    const bookSession = useBookSession({ session, memberId });
+    const { booking } = bookSession;
+
+    if (booking) {
+        return (
+            <Sheet title={t('book.booked')} onClose={onClose}>
+                <SessionSummary session={booking} />
+                <Callout
+                    tone="success"
+                    message={t(
+                        booking.status === 'tentative'
+                            ? 'book.awaitingConfirmation'
+                            : 'book.allSet',
+                    )}
+                />
+                <AppButton label={t('common.done')} onPress={onClose} />
+            </Sheet>
+        );
+    }
+
+    const closeOnConflict = error => {
+        if (isBookingConflict(error.code)) {
+            onClose();
+            displayToast(describeError(error, t));
+        }
+    };
+    const batch = selectCreditBatch(creditsQuery.data ?? [], gymTime.toDate(session.start));
+    const failureCallout = getFailureCallout(bookSession, t);
+
+    return (
+        <Sheet title={t('book.confirmTitle')} onClose={onClose}>
+            <Column>
+                <SessionSummary session={session} />
+                <QueryContent query={creditsQuery} skeletonRowCount={1}>
+                    {() => <BookingTerms session={session} batch={batch} />}
+                </QueryContent>
+                {batch && failureCallout && <Callout {...failureCallout} />}
+            </Column>
+            <AppButton
+                label={t('book.confirm')}
+                mutation={bookSession}
+                disabled={!batch}
+                onPress={() => bookSession.submit({ onError: closeOnConflict })}
+            />
+        </Sheet>
+    );
+};
+
+export default ConfirmBookingSheet;

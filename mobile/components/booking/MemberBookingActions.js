@@ -1,0 +1,64 @@
+import { canRestoreCredit, getCancelDeadline, getCancellationError } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import { useCancelBooking } from '../../src/hooks/bookings';
+import { useGym } from '../../src/hooks/useGym';
+import { useNow } from '../../src/store/clockStore';
+import { requestConfirmation } from '../../src/store/feedbackStore';
+import AppButton from '../ui/AppButton';
+import AppText from '../ui/AppText';
+import Callout from '../ui/Callout';
+
+const MemberBookingActions = ({ booking }) => {
+    const { t } = useTranslation();
+    const { user, settings, gymTime } = useGym();
+    const now = useNow();
+    const cancelBooking = useCancelBooking();
+
+    const errorCode = getCancellationError(booking, { user, settings, now });
+    if (errorCode === 'TOO_LATE_TO_CANCEL') {
+        return (
+            <Callout
+                tone="muted"
+                message={t('sessions.tooLate', { count: settings.cancelLeadHours })}
+            />
+        );
+    }
+    if (errorCode) {
+        return null;
+    }
+
+    const confirmCancellation = async () => {
+        const isConfirmed = await requestConfirmation({
+            title: t('sessions.cancelTitle'),
+            message: t(
+                canRestoreCredit(booking, gymTime.toDate(now))
+                    ? 'sessions.creditWillReturn'
+                    : 'sessions.creditWillNotReturn',
+            ),
+            confirmLabel: t('sessions.cancel'),
+            dismissLabel: t('sessions.keep'),
+        });
+        if (isConfirmed) {
+            await cancelBooking.submit({ id: booking.id });
+        }
+    };
+
+    return (
+        <>
+            <AppButton
+                variant="tonal"
+                isDestructive
+                label={t('sessions.cancel')}
+                mutation={cancelBooking}
+                onPress={confirmCancellation}
+            />
+            <AppText variant="bodySmall" color="muted" align="center">
+                {t('book.cancelUntil', {
+                    deadline: gymTime.formatDateTime(getCancelDeadline(booking, settings)),
+                })}
+            </AppText>
+        </>
+    );
+};
+
+export default MemberBookingActions;

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../ui/AppText';
+import Column from '../ui/Column';
+
+/**
+ * A control's label above it, and its error or hint below.
+ * @param {{error?: import('@kettlebook/domain').FieldError}} props
+ */
+const FieldFrame = ({ label, isOptional = false, hint, error, children }) => {
+    const { t } = useTranslation();
+
+    return (
+        <Column gap={4}>
+            {label ? (
+                <AppText variant="labelMedium" color="muted">
+                    {isOptional ? t('common.optionalLabel', { label }) : label}
+                </AppText>
+            ) : null}
+            {children}
+            {error && (
+                <AppText variant="bodySmall" color="error" role="alert">
+                    {t([`validation.${error.type}`, 'validation.fallback'], { limit: error.limit })}
+                </AppText>
+            )}
+            {hint && !error ? (
+                <AppText variant="bodySmall" color="muted">
+                    {hint}
+                </AppText>
+            ) : null}
+        </Column>
+    );
+};
+
+export default FieldFrame;

@@ -1,0 +1,34 @@
+import AppText from './AppText';
+import Column from './Column';
+import Icon from './Icon';
+import Row from './Row';
+
+/** The common layout of a row: a leading visual, a title over a subtitle, and a trailing element. */
+const ItemSummary = ({
+    leading,
+    title,
+    subtitle,
+    trailing,
+    hasChevron = false,
+    isMuted = false,
+    children,
+}) => (
+    <Row>
+        {leading}
+        <Column gap={2} fill>
+            <AppText variant="titleMedium" color={isMuted ? 'muted' : 'text'}>
+                {title}
+            </AppText>
+            {subtitle ? (
+                <AppText variant="bodySmall" color="muted">
+                    {subtitle}
+                </AppText>
+            ) : null}
+            {children}
+        </Column>
+        {trailing}
+        {hasChevron && <Icon name="chevron-right" />}
+    </Row>
+);
+
+export default ItemSummary;

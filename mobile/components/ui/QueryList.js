@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { usePullToRefresh } from '../../src/hooks/usePullToRefresh';
+import { PAGE_PADDING } from '../../src/theme';
+import { hasDisplayableData } from '../../src/utils/requestError';
+import Column from './Column';
+import EmptyState from './EmptyState';
+import QueryContent from './QueryContent';
+
+// In screen heights. The default of 21 mounts about 150 rows.
+const RENDER_WINDOW_SIZE = 7;
+
+const ItemGap = () => <Column style={styles.gap} />;
+
+/**
+ * A virtualized list of a query's items, with its states, pull to refresh and paging.
+ * @param {object} props
+ * @param {object[]} [props.items] Defaults to `query.data`.
+ * @param {object} props.empty EmptyState props.
+ */
+const QueryList = ({
+    query,
+    items = query.data,
+    renderItem,
+    header,
+    empty,
+    onRefresh = query.refetch,
+}) => {
+    const { t } = useTranslation();
+    const refreshProps = usePullToRefresh(onRefresh);
+
+    const loadNextPage = async () => {
+        if (query.isRefetching) {
+            // Joins the refetch in flight. Cancelling it would leave the loaded pages stale.
+            await query.refetch({ cancelRefetch: false });
+        }
+        query.fetchNextPage({ cancelRefetch: false });
+    };
+
+    return (
+        <FlatList
+            data={hasDisplayableData(query) ? items : []}
+            renderItem={({ item }) => renderItem(item)}
+            ItemSeparatorComponent={ItemGap}
+            ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+            ListEmptyComponent={
+                <QueryContent query={query}>{() => <EmptyState {...empty} />}</QueryContent>
+            }
+            ListFooterComponent={
+                query.isFetchingNextPage ? (
+                    <ActivityIndicator aria-label={t('common.loading')} style={styles.footer} />
+                ) : null
+            }
+            onEndReached={query.hasNextPage ? loadNextPage : undefined}
+            refreshControl={<RefreshControl {...refreshProps} />}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            windowSize={RENDER_WINDOW_SIZE}
+            contentContainerStyle={styles.content}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { padding: PAGE_PADDING },
+    header: { marginBottom: 12 },
+    gap: { height: 12 },
+    footer: { marginTop: 16 },
+});
+
+export default QueryList;

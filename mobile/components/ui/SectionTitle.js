@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+import Row from './Row';
+
+const SectionTitle = ({ title, trailing }) => (
+    <Row style={styles.row}>
+        <AppText variant="titleMedium" role="heading" aria-level={2} style={styles.title}>
+            {title}
+        </AppText>
+        {trailing}
+    </Row>
+);
+
+const styles = StyleSheet.create({
+    row: { marginTop: 8 },
+    title: { flex: 1 },
+});
+
+export default SectionTitle;

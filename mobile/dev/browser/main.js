@@ -1,0 +1,18 @@
+import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import App from '../../App';
+import { localStorageCredentialStore } from './localStorageCredentialStore';
+
+/** @type {import('../../src/services').Services} */
+const browserServices = {
+    apiUrl: `${window.location.origin}/api`,
+    credentialStore: localStorageCredentialStore,
+};
+
+const Root = () => <App services={browserServices} />;
+
+// Detaches covered screens, which is the default only on a phone.
+enableScreens();
+
+AppRegistry.registerComponent('Kettlebook', () => Root);
+AppRegistry.runApplication('Kettlebook', { rootTag: document.getElementById('root') });

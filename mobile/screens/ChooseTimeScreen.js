@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConfirmBookingSheet from '../components/booking/ConfirmBookingSheet';
+import SessionPicker from '../components/booking/SessionPicker';
+import Screen from '../components/ui/Screen';
+import { useCreditBatches } from '../src/hooks/credits';
+
+/** Steps 2 and 3 of booking. A null `provider` selects the group windows. */
+const ChooseTimeScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { provider, member } = route.params;
+    const [session, setSession] = useState(null);
+    // Loaded with the screen, so that the sheet opens complete.
+    const creditsQuery = useCreditBatches(member?.id);
+
+    return (
+        <Screen
+            title={provider?.name ?? t('book.groupWindows')}
+            subtitle={member && t('book.forMember', { name: member.name })}>
+            <SessionPicker provider={provider} onSelect={setSession} />
+            {session && (
+                <ConfirmBookingSheet
+                    session={session}
+                    memberId={member?.id}
+                    creditsQuery={creditsQuery}
+                    onClose={() => setSession(null)}
+                />
+            )}
+        </Screen>
+    );
+};
+
+export default ChooseTimeScreen;

@@ -1,0 +1,9 @@
+import { apiClient, createRecord } from './client';
+
+export const fetchBookings = params => apiClient.get('/bookings', { params });
+
+export const fetchBooking = ({ id }) => apiClient.get(`/bookings/${id}`);
+
+export const createBooking = (booking, options) => createRecord('/bookings', booking, options);
+
+export const cancelBooking = ({ id, ...body }) => apiClient.post(`/bookings/${id}/cancel`, body);

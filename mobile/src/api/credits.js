@@ -1,0 +1,3 @@
+import { fetchItems } from './client';
+
+export const fetchCreditBatches = params => fetchItems('/credits', params);

@@ -1,0 +1,3 @@
+import { fetchItems } from './client';
+
+export const fetchGroupWindows = params => fetchItems('/group-windows', params);

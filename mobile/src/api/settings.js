@@ -1,0 +1,3 @@
+import { apiClient } from './client';
+
+export const fetchSettings = () => apiClient.get('/settings');

@@ -1,0 +1,38 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+/**
+ * @typedef {object} ApiQueryOptions Also takes TanStack Query's options.
+ * @property {string} resource The first part of the query key; see sync/invalidation.js.
+ * @property {(params: object) => Promise<unknown>} request
+ * @property {object} [params] The second part of the query key.
+ * @property {'always' | 'recent'} [persistence] Opts in to the offline cache, which is not encrypted.
+ */
+
+/** @param {ApiQueryOptions} options */
+export const useApiQuery = ({ resource, request, params = {}, persistence, ...options }) =>
+    useQuery({
+        queryKey: [resource, params],
+        queryFn: () => request(params),
+        meta: { persistence },
+        ...options,
+    });
+
+// An insert between two page requests shifts a row into both pages.
+const mergePages = ({ pages }) => [
+    ...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values(),
+];
+
+/**
+ * For a paged list. `data` is the items of every loaded page.
+ * @param {ApiQueryOptions} options
+ */
+export const usePagedQuery = ({ resource, request, params = {}, persistence, ...options }) =>
+    useInfiniteQuery({
+        queryKey: [resource, params],
+        queryFn: ({ pageParam }) => request({ ...params, page: pageParam }),
+        initialPageParam: 1,
+        getNextPageParam: (lastPage, pages) => (lastPage.hasMore ? pages.length + 1 : undefined),
+        select: mergePages,
+        meta: { persistence },
+        ...options,
+    });

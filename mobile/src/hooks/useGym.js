@@ -1,0 +1,17 @@
+import { toGymDate } from '@kettlebook/domain';
+import { createContext, useContext } from 'react';
+import { useNow } from '../store/clockStore';
+
+export const GymContext = createContext(null);
+
+/**
+ * Available on every signed-in screen, with no loading state.
+ * @returns {{
+ *   user: import('@kettlebook/domain/records.js').User,
+ *   settings: import('@kettlebook/domain/records.js').Settings,
+ *   gymTime: ReturnType<typeof import('../utils/formatting').createGymTimeFormatter>,
+ * }}
+ */
+export const useGym = () => useContext(GymContext);
+
+export const useToday = () => toGymDate(useNow(), useGym().settings.timezone);

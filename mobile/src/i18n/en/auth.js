@@ -1,0 +1,28 @@
+export const auth = {
+    tagline: 'Your gym, booked in a few taps.',
+    email: 'E-mail',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least 8 characters. A few words together work well.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    signIn: 'Sign in',
+    forgot: {
+        title: 'Forgot password?',
+        intro: 'Enter your e-mail and we’ll send you a code to set a new password.',
+    },
+    firstTime: {
+        title: 'First time here?',
+        intro: 'Enter the e-mail that you gave the gym. We’ll send you a code to choose your password.',
+    },
+    sendCode: 'Send code',
+    resendCode: 'Send a new code',
+    codeRequested: 'Check your e-mail for the code',
+    setPassword: 'Set password',
+    setPasswordIntro: 'If {{email}} has an account, a code is on its way. It works for 10 minutes.',
+    code: '8-digit code',
+    passwordSet: 'Password set',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage: 'Your details will be removed from this phone until you sign in again.',
+};

@@ -1,0 +1,33 @@
+export const common = {
+    appName: 'Kettlebook',
+    back: 'Back',
+    close: 'Close',
+    dismiss: 'Dismiss',
+    done: 'Done',
+    notNow: 'Not now',
+    save: 'Save',
+    retry: 'Retry',
+    loading: 'Loading',
+    loadFailed: 'Couldn’t load this',
+    needsConnection: 'This needs a connection',
+    needsConnectionHint: 'It will load by itself when you’re back online.',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you entered hasn’t been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+    optionalLabel: '{{label}} (optional)',
+};
+
+export const tabs = {
+    Book: 'Book',
+    Sessions: 'Sessions',
+    Profile: 'Profile',
+};
+
+export const roles = {
+    member: 'Member',
+    trainer: 'Trainer',
+    doctor: 'Doctor',
+    physio: 'Physiotherapist',
+    staff: 'Staff',
+};

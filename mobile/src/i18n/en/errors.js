@@ -1,0 +1,51 @@
+/** Keyed by RequestError code. */
+export const errors = {
+    OFFLINE: 'We couldn’t reach the gym. Try again when you’re back online.',
+    INTERNAL: 'Something went wrong on our side. Please try again.',
+    INVALID_INPUT: 'Some details aren’t right. Please check them and try again.',
+    BAD_CREDENTIALS: 'That e-mail and password don’t match.',
+    UNAUTHENTICATED: 'Please sign in again.',
+    FORBIDDEN: 'You don’t have permission to do that.',
+    NO_PROFILE: 'Account not set up, contact reception',
+    NOT_FOUND: 'This is no longer available.',
+    TOO_LARGE: 'That is too large to upload.',
+    TOO_MANY_REQUESTS: 'Too many tries. Please wait a while and try again.',
+    SLOT_TAKEN: 'Slot just taken',
+    WINDOW_FULL: 'Slot just taken',
+    EMAIL_TAKEN: 'Someone already uses that e-mail.',
+    STALE_EDIT: 'Someone else changed this while you were editing.',
+    NO_VALID_CREDITS: 'No valid credits for this date',
+    NO_ACTIVE_MEMBERSHIP:
+        'Booking needs a membership that is active today and on the session’s date.',
+    MEMBER_OVERLAP: 'This overlaps a session that is already booked.',
+    NOT_BOOKABLE: 'This time can no longer be booked. Please pick another.',
+    NOT_ONBOARDED: 'Finish setting up your profile before you book.',
+    TOO_LATE_TO_CANCEL: 'It’s too late to cancel this session in the app.',
+    NOT_STARTED: 'This session hasn’t started yet.',
+    INVALID_TRANSITION: 'This has already been changed.',
+    INVALID_CODE: 'That code is wrong or has expired. Check it, or ask for a new one.',
+};
+
+const REQUIRED = 'This is required.';
+const NOT_A_NUMBER = 'Enter a number.';
+
+/** Keyed by FieldError type. */
+export const validation = {
+    fallback: 'Please check this.',
+    any: { required: REQUIRED, only: 'Choose one of the options.' },
+    string: {
+        empty: REQUIRED,
+        email: 'Enter an e-mail address such as name@example.com.',
+        min: 'Use at least {{limit}} characters.',
+        max: 'Use at most {{limit}} characters.',
+    },
+    number: {
+        base: NOT_A_NUMBER,
+        unsafe: NOT_A_NUMBER,
+        integer: 'Enter a whole number.',
+        min: 'Enter {{limit}} or more.',
+        max: 'Enter {{limit}} or less.',
+    },
+    code: { format: 'Enter the 8 digits from the e-mail.' },
+    password: { common: 'That password is too easy to guess. Choose another.' },
+};

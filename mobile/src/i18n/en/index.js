@@ -1,0 +1,5 @@
+export * from './auth';
+export * from './booking';
+export * from './common';
+export * from './errors';
+export * from './profile';

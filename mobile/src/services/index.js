@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+/**
+ * @typedef {object} Services What an entry point injects into `<App>`.
+ * @property {string} apiUrl The backend's absolute base URL.
+ * @property {import('./credentialStore').CredentialStore} credentialStore
+ */
+
+export const ServicesContext = createContext(null);
+
+/** @returns {Services} */
+export const useServices = () => useContext(ServicesContext);

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** `userId` and `role` are null while nobody is signed in. api/authSession.js is the only writer. */
+export const useAuthStore = create(() => ({ isRestoring: true, userId: null, role: null }));

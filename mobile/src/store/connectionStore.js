@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+
+export const useConnectionStore = create(() => ({ isOffline: false }));
+
+export const setOffline = isOffline => useConnectionStore.setState({ isOffline });
+
+export const useIsOffline = () => useConnectionStore(state => state.isOffline);

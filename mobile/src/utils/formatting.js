@@ -1,0 +1,40 @@
+import { DATE_FORMAT } from '@kettlebook/domain';
+import moment from 'moment-timezone';
+
+const SHORT_DATE_FORMAT = 'ddd D MMM';
+const FULL_DATE_FORMAT = 'D MMM YYYY';
+const LONG_DATE_FORMAT = 'dddd D MMMM';
+const TIME_FORMAT = 'HH:mm';
+
+/** Formats a calendar date, which has no timezone. */
+export const formatDate = (date, pattern = FULL_DATE_FORMAT) =>
+    moment.utc(date, DATE_FORMAT).format(pattern);
+
+export const formatShortDate = date => formatDate(date, SHORT_DATE_FORMAT);
+
+export const formatLongDate = date => formatDate(date, LONG_DATE_FORMAT);
+
+export const formatDateRange = (firstDate, lastDate) =>
+    `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+
+/** Formats instants in the gym's timezone, whatever the phone's is. */
+export const createGymTimeFormatter = timezone => {
+    const format = (instant, pattern) => moment.tz(instant, timezone).format(pattern);
+    const formatTime = instant => format(instant, TIME_FORMAT);
+
+    return {
+        formatTime,
+        formatTimeRange: ({ start, end }) => `${formatTime(start)}–${formatTime(end)}`,
+        formatDateTime: instant => format(instant, `${SHORT_DATE_FORMAT}, ${TIME_FORMAT}`),
+        formatFullDateTime: instant => format(instant, `${FULL_DATE_FORMAT}, ${TIME_FORMAT}`),
+        toDate: instant => format(instant, DATE_FORMAT),
+    };
+};
+
+export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
+
+export const getInitials = name => {
+    const words = name.match(/[^\s,]+/g) ?? [name];
+    const namedWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+    return namedWords.map(word => Array.from(word)[0].toUpperCase()).join('');
+};

@@ -1,0 +1,25 @@
+/**
+ * A failed request. It holds no request data, so it is safe to cache and to report.
+ *
+ * `code` is one of the API's error codes, or:
+ * - `OFFLINE`: no usable response arrived, so a write may or may not have been applied.
+ * - `ABORTED`: the user signed out or backed out. Nothing is shown.
+ */
+export class RequestError extends Error {
+    /** @param {object} [details] The other properties of the API's error object. */
+    constructor(code, details = {}) {
+        super(`Request failed with code ${code}`);
+        this.name = 'RequestError';
+        this.code = code;
+        this.details = details;
+    }
+}
+
+export const describeError = (error, t) =>
+    error instanceof RequestError
+        ? t([`errors.${error.code}`, 'errors.INTERNAL'])
+        : t('errors.INTERNAL');
+
+/** Synced data stays on screen offline. After any other failure it may be wrong, so it does not. */
+export const hasDisplayableData = ({ data, error }) =>
+    data !== undefined && (!error || error.code === 'OFFLINE');

@@ -1,0 +1,54 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { toList } from './support/defaultResponses';
+import { createApiError } from './support/fakeBackend';
+import { BOOKING, MEMBER, SLOT } from './support/records';
+import { renderApp, tapButton, tapTab } from './support/renderApp';
+
+const NEW_BOOKING = { ...BOOKING, ...SLOT };
+
+const openConfirmSheet = async responses => {
+    const app = await renderApp(MEMBER, responses);
+    await tapTab('Book');
+    await tapButton(/Trainer · Strength/);
+    await tapButton('15:00');
+    return app;
+};
+
+test('a 409 shows "Slot just taken" and refreshes the slots', async () => {
+    const { backend } = await openConfirmSheet({ 'POST /bookings': createApiError('SLOT_TAKEN') });
+    backend.setResponse('GET /slots', toList());
+
+    await tapButton('Confirm booking');
+
+    expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
+    expect(await screen.findByText('No free slots on this day')).toBeOnTheScreen();
+});
+
+test.each([
+    ['FORBIDDEN', 'You don’t have permission to do that.'],
+    ['NO_VALID_CREDITS', 'No valid credits for this date'],
+    ['MEMBER_OVERLAP', 'This overlaps a session that is already booked.'],
+])('%s shows its own message in the sheet', async (code, expectedMessage) => {
+    await openConfirmSheet({ 'POST /bookings': createApiError(code) });
+
+    await tapButton('Confirm booking');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('the sheet warns when the cancellation deadline has passed', async () => {
+    await openConfirmSheet();
+
+    expect(await screen.findByText(/cancellation deadline has passed/)).toBeOnTheScreen();
+});
+
+test('a double tap sends one request', async () => {
+    const { backend } = await openConfirmSheet({ 'POST /bookings': NEW_BOOKING });
+    const button = await screen.findByRole('button', { name: 'Confirm booking' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByText('Session booked');
+    expect(backend.getRequests('POST /bookings')).toHaveLength(1);
+});

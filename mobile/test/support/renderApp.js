@@ -1,0 +1,42 @@
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { useAuthStore } from '../../src/store/authStore';
+import { useConnectionStore } from '../../src/store/connectionStore';
+import { installFakeBackend } from './fakeBackend';
+import { createFakeServices } from './fakeServices';
+
+/** Mounts the app as a new process would: only the keystore and AsyncStorage carry over. */
+export const launchApp = services => {
+    for (const store of [useAuthStore, useConnectionStore]) {
+        store.setState(store.getInitialState());
+    }
+    return renderAsync(<App services={services} />);
+};
+
+/**
+ * @param {?object} user Signed in at launch, or null.
+ * @param {object} [responses] Overrides for the fake backend, by route.
+ */
+export const renderApp = async (user, responses = {}, serviceOverrides = {}) => {
+    const backend = installFakeBackend();
+    for (const [route, responder] of Object.entries({ 'GET /users/me': user, ...responses })) {
+        backend.setResponse(route, responder);
+    }
+    const services = { ...createFakeServices(user), ...serviceOverrides };
+    await launchApp(services);
+    return { backend, services };
+};
+
+export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export const tap = async (role, name) => {
+    await fireEventAsync.press(await screen.findByRole(role, { name }));
+    await advanceTime(0);
+};
+
+export const tapButton = name => tap('button', name);
+
+export const tapTab = name => tap(/^(tab|button)$/, new RegExp(`^${name}($|, tab)`));
+
+export const fillField = async (label, text) =>
+    fireEventAsync.changeText(await screen.findByLabelText(label), text);
