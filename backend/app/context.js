@@ -15,7 +15,7 @@ import { findSettings } from './models/settings.js';
  * @property {import('../config/environment.js').Config} config
  * @property {Date} now Read once, so that every rule in a request sees the same time.
  * @property {?Caller} caller Null outside a signed-in request.
- * @property {import('@kettlebook/domain').Settings} [settings] Absent on public routes.
+ * @property {import('@kettlebook/domain/records.js').Settings} [settings] Absent on public routes.
  * @property {import('@kettlebook/domain').CalendarDate} [today] Absent on public routes.
  */
 

@@ -6,7 +6,7 @@ import { aggregateRows, matchOverlap } from './fragments.js';
 /**
  * @typedef {object} ProviderSchedule
  * @property {boolean} active
- * @property {import('@kettlebook/domain').AvailabilityRule[]} rules
+ * @property {import('@kettlebook/domain/records.js').AvailabilityRule[]} rules
  * @property {{id: string, start: string, end: string}[]} busyIntervals One-to-one bookings, group
  *   windows, time off and gym closures.
  */

@@ -35,7 +35,7 @@ export const cancelOpenBooking = async ({ booking, reason, restoreCredit = true 
  * Applies the caller's decision to the bookings that a change invalidates, or throws
  * AFFECTS_BOOKINGS to ask for one. The caller holds the whole-gym schedule lock.
  * @param {object} change
- * @param {import('@kettlebook/domain').Booking[]} change.bookings
+ * @param {import('@kettlebook/domain/records.js').Booking[]} change.bookings
  * @param {'cancel' | 'keep'} [change.affected]
  * @param {string} change.reason Shown to the members.
  * @param {boolean} [change.canKeep] False if keeping the bookings would break a booking rule.

@@ -13,7 +13,7 @@ import { findMemberEligibility } from '../models/memberEligibility.js';
 
 /**
  * Applies the booking rules in the order that the API documents, and writes nothing.
- * @returns {Promise<import('@kettlebook/domain').CreditBatch>} The batch to charge.
+ * @returns {Promise<import('@kettlebook/domain/records.js').CreditBatch>} The batch to charge.
  */
 const checkBookingRules = async ({ memberId, session }, { db, settings, today }) => {
     const sessionDate = toGymDate(session.start, settings.timezone);

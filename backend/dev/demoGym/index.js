@@ -1,0 +1,22 @@
+import { updateSettings, upsertGymLocale } from '../../app/models/settings.js';
+import { connectDatabase } from '../../database/connection.js';
+import { migrateDatabase } from '../../database/migrate.js';
+import { seedSchedule } from './schedule.js';
+import { createSeeder } from './seeder.js';
+import { seedUsers } from './users.js';
+
+/** Fills an empty database with a fictional gym, dated from the clock's current day. */
+export const seedDemoGym = async ({ config, clock, logger }) => {
+    await migrateDatabase(config.databaseUrl, logger);
+    const db = connectDatabase(config.databaseUrl, logger);
+    try {
+        await upsertGymLocale(db, { timezone: 'Europe/London', country: 'GB' });
+        await updateSettings(db, { name: 'Foundry Street Gym' });
+
+        const seeder = await createSeeder({ db, config, clock });
+        const users = await seedUsers(seeder);
+        await seedSchedule(seeder, users);
+    } finally {
+        await db.close();
+    }
+};

@@ -1,0 +1,1 @@
+export { buildBrowserApp as default } from '../../dev/browserApp.js';
