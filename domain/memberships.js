@@ -24,7 +24,7 @@ export const hasActiveMembership = (memberships, date) =>
  */
 export const selectCurrentMembership = (memberships, today) => {
     const sorted = [...memberships].sort((first, second) =>
-        first.startDate.localeCompare(second.startDate),
+        first.endDate.localeCompare(second.endDate),
     );
     const unexpired = sorted.filter(membership => membership.endDate >= today);
     const uncancelled = unexpired.find(membership => membership.status !== 'cancelled');

@@ -30,14 +30,19 @@ export const isWithinHorizon = (session, horizon) =>
 /** The rules of `date`'s weekday as instants, in start order. */
 const listShifts = (rules, date, timezone) => {
     const weekday = getWeekday(date);
-    return rules
+    const shifts = rules
         .filter(rule => rule.weekday === weekday)
+        .sort((first, second) => first.startTime.localeCompare(second.startTime))
         .map(rule => ({
             startMs: toInstant(date, rule.startTime, timezone).getTime(),
             endMs: toInstant(date, rule.endTime, timezone).getTime(),
             slotMs: rule.slotMinutes * MINUTE_MS,
-        }))
-        .sort((first, second) => first.startMs - second.startMs);
+        }));
+    // An end time that daylight saving skips moves forward, and must not reach into a later shift.
+    return shifts.map((shift, index) => ({
+        ...shift,
+        endMs: Math.min(shift.endMs, ...shifts.slice(index + 1).map(later => later.startMs)),
+    }));
 };
 
 const splitIntoSlots = ({ startMs, endMs, slotMs }) => {

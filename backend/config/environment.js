@@ -4,6 +4,8 @@ import Joi from 'joi';
 
 const MIN_SECRET_LENGTH = 32;
 
+const proxyField = Joi.string().trim().ip().allow('loopback');
+
 const databaseSchema = Joi.object({
     DATABASE_URL: addRule(Joi.string(), {
         type: 'url.postgres',
@@ -24,7 +26,11 @@ const serverSchema = databaseSchema.keys({
         .required(),
     PORT: Joi.number().port().default(3000),
     HOST: Joi.string(),
-    TRUST_PROXY: Joi.string().default('loopback'),
+    TRUST_PROXY: addRule(Joi.string(), {
+        type: 'proxy.invalid',
+        message: 'must be a comma-separated list of IP addresses, CIDR ranges or "loopback"',
+        isValid: value => value.split(',').every(entry => !proxyField.validate(entry).error),
+    }).default('loopback'),
     LOG_LEVEL: Joi.string().valid('debug', 'info', 'warn', 'error', 'silent').default('info'),
 });
 

@@ -48,7 +48,7 @@ export const authRoutes = [
         schema: resetPasswordSchema,
         controller: resetPassword,
         isTransactional: false,
-        // A successful reset lifts the sign-in limit, so that guesses cannot lock the owner out.
+        // A successful reset lifts the sign-in limit, so that the new password works at once.
         rateLimits: [IP_LIMIT, { ...SIGN_IN_LIMIT, isCounted: false }],
     },
     {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { expectError } from './support/apiClient.js';
+import { expectError, expectSuccess } from './support/apiClient.js';
 import { cancelWindow, changeStatus } from './support/bookingRequests.js';
+import { assertFields } from './support/responses.js';
 import { startTestGym } from './support/testGym.js';
 
 const UNKNOWN_ID = randomUUID();
@@ -54,4 +55,13 @@ test('malformed JSON gives INVALID_INPUT', async () => {
 
 test('an oversized body gives TOO_LARGE', async () => {
     await expectError(staff.put('/users/me', { name: 'x'.repeat(200000) }), 413, 'TOO_LARGE');
+});
+
+test('a JSON body with another Content-Type is applied, not ignored', async () => {
+    const response = gym.staff.patch(
+        '/settings',
+        { autoConfirm: true },
+        { 'Content-Type': 'text/plain' },
+    );
+    assertFields(await expectSuccess(response), { autoConfirm: true });
 });

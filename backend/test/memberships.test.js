@@ -91,3 +91,12 @@ for (const status of ['frozen', 'cancelled']) {
         await expectBookingRefused();
     });
 }
+
+test('the latest membership is not a cancelled one that its replacement outlasted', async () => {
+    const member = await gym.createMember({ hasMembership: false });
+    await gym.createMembership(member, { startDate: '2026-06-01', endDate: '2026-06-30' });
+    await gym.db.execute(sql`UPDATE memberships SET status = 'cancelled'`);
+    await gym.createMembership(member, { startDate: '2026-01-01', endDate: '2026-12-31' });
+    const { membership } = await expectSuccess(member.get('/membership'));
+    assertFields(membership, { status: 'expired', endDate: '2026-12-31' });
+});

@@ -6,6 +6,7 @@ import { NEW_PASSWORD, createAuthClient } from './support/authClient.js';
 import { isStoredInPlaintext } from './support/databaseDump.js';
 import { countOutcomes, expectInvalidField, startConcurrently } from './support/responses.js';
 import { gym } from './support/sharedGym.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const EMAIL = 'ana@example.com';
 const auth = createAuthClient(gym);
@@ -114,3 +115,26 @@ for (const password of ['k3#vQz9w', 'k3#vQz9w'.repeat(16)]) {
         await expectSuccess(auth.signIn(EMAIL, password));
     });
 }
+
+test('a retried delivery does not invalidate a newer reset code', async testContext => {
+    const { email } = gym.staff;
+    const send = testContext.mock.method(gym.dependencies.mailer, 'send', () =>
+        Promise.reject(new Error('SMTP server unavailable')),
+    );
+    await expectSuccess(auth.requestCode(email));
+    await waitUntil(() =>
+        gym.db.queryRow(sql`SELECT FROM graphile_worker.jobs WHERE last_error IS NOT NULL`),
+    );
+    send.mock.restore();
+    await expectSuccess(auth.requestCode(email));
+    const [firstDelivered] = await gym.readMail(email);
+    await expectSuccess(auth.resetPassword(email, firstDelivered.text.match(/\d{8}/)[0]));
+});
+
+test('a password that normalizes to a common one is refused', async () => {
+    const { email } = gym.staff;
+    await expectInvalidField(
+        auth.resetPassword(email, await auth.obtainCode(email), 'ｐａｓｓｗｏｒｄ'),
+        'password',
+    );
+});

@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { expectSuccess } from './support/apiClient.js';
-import { expectFields } from './support/responses.js';
+import { expectFields, expectInvalidField } from './support/responses.js';
 import { gym } from './support/sharedGym.js';
 
 const PROFILE = { name: 'Ana Díaz', phone: '+447700900123', dob: '1958-04-12' };
@@ -17,4 +17,9 @@ test('editing the profile stores the details and does not set onboarded', async 
     const member = await gym.createUser('member');
     await expectFields(member.put('/users/me', PROFILE), PROFILE);
     await expectFields(member.get('/users/me'), { ...PROFILE, onboarded: false });
+});
+
+test('an onboarded member cannot remove their date of birth', async () => {
+    const member = await gym.createMember();
+    await expectInvalidField(member.put('/users/me', { dob: '' }), 'dob');
 });

@@ -3,6 +3,7 @@ import { after, afterEach, beforeEach, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { createLogger } from '../app/logger.js';
 import { connectDatabase } from '../database/connection.js';
+import { createLocalEnvironment } from '../dev/environment.js';
 import { startMailInbox } from '../dev/mailInbox.js';
 import { createTemporaryDatabase } from '../dev/temporaryDatabase.js';
 import { expectError, expectSuccess } from './support/apiClient.js';
@@ -10,7 +11,6 @@ import { NEW_PASSWORD } from './support/authClient.js';
 import { dumpTables } from './support/databaseDump.js';
 import { runEntry, runWithServer } from './support/entryProcess.js';
 import { startConcurrently } from './support/responses.js';
-import { createTestEnvironment } from './support/testGym.js';
 
 const inbox = await startMailInbox();
 let database;
@@ -20,7 +20,7 @@ const expectHealthy = client => expectSuccess(client.get('/health'));
 
 beforeEach(async () => {
     database = await createTemporaryDatabase('test');
-    environment = createTestEnvironment({ databaseUrl: database.url, smtpUrl: inbox.smtpUrl });
+    environment = createLocalEnvironment({ databaseUrl: database.url, smtpUrl: inbox.smtpUrl });
 });
 afterEach(() => database?.drop());
 after(() => inbox.stop());
@@ -81,4 +81,11 @@ test('/health gives UNAVAILABLE once the database is gone', async () => {
         database = null;
         await expectError(client.get('/health'), 503, 'UNAVAILABLE');
     });
+});
+
+test('the server names an invalid TRUST_PROXY', async () => {
+    const { stderr } = await runEntry(['server.js'], {
+        environment: { ...environment, TRUST_PROXY: 'true' },
+    });
+    assert.match(stderr, /TRUST_PROXY/);
 });

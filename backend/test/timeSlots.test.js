@@ -77,3 +77,21 @@ test("slots that end at 24:00 belong to the gym's weekday, not the UTC weekday",
         '2027-03-08T07:00:00.000Z',
     ]);
 });
+
+test('a rule that ends in the skipped hour does not duplicate a slot of the next rule', async () => {
+    await expectSuccess(gym.staff.patch('/settings', { timezone: 'America/New_York' }));
+    const trainer = await gym.createProvider({
+        rules: [
+            { weekday: 0, startTime: '01:00', endTime: '02:30', slotMinutes: 30 },
+            { weekday: 0, startTime: '03:00', endTime: '04:00', slotMinutes: 30 },
+        ],
+    });
+    const starts = await readItemValues(
+        trainer.get('/slots', { providerId: trainer.id, date: '2027-03-14' }),
+        'start',
+    );
+    assert.deepEqual(
+        starts.map(start => start.slice(11, 16)),
+        ['06:00', '06:30', '07:00', '07:30'],
+    );
+});

@@ -2,8 +2,13 @@ import { countryField, emailField, nameField, timezoneField } from '@kettlebook/
 import Joi from 'joi';
 import { runInTransaction } from '../context.js';
 import { requireRecord, validateInput } from '../errors.js';
-import { findAccountByEmail, insertAccount, upsertAccountEmail } from '../models/accounts.js';
-import { upsertGymLocale } from '../models/settings.js';
+import {
+    findAccountByEmail,
+    insertAccount,
+    updatePasswordHash,
+    upsertAccountEmail,
+} from '../models/accounts.js';
+import { initializeSettings } from '../models/settings.js';
 import { insertUser } from '../models/users.js';
 import { assignUserEmail } from '../services/accounts.js';
 import { endUserAuthSessions } from '../services/authSessions.js';
@@ -17,9 +22,11 @@ const staffSchema = accountSchema.keys({
     country: countryField.required(),
 });
 
+const createEmailTakenError = email => new Error(`An account with email ${email} already exists`);
+
 const checkEmailUnused = async (email, { db }) => {
     if (await findAccountByEmail(db, email)) {
-        throw new Error(`An account with email ${email} already exists`);
+        throw createEmailTakenError(email);
     }
 };
 
@@ -34,19 +41,24 @@ export const createAccount = async (input, context) => {
 
 export const createStaff = async (input, context) => {
     const { email, name, timezone, country } = validateInput(staffSchema, input);
-    await checkEmailUnused(email, context);
+    if ((await findAccountByEmail(context.db, email))?.hasProfile) {
+        throw createEmailTakenError(email);
+    }
     const passwordHash = await readPasswordHash();
 
     await runInTransaction(context, async transactionContext => {
         const { db, now } = transactionContext;
-        await upsertGymLocale(db, { timezone, country });
-        await insertAccount(db, { email, passwordHash });
+        await initializeSettings(db, { timezone, country });
         const user = await insertUser(db, { role: 'staff', name, now });
         await assignUserEmail({ userId: user.id, email }, transactionContext);
+        await updatePasswordHash(db, user.id, passwordHash);
     });
-    console.log(
-        `Created Staff account ${email}. The gym's timezone is ${timezone} and its country is ${country}.`,
-    );
+    console.log(`Created Staff account ${email}.`);
+    if (context.settings) {
+        console.log(
+            `The gym keeps timezone ${context.settings.timezone} and country ${context.settings.country}; change them in the app.`,
+        );
+    }
 };
 
 export const changeEmail = async (input, context) => {

@@ -46,9 +46,11 @@ export const signOut = (input, context) =>
     endAuthSession({ userId: context.caller.id, sessionId: context.caller.sessionId }, context);
 
 export const requestPasswordReset = async ({ email }, { db }) => {
-    const account = await findAccountByEmail(db, email);
+    const accountId = (await findAccountByEmail(db, email))?.id ?? null;
+    // The key stops an earlier job's retry from replacing the code that this one sends.
+    const jobKey = `resetCode:${accountId}`;
     // Enqueued for unknown addresses too, so that response time does not reveal which accounts exist.
-    await enqueueJob(db, 'sendResetCode', { accountId: account?.id ?? null });
+    await enqueueJob(db, 'sendResetCode', { accountId }, jobKey);
 };
 
 export const resetPassword = async ({ email, code, password }, context) => {

@@ -6,7 +6,8 @@ import { createIdempotently, readIdempotencyKey } from './idempotency.js';
 import { createRateLimiter } from './rateLimiter.js';
 
 const MAX_JSON_BYTES = 100 * 1024;
-const parseJsonBody = express.json({ limit: MAX_JSON_BYTES });
+// Parses any Content-Type, because a body that was skipped would look like a request with no changes.
+const parseJsonBody = express.json({ limit: MAX_JSON_BYTES, type: () => true });
 
 const readBearerToken = request => request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
 

@@ -7,11 +7,10 @@ export const SETTINGS_COLUMNS = sql`
 
 export const findSettings = db => db.queryRow(sql`SELECT ${SETTINGS_COLUMNS} FROM settings`);
 
-export const upsertGymLocale = (db, { timezone, country }) =>
+export const initializeSettings = (db, { timezone, country }) =>
     db.execute(sql`
         INSERT INTO settings (timezone, country) VALUES (${timezone}, ${country})
-        ON CONFLICT (is_singleton) DO UPDATE
-        SET timezone = excluded.timezone, country = excluded.country`);
+        ON CONFLICT DO NOTHING`);
 
 export const updateSettings = (db, changes) =>
     db.queryRow(sql`

@@ -13,7 +13,7 @@ const normalizePassword = password => password.normalize('NFKC');
 
 /** Hashes with the library's defaults: argon2id, 19 MiB, 2 iterations. */
 export const hashNewPassword = password => {
-    if (COMMON_PASSWORDS.has(password.toLowerCase())) {
+    if (COMMON_PASSWORDS.has(normalizePassword(password).toLowerCase())) {
         throw createFieldError({
             field: 'password',
             type: 'password.common',

@@ -1,4 +1,4 @@
-import { updateSettings, upsertGymLocale } from '../../app/models/settings.js';
+import { updateSettings, initializeSettings } from '../../app/models/settings.js';
 import { connectDatabase } from '../../database/connection.js';
 import { migrateDatabase } from '../../database/migrate.js';
 import { seedSchedule } from './schedule.js';
@@ -10,7 +10,7 @@ export const seedDemoGym = async ({ config, clock, logger }) => {
     await migrateDatabase(config.databaseUrl, logger);
     const db = connectDatabase(config.databaseUrl, logger);
     try {
-        await upsertGymLocale(db, { timezone: 'Europe/London', country: 'GB' });
+        await initializeSettings(db, { timezone: 'Europe/London', country: 'GB' });
         await updateSettings(db, { name: 'Foundry Street Gym' });
 
         const seeder = await createSeeder({ db, config, clock });

@@ -6,7 +6,7 @@ import { startAuthSession } from '../../app/services/authSessions.js';
 import { hashNewPassword } from '../../app/services/passwords.js';
 import { createApiClient, expectSuccess } from './apiClient.js';
 
-/** @typedef {import('@kettlebook/domain').User & ReturnType<createApiClient> & {password: string}} TestUser */
+/** @typedef {import('@kettlebook/domain/records.js').User & ReturnType<createApiClient> & {password: string}} TestUser */
 
 const PASSWORD = randomUUID();
 const PASSWORD_HASH = await hashNewPassword(PASSWORD);
