@@ -1,4 +1,4 @@
-import { toEpochMs } from './gymTime.js';
+import { addDays, toEpochMs } from './gymTime.js';
 
 export const isBatchExpired = (batch, today) => batch.validUntil < today;
 
@@ -21,3 +21,21 @@ export const selectCreditBatch = (batches, sessionDate) =>
 /** @param {import('./records.js').Booking} booking */
 export const canRestoreCredit = (booking, today) =>
     !booking.creditRestored && booking.creditValidUntil >= today;
+
+export const EXPIRY_WARNING_DAYS = 7;
+
+const sumRemaining = batches => batches.reduce((sum, batch) => sum + batch.remaining, 0);
+
+/** `nextExpiry` is undefined when no credit is usable on `today`. */
+export const summarizeCredits = (batches, today) => {
+    const usableBatches = batches.filter(batch => isBatchUsable(batch, today));
+    const nextExpiry = selectCreditBatch(usableBatches, today)?.validUntil;
+    return {
+        usableCount: sumRemaining(usableBatches),
+        nextExpiry,
+        nextExpiryCount: sumRemaining(
+            usableBatches.filter(batch => batch.validUntil === nextExpiry),
+        ),
+        isExpiringSoon: Boolean(nextExpiry) && nextExpiry <= addDays(today, EXPIRY_WARNING_DAYS),
+    };
+};

@@ -1,4 +1,5 @@
 import { toGymDate } from '@kettlebook/domain';
+import { notifyListeners } from './models/liveEvents.js';
 import { findSettings } from './models/settings.js';
 
 /**
@@ -17,6 +18,8 @@ import { findSettings } from './models/settings.js';
  * @property {?Caller} caller Null outside a signed-in request.
  * @property {import('@kettlebook/domain/records.js').Settings} [settings] Absent on public routes.
  * @property {import('@kettlebook/domain').CalendarDate} [today] Absent on public routes.
+ * @property {(envelope: import('./live/events.js').Envelope) => void} [publish] Only in a
+ *   transaction. The envelope is sent when it commits.
  */
 
 /** @returns {Context} */
@@ -36,6 +39,17 @@ export const loadSystemContext = async dependencies =>
         settings: await findSettings(dependencies.db),
     });
 
-/** Calls `work` with a copy of `context` whose `db` is one transaction. */
+/** Calls `work` with a copy of `context` whose `db` is one transaction and which can `publish`. */
 export const runInTransaction = (context, work) =>
-    context.db.runTransaction(db => work({ ...context, db }));
+    context.db.runTransaction(async db => {
+        const envelopes = [];
+        const result = await work({
+            ...context,
+            db,
+            publish: envelope => envelopes.push(envelope),
+        });
+        if (envelopes.length > 0) {
+            await notifyListeners(db, envelopes);
+        }
+        return result;
+    });

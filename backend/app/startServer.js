@@ -4,6 +4,7 @@ import { connectDatabase } from '../database/connection.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { createApp } from './createApp.js';
 import { startWorker } from './jobs/worker.js';
+import { startLiveServer } from './live/liveServer.js';
 
 const IDLE_CONNECTION_SWEEP_MS = 50;
 
@@ -15,7 +16,7 @@ const closeHttpServer = async httpServer => {
 };
 
 /**
- * Migrates the database, then starts the API and the job worker.
+ * Migrates the database, then starts the API, the live socket and the job worker.
  * @param {import('./context.js').Dependencies} injectedDependencies
  * @returns {Promise<{port: number, stop: () => Promise<void>}>} `stop` waits for work in flight.
  */
@@ -27,12 +28,14 @@ export const startServer = async injectedDependencies => {
     const dependencies = { ...injectedDependencies, db };
     const worker = await startWorker(dependencies);
     const httpServer = createServer(createApp(dependencies));
+    const liveServer = await startLiveServer(httpServer, dependencies);
     await once(httpServer.listen(config.port, config.host), 'listening');
 
     const { port } = httpServer.address();
     logger.info({ port }, 'Server listening');
 
     const shutDown = async () => {
+        await liveServer.stop();
         await closeHttpServer(httpServer);
         await worker.stop();
         await db.close();

@@ -2,6 +2,7 @@ import { authRoutes } from './auth.js';
 import { bookingRoutes } from './bookings.js';
 import { gymRoutes } from './gym.js';
 import { membershipRoutes } from './memberships.js';
+import { profileRoutes } from './profile.js';
 import { scheduleRoutes } from './schedule.js';
 import { userRoutes } from './users.js';
 
@@ -20,6 +21,9 @@ import { userRoutes } from './users.js';
  * @property {boolean} [isTransactional] Whether the controller runs in one transaction. The default
  *   is true for every method but GET.
  * @property {import('../app/middleware/rateLimiter.js').RateLimit[]} [rateLimits]
+ * @property {{field: string, maxCount: number}} [upload] Accepts multipart photos, which the
+ *   controller receives encoded, as `input.photos`.
+ * @property {string} [contentType] Set if the response body is not JSON.
  */
 
 /** @type {Route[]} */
@@ -27,6 +31,8 @@ export const routes = [
     ...bookingRoutes,
     ...scheduleRoutes,
     ...membershipRoutes,
+    // Before userRoutes, whose /users/:id would match /users/me.
+    ...profileRoutes,
     ...userRoutes,
     ...authRoutes,
     ...gymRoutes,

@@ -2,12 +2,14 @@ import {
     ALL_ROLES,
     createCreditBatchSchema,
     createMembershipSchema,
+    idPageSchema,
     memberScopeSchema,
 } from '@kettlebook/domain';
 import {
     createCreditBatch,
     getCreditBatch,
     listCreditBatches,
+    listLedgerEntries,
 } from '../app/controllers/credits.js';
 import {
     createMembership,
@@ -45,5 +47,12 @@ export const membershipRoutes = [
         schema: createCreditBatchSchema,
         controller: createCreditBatch,
         readCreated: getCreditBatch,
+    },
+    {
+        method: 'GET',
+        path: '/credits/:id/ledger',
+        roles: ALL_ROLES,
+        schema: idPageSchema,
+        controller: listLedgerEntries,
     },
 ];

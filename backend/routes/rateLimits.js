@@ -25,3 +25,18 @@ export const CODE_REQUEST_LIMIT = {
     windowSeconds: 60 * MINUTE_SECONDS,
     getKey: getEmailKey,
 };
+
+const getCallerKey = ({ caller }) => caller.id;
+
+// Stops someone who holds an unlocked phone from guessing its owner's password.
+export const PASSWORD_CHECK_LIMIT = {
+    ...SIGN_IN_LIMIT,
+    name: 'password-check',
+    getKey: getCallerKey,
+};
+
+export const EMAIL_CHANGE_LIMIT = {
+    ...CODE_REQUEST_LIMIT,
+    name: 'email-change',
+    getKey: getCallerKey,
+};

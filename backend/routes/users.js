@@ -1,37 +1,7 @@
-import {
-    ALL_ROLES,
-    createUserSchema,
-    emptySchema,
-    idSchema,
-    onboardingSchema,
-    profileSchema,
-    updateUserSchema,
-} from '@kettlebook/domain';
-import { completeOnboarding, editProfile, getProfile } from '../app/controllers/profile.js';
+import { createUserSchema, idSchema, updateUserSchema } from '@kettlebook/domain';
 import { createUser, editUser, getUser } from '../app/controllers/users.js';
 
 export const userRoutes = [
-    {
-        method: 'GET',
-        path: '/users/me',
-        roles: ALL_ROLES,
-        schema: emptySchema,
-        controller: getProfile,
-    },
-    {
-        method: 'PUT',
-        path: '/users/me',
-        roles: ALL_ROLES,
-        schema: profileSchema,
-        controller: editProfile,
-    },
-    {
-        method: 'POST',
-        path: '/users/me/onboarding',
-        roles: ['member'],
-        schema: onboardingSchema,
-        controller: completeOnboarding,
-    },
     {
         method: 'POST',
         path: '/users',

@@ -5,6 +5,7 @@ import { createLogger } from '../app/logger.js';
 import { expectError, expectSuccess } from './support/apiClient.js';
 import { cancelBooking, cancelWindow, requestSlot } from './support/bookingRequests.js';
 import { dumpTables } from './support/databaseDump.js';
+import { readItemValues } from './support/responses.js';
 import { startTestGym } from './support/testGym.js';
 
 // One test causes a 500, which the server logs as an error.
@@ -63,4 +64,39 @@ test('a booking is rolled back when its entry cannot be written', async testCont
     const dump = await dumpTables(gym.db);
     await expectError(requestSlot(member, trainer), 500, 'INTERNAL');
     assert.deepEqual(await dumpTables(gym.db), dump);
+});
+
+test('the ledger route lists entries newest first, with their sessions', async () => {
+    const [client, physio] = [
+        await gym.createMember(),
+        await gym.createProvider({ role: 'physio' }),
+    ];
+    await gym.bookSlot(client, physio);
+
+    const { items } = await expectSuccess(client.get(`/credits/${client.batch.id}/ledger`));
+
+    assert.deepEqual(
+        items.map(({ kind, delta, sessionTitle }) => [kind, delta, sessionTitle]),
+        [
+            ['booking', -1, physio.name],
+            ['grant', 10, null],
+        ],
+    );
+});
+
+test("the ledger route hides other providers' sessions from a provider", async () => {
+    const [client, coach] = [await gym.createMember(), await gym.createProvider()];
+    await gym.bookSlot(client, coach);
+    await gym.bookSlot(
+        client,
+        await gym.createProvider({ role: 'doctor' }),
+        '2027-03-04T10:00:00Z',
+    );
+
+    const titles = await readItemValues(
+        coach.get(`/credits/${client.batch.id}/ledger`),
+        'sessionTitle',
+    );
+
+    assert.deepEqual(titles, [null, coach.name, null]);
 });

@@ -20,3 +20,15 @@ export const resetPasswordSchema = Joi.object({
     code: verificationCodeField.required(),
     password: newPasswordField.required(),
 });
+
+export const changePasswordSchema = Joi.object({
+    currentPassword: currentPasswordField.required(),
+    password: newPasswordField.required(),
+});
+
+export const changeEmailSchema = Joi.object({
+    email: emailField.required(),
+    currentPassword: currentPasswordField.required(),
+});
+
+export const confirmEmailSchema = Joi.object({ code: verificationCodeField.required() });

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { idField } from './fields.js';
+import { idField, pageField } from './fields.js';
 
 export const emptySchema = Joi.object({});
 
@@ -7,3 +7,5 @@ export const idSchema = Joi.object({ id: idField.required() });
 
 /** Members omit `memberId`; employees must send it. */
 export const memberScopeSchema = Joi.object({ memberId: idField });
+
+export const idPageSchema = idSchema.keys({ page: pageField });

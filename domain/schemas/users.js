@@ -36,6 +36,7 @@ export const onboardingSchema = Joi.object({
     dob: dobField.required(),
     phone: phoneField.required(),
     declarationAccepted: Joi.boolean().valid(true).required(),
+    declarationText: Joi.string(),
 });
 
 export const createUserSchema = Joi.object({

@@ -5,6 +5,7 @@ import {
     isMember,
 } from '@kettlebook/domain';
 import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
+import { publishBookingChange } from '../live/events.js';
 import { findBooking, findBookingPage, updateBookingStatus } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { cancelOpenBooking } from '../services/bookingCancellation.js';
@@ -104,5 +105,6 @@ export const changeBookingStatus = async ({ id, status }, context) => {
     if (errorCode) {
         throw createTransitionError(errorCode, booking, status);
     }
+    publishBookingChange(booking, context);
     return updateBookingStatus(db, { id, status, now });
 };

@@ -1,6 +1,8 @@
 import { requireRecord } from '../errors.js';
+import { publishMemberChange } from '../live/events.js';
 import { findCreditBatch, findCreditBatches, insertCreditBatch } from '../models/creditBatches.js';
-import { authorizeMemberAccess } from '../services/permissions.js';
+import { findLedgerPage } from '../models/creditLedger.js';
+import { authorizeMemberAccess, getProviderScope } from '../services/permissions.js';
 
 export const listCreditBatches = async (input, context) => {
     const memberId = await authorizeMemberAccess(input.memberId, context);
@@ -16,5 +18,15 @@ export const getCreditBatch = async ({ id }, context) => {
 export const createCreditBatch = async (input, context) => {
     const { db, caller, now } = context;
     await authorizeMemberAccess(input.memberId, context);
+    publishMemberChange('credits.changed', input.memberId, context);
     return insertCreditBatch(db, { ...input, actorId: caller.id, now });
+};
+
+export const listLedgerEntries = async ({ id, page }, context) => {
+    await getCreditBatch({ id }, context);
+    return findLedgerPage(context.db, {
+        batchId: id,
+        providerScope: getProviderScope(context.caller),
+        page,
+    });
 };

@@ -1,5 +1,6 @@
 import { getDateRangeInterval, hasStarted, isMember } from '@kettlebook/domain';
 import { ApiError, createFieldError, requireRecord } from '../errors.js';
+import { publishScheduleChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
 import {
     findGroupWindows,
@@ -68,6 +69,7 @@ export const createGroupWindow = async (input, context) => {
         await reserveProviderTime(input, context);
     }
     const { id } = await insertGroupWindow(context.db, input);
+    publishScheduleChange(input.providerId, context);
     return requireGroupWindow(id, context);
 };
 
@@ -84,5 +86,6 @@ export const cancelGroupWindow = async ({ id, reason }, context) => {
     for (const booking of await findOpenBookings(db, { groupWindowId: id })) {
         await cancelOpenBooking({ booking, reason }, context);
     }
+    publishScheduleChange(groupWindow.providerId, context);
     return requireGroupWindow(id, context);
 };

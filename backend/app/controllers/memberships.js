@@ -1,5 +1,6 @@
 import { getMembershipStatus, isMember, selectCurrentMembership } from '@kettlebook/domain';
 import { requireRecord } from '../errors.js';
+import { publishMemberChange } from '../live/events.js';
 import { findMembership, findMemberships, insertMembership } from '../models/memberships.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { authorizeMemberAccess } from '../services/permissions.js';
@@ -28,5 +29,6 @@ export const getMembership = async ({ id }, context) =>
 export const createMembership = async (input, context) => {
     await lockSchedule(context.db, { memberIds: [input.memberId] });
     await authorizeMemberAccess(input.memberId, context);
+    publishMemberChange('membership.changed', input.memberId, context);
     return serializeMembership(await insertMembership(context.db, input), context);
 };

@@ -1,19 +1,25 @@
 import { isMember } from '@kettlebook/domain';
-import { createRequiredFieldError } from '../errors.js';
+import { ApiError, createRequiredFieldError } from '../errors.js';
+import { publishUserChange } from '../live/events.js';
 import { findUser, insertHealthDeclaration, updateUser } from '../models/users.js';
 
 export const getProfile = (input, { db, caller }) => findUser(db, caller.id);
 
-export const editProfile = async (changes, { db, caller }) => {
+export const editProfile = async (changes, context) => {
+    const { db, caller } = context;
     if (isMember(caller) && changes.dob === null) {
         throw createRequiredFieldError('dob');
     }
     await updateUser(db, caller.id, changes);
+    publishUserChange(caller, context);
     return findUser(db, caller.id);
 };
 
-export const completeOnboarding = async ({ name, dob, phone }, context) => {
+export const completeOnboarding = async ({ name, dob, phone, declarationText }, context) => {
     const { db, caller, settings, now } = context;
+    if (declarationText && declarationText !== settings.healthDeclaration) {
+        throw new ApiError('STALE_EDIT', '"declarationText" is not the current health declaration');
+    }
     await insertHealthDeclaration(db, {
         memberId: caller.id,
         text: settings.healthDeclaration,

@@ -1,4 +1,5 @@
 import { isWithinAvailability } from '@kettlebook/domain';
+import { publishScheduleChange } from '../live/events.js';
 import { findAvailabilityRules, replaceAvailabilityRules } from '../models/availabilityRules.js';
 import { findOpenBookings } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
@@ -35,5 +36,6 @@ export const setAvailability = async ({ id: providerId, rules, affected }, conte
     );
 
     await replaceAvailabilityRules(db, providerId, rules);
+    publishScheduleChange(providerId, context);
     return { items: await findAvailabilityRules(db, providerId) };
 };

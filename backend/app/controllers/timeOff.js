@@ -1,4 +1,5 @@
 import { requireRecord } from '../errors.js';
+import { publishScheduleChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { findTimeOff, insertTimeOff } from '../models/timeOff.js';
@@ -31,5 +32,6 @@ export const createTimeOff = async ({ providerId, start, end, affected }, contex
         },
         context,
     );
+    publishScheduleChange(providerId, context);
     return timeOff;
 };

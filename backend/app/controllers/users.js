@@ -1,5 +1,6 @@
 import { isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
 import { createFieldError, requireRecord } from '../errors.js';
+import { publishUserChange, revokeSockets } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { findUser, hasOtherActiveStaff, insertUser, updateUser } from '../models/users.js';
@@ -14,6 +15,7 @@ export const createUser = async ({ email, ...profile }, context) => {
     if (email) {
         await assignUserEmail({ userId: id, email }, context);
     }
+    publishUserChange({ id, role: profile.role }, context);
     return getUser({ id }, context);
 };
 
@@ -75,6 +77,11 @@ export const editUser = async ({ id, email, affected, ...changes }, context) => 
     );
     if (!change.after.active) {
         await endUserAuthSessions({ userId: id }, context);
+    }
+    publishUserChange(before, context);
+    if (change.after.role !== before.role) {
+        publishUserChange(change.after, context);
+        revokeSockets({ userId: id }, context);
     }
     return getUser({ id }, context);
 };

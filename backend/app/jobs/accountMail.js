@@ -1,4 +1,8 @@
-import { composeInvitation, composeResetCode } from '../mail/accountMail.js';
+import {
+    composeEmailChangeCode,
+    composeInvitation,
+    composeResetCode,
+} from '../mail/accountMail.js';
 import { findAccount } from '../models/accounts.js';
 import { findUser } from '../models/users.js';
 import { issueVerificationCode } from '../services/verificationCodes.js';
@@ -19,5 +23,16 @@ export const sendResetCode = async ({ accountId }, context) => {
             context,
         );
         await context.sendMail(email, composeResetCode(code));
+    }
+};
+
+export const sendEmailChangeCode = async ({ accountId }, context) => {
+    const email = (await findAccount(context.db, accountId))?.pendingEmail;
+    if (email) {
+        const code = await issueVerificationCode(
+            { accountId, purpose: 'email_change', email },
+            context,
+        );
+        await context.sendMail(email, composeEmailChangeCode(code));
     }
 };

@@ -2,11 +2,11 @@ import { Logger, run as runJobQueue } from 'graphile-worker';
 import { createPool } from '../../database/connection.js';
 import { loadSystemContext } from '../context.js';
 import { renderMail } from '../mail/layout.js';
-import { sendInvitation, sendResetCode } from './accountMail.js';
+import { sendEmailChangeCode, sendInvitation, sendResetCode } from './accountMail.js';
 import { deleteExpiredRecords } from './cleanup.js';
 
 /** Each job takes its payload and a Context with `sendMail(to, content)`. It is retried if it throws. */
-const JOBS = { sendInvitation, sendResetCode, deleteExpiredRecords };
+const JOBS = { sendInvitation, sendResetCode, sendEmailChangeCode, deleteExpiredRecords };
 
 const CRONTAB = '0 3 * * * deleteExpiredRecords';
 const CONCURRENCY = 4;

@@ -16,3 +16,9 @@ export const composeResetCode = code => ({
     paragraphs: ['Enter this code in the Kettlebook app to set your password:', CODE_ADVICE],
     code,
 });
+
+export const composeEmailChangeCode = code => ({
+    subject: 'Confirm your new e-mail',
+    paragraphs: ['Enter this code in the Kettlebook app to start using this address:', CODE_ADVICE],
+    code,
+});

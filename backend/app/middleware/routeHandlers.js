@@ -3,6 +3,7 @@ import { createContext, runInTransaction } from '../context.js';
 import { ApiError, validateInput } from '../errors.js';
 import { authenticateAccessToken } from '../services/authSessions.js';
 import { createIdempotently, readIdempotencyKey } from './idempotency.js';
+import { createMultipartParser, encodeUploadedPhotos } from './photoUpload.js';
 import { createRateLimiter } from './rateLimiter.js';
 
 const MAX_JSON_BYTES = 100 * 1024;
@@ -58,6 +59,16 @@ const callController = (route, request, input) => {
     );
 };
 
+const sendResult = (route, response, result) => {
+    if (result === undefined) {
+        response.status(204).end();
+    } else if (route.contentType) {
+        response.type(route.contentType).send(result);
+    } else {
+        response.status(route.readCreated ? 201 : 200).json(result);
+    }
+};
+
 const createResponder = (route, dependencies) => {
     const rateLimiters = (route.rateLimits ?? []).map(limit =>
         createRateLimiter(limit, dependencies.db),
@@ -69,22 +80,22 @@ const createResponder = (route, dependencies) => {
         for (const rateLimiter of rateLimiters) {
             await rateLimiter.recordAttempt(attempt);
         }
+        if (route.upload) {
+            input.photos = await encodeUploadedPhotos(request);
+        }
         const result = await callController(route, request, input);
         for (const rateLimiter of rateLimiters) {
             await rateLimiter.recordSuccess(attempt);
         }
 
-        if (result === undefined) {
-            response.status(204).end();
-        } else {
-            response.status(route.readCreated ? 201 : 200).json(result);
-        }
+        sendResult(route, response, result);
     };
 };
 
 /** @param {import('../../routes/index.js').Route} route */
 export const createRouteHandlers = (route, dependencies) => [
     createAuthorizer(route, dependencies),
+    ...(route.upload ? [createMultipartParser(route.upload)] : []),
     parseJsonBody,
     createResponder(route, dependencies),
 ];

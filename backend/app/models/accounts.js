@@ -5,12 +5,13 @@ import sql from 'sql-template-tag';
  * @property {string} id Equal to the id of its user, if it has one.
  * @property {string} email
  * @property {?string} passwordHash Null until the invitation is accepted.
+ * @property {?string} pendingEmail
  * @property {boolean} hasProfile
  * @property {boolean} isDeactivated
  */
 
 const SELECT_ACCOUNTS = sql`
-    SELECT id, email, password_hash AS "passwordHash",
+    SELECT id, email, password_hash AS "passwordHash", pending_email AS "pendingEmail",
         users.role IS NOT NULL AS "hasProfile", users.active IS FALSE AS "isDeactivated"
     FROM accounts LEFT JOIN users USING (id)`;
 
@@ -29,7 +30,7 @@ export const insertAccount = (db, { email, passwordHash }) =>
 export const upsertAccountEmail = (db, id, email) =>
     db.execute(sql`
         INSERT INTO accounts (id, email) VALUES (${id}, ${email})
-        ON CONFLICT (id) DO UPDATE SET email = excluded.email`);
+        ON CONFLICT (id) DO UPDATE SET email = excluded.email, pending_email = NULL`);
 
 /** @returns {Promise<boolean>} False if a concurrent request attached the account first. */
 export const attachAccountToUser = async (db, accountId, userId) =>
@@ -39,3 +40,6 @@ export const updatePasswordHash = (db, id, passwordHash) =>
     db.execute(sql`UPDATE accounts SET password_hash = ${passwordHash} WHERE id = ${id}`);
 
 export const deleteAccount = (db, id) => db.execute(sql`DELETE FROM accounts WHERE id = ${id}`);
+
+export const updatePendingEmail = (db, id, email) =>
+    db.execute(sql`UPDATE accounts SET pending_email = ${email} WHERE id = ${id}`);

@@ -82,14 +82,6 @@ export const findBookingPage = (db, { filter, scope, isLatestFirst, page, now })
 export const findOpenBookings = (db, filter) =>
     db.queryRows(sql`${SELECT_BOOKINGS} WHERE ${IS_OPEN} ${matchFilter(filter)} ${EARLIEST_FIRST}`);
 
-export const isClientOfProvider = async (db, { memberId, providerId }) =>
-    Boolean(
-        await db.queryRow(sql`
-            SELECT FROM bookings
-            WHERE member_id = ${memberId} AND provider_id = ${providerId} AND status <> 'cancelled'
-            LIMIT 1`),
-    );
-
 /** Runs an INSERT or UPDATE of one booking and returns the resulting Booking record. */
 const writeBooking = (db, statement) =>
     db.queryRow(

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@kettlebook/domain';
 import jwt from 'jsonwebtoken';
 import { ApiError } from '../errors.js';
+import { revokeSockets } from '../live/events.js';
 import {
     deleteAuthSession,
     deleteUserAuthSessions,
@@ -40,12 +41,14 @@ export const startAuthSession = async (userId, context) => {
     return issueTokens({ session, parentTokenHash: null }, context);
 };
 
-export const endAuthSession = async ({ sessionId }, context) => {
+export const endAuthSession = async ({ userId, sessionId }, context) => {
     await deleteAuthSession(context.db, sessionId);
+    revokeSockets({ userId, sessionId }, context);
 };
 
 export const endUserAuthSessions = async ({ userId, exceptSessionId }, context) => {
     await deleteUserAuthSessions(context.db, { userId, exceptSessionId });
+    revokeSockets({ userId, exceptSessionId }, context);
 };
 
 /**
@@ -72,12 +75,14 @@ export const rotateRefreshToken = async (refreshToken, context) => {
     return issueTokens({ session, parentTokenHash: tokenHash }, context);
 };
 
-const verifyAccessToken = (accessToken, { config, now }) => {
+/** Checks the signature and expiry only. */
+export const verifyAccessToken = (accessToken, { config, now }) => {
     try {
-        return jwt.verify(accessToken, config.tokenKey, {
+        const claims = jwt.verify(accessToken, config.tokenKey, {
             algorithms: ['HS256'],
             clockTimestamp: toEpochSeconds(now),
         });
+        return { userId: claims.sub, sessionId: claims.sid };
     } catch {
         throw new ApiError('UNAUTHENTICATED', 'The access token is missing, malformed or expired');
     }
@@ -85,7 +90,7 @@ const verifyAccessToken = (accessToken, { config, now }) => {
 
 /** Reads the session and role from the database, so that revocation applies to the next request. */
 export const authenticateAccessToken = async (accessToken, context) => {
-    const { sid: sessionId } = verifyAccessToken(accessToken, context);
+    const { sessionId } = verifyAccessToken(accessToken, context);
     const callerAndSettings = await findCallerAndSettings(context.db, sessionId);
     if (!callerAndSettings) {
         throw new ApiError('UNAUTHENTICATED', "The access token's session has ended");

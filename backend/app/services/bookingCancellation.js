@@ -1,8 +1,9 @@
 import { canRestoreCredit } from '@kettlebook/domain';
 import { ApiError } from '../errors.js';
+import { publishAvailabilityChange, publishBookingChange } from '../live/events.js';
 import { markBookingCancelled } from '../models/bookings.js';
-import { applyCreditChange } from '../models/creditBatches.js';
 import { adjustBookedCount } from '../models/groupWindows.js';
+import { refundCredit } from './credits.js';
 
 /** Cancels a tentative or confirmed booking that was read under the schedule locks. */
 export const cancelOpenBooking = async ({ booking, reason, restoreCredit = true }, context) => {
@@ -13,15 +14,10 @@ export const cancelOpenBooking = async ({ booking, reason, restoreCredit = true 
         await adjustBookedCount(db, booking.groupWindowId, -1);
     }
     if (creditRestored) {
-        await applyCreditChange(db, {
-            batchId: booking.creditBatchId,
-            kind: 'refund',
-            delta: 1,
-            bookingId: booking.id,
-            actorId: caller.id,
-            now,
-        });
+        await refundCredit(booking, context);
     }
+    publishBookingChange(booking, context);
+    publishAvailabilityChange(booking, context);
     return markBookingCancelled(db, {
         id: booking.id,
         reason,

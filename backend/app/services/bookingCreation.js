@@ -6,10 +6,11 @@ import {
     toGymDate,
 } from '@kettlebook/domain';
 import { ApiError } from '../errors.js';
+import { publishAvailabilityChange, publishBookingChange } from '../live/events.js';
 import { insertBooking } from '../models/bookings.js';
-import { applyCreditChange } from '../models/creditBatches.js';
 import { adjustBookedCount } from '../models/groupWindows.js';
 import { findMemberEligibility } from '../models/memberEligibility.js';
+import { chargeCredit } from './credits.js';
 
 /**
  * Applies the booking rules in the order that the API documents, and writes nothing.
@@ -56,7 +57,7 @@ const checkBookingRules = async ({ memberId, session }, { db, settings, today })
  * @param {{memberId: string, session: import('./sessions.js').Session}} request
  */
 export const bookSession = async ({ memberId, session }, context) => {
-    const { db, caller, settings, now } = context;
+    const { db, settings, now } = context;
     const batch = await checkBookingRules({ memberId, session }, context);
 
     const booking = await insertBooking(db, {
@@ -66,16 +67,11 @@ export const bookSession = async ({ memberId, session }, context) => {
         creditBatchId: batch.id,
         now,
     });
-    await applyCreditChange(db, {
-        batchId: batch.id,
-        kind: 'booking',
-        delta: -1,
-        bookingId: booking.id,
-        actorId: caller.id,
-        now,
-    });
+    await chargeCredit(booking, context);
     if (booking.groupWindowId) {
         await adjustBookedCount(db, booking.groupWindowId, 1);
     }
+    publishBookingChange(booking, context);
+    publishAvailabilityChange(booking, context);
     return booking;
 };

@@ -1,6 +1,6 @@
 import { isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
 import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
-import { isClientOfProvider } from '../models/bookings.js';
+import { isClientOfProvider } from '../models/clients.js';
 import { findUser } from '../models/users.js';
 
 const createMemberAccessError = memberId =>

@@ -17,7 +17,9 @@ CREATE TABLE settings (
 CREATE TABLE accounts (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     email text NOT NULL CONSTRAINT accounts_email_unique UNIQUE,
-    password_hash text
+    password_hash text,
+    -- A requested new address whose code has not been entered yet.
+    pending_email text
 );
 
 CREATE TABLE users (

@@ -1,0 +1,22 @@
+import sql from 'sql-template-tag';
+import { includeIf, queryPage } from './fragments.js';
+
+/**
+ * A batch's ledger, newest first.
+ * @param {{providerScope?: string}} query Hides the sessions of every other provider.
+ */
+export const findLedgerPage = (db, { batchId, providerScope, page }) =>
+    queryPage(
+        db,
+        sql`SELECT credit_ledger.id, kind, delta, reason, credit_ledger.created_at AS "createdAt",
+                bookings.starts_at AS "sessionStart",
+                coalesce(group_windows.title, provider.name) AS "sessionTitle"
+            FROM credit_ledger
+            LEFT JOIN bookings ON bookings.id = booking_id
+                ${includeIf(providerScope, sql`AND bookings.provider_id = ${providerScope}`)}
+            LEFT JOIN group_windows ON group_windows.id = group_window_id
+            LEFT JOIN users AS provider ON provider.id = bookings.provider_id
+            WHERE batch_id = ${batchId}
+            ORDER BY credit_ledger.id DESC`,
+        page,
+    );
