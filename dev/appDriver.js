@@ -29,6 +29,27 @@ export const createAppDriver = page => {
             page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click(),
         fillFields,
 
+        /** Sets date and time fields, from `YYYY-MM-DD` and `HH:mm` values. */
+        pickValues: async valuesByLabel => {
+            for (const [label, value] of Object.entries(valuesByLabel)) {
+                await tapButton(new RegExp(`^${label}: `));
+                await fillFields({ 'Picker value': value });
+                await tapButton('OK');
+            }
+        },
+
+        /** @param {Buffer[]} jpegs */
+        choosePhotos: async jpegs => {
+            const fileChooserPromise = page.waitForEvent('filechooser');
+            await tapButton('Choose from library');
+            const files = jpegs.map(buffer => ({
+                name: 'photo.jpg',
+                mimeType: 'image/jpeg',
+                buffer,
+            }));
+            await (await fileChooserPromise).setFiles(files);
+        },
+
         signIn: async ({ email, password }) => {
             await fillFields({ 'E-mail': email, Password: password });
             await tapButton('Sign in');

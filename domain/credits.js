@@ -39,3 +39,21 @@ export const summarizeCredits = (batches, today) => {
         isExpiringSoon: Boolean(nextExpiry) && nextExpiry <= addDays(today, EXPIRY_WARNING_DAYS),
     };
 };
+
+/** Unexpired periods come first, by earliest expiry; expired ones follow, by latest. */
+export const groupByValidityPeriod = (batches, today) => {
+    const periodsById = new Map();
+    for (const batch of [...batches].sort(compareByExpiry)) {
+        const { validFrom, validUntil } = batch;
+        const id = `${validFrom}/${validUntil}`;
+        if (!periodsById.has(id)) {
+            periodsById.set(id, { id, validFrom, validUntil, batches: [] });
+        }
+        periodsById.get(id).batches.push(batch);
+    }
+    const periods = [...periodsById.values()];
+    return [
+        ...periods.filter(period => !isBatchExpired(period, today)),
+        ...periods.filter(period => isBatchExpired(period, today)).reverse(),
+    ];
+};

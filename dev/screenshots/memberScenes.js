@@ -1,5 +1,6 @@
-import { failRequests, stallRequests, tapTab } from './steps.js';
+import { failRequests, goOffline, stallRequests, tapTab, waitForText } from './steps.js';
 
+const ENTER_DETAILS = [app => app.pickValues({ 'Date of birth': '1994-05-20' }), 'Continue'];
 const OPEN_SLOTS = [tapTab('Book'), /Marcus Bell/, tapTab(/Monday.*has room/)];
 const OPEN_SESSION = [
     tapTab('Sessions'),
@@ -15,6 +16,22 @@ export const MEMBER_SCENES = [
     { name: 'sign-in', steps: [] },
     { name: 'sign-in-errors', steps: ['Sign in'] },
     { name: 'request-code', steps: ['First time here?'] },
+    { name: 'onboarding-details', login: 'new', steps: [] },
+    { name: 'onboarding-photo', login: 'new', steps: ENTER_DETAILS },
+    { name: 'onboarding-declaration', login: 'new', steps: [...ENTER_DETAILS, 'Skip for now'] },
+    { name: 'home', login: 'member', steps: [waitForText('Book again')] },
+    { name: 'home-card', login: 'member', steps: [/Member no/] },
+    { name: 'credits', login: 'member', steps: [/Next expiry/] },
+    { name: 'credits-history', login: 'member', steps: [/Next expiry/, /of 12 left/] },
+    { name: 'profile', login: 'member', steps: [tapTab('Profile')] },
+    { name: 'profile-details', login: 'member', steps: [tapTab('Profile'), 'Edit details'] },
+    { name: 'profile-password', login: 'member', steps: [tapTab('Profile'), 'Change password'] },
+    { name: 'profile-email', login: 'member', steps: [tapTab('Profile'), 'Change e-mail'] },
+    {
+        name: 'state-offline',
+        login: 'member',
+        steps: [...OPEN_SLOTS, waitForText('Morning'), goOffline],
+    },
     { name: 'book', login: 'member', steps: [tapTab('Book')] },
     { name: 'book-slots', login: 'member', steps: OPEN_SLOTS },
     { name: 'book-confirm', login: 'member', steps: [...OPEN_SLOTS, /^\d\d:\d\d$/] },

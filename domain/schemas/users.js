@@ -31,10 +31,13 @@ export const profileSchema = Joi.object({
     dob: allowBlank(dobField),
 });
 
-export const onboardingSchema = Joi.object({
+export const memberDetailsSchema = Joi.object({
     name: nameField.required(),
     dob: dobField.required(),
     phone: phoneField.required(),
+});
+
+export const onboardingSchema = memberDetailsSchema.keys({
     declarationAccepted: Joi.boolean().valid(true).required(),
     declarationText: Joi.string(),
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import GymProvider from '../components/app/GymProvider';
 import QueryProvider from '../components/app/QueryProvider';
 import { useRestoredAuth } from '../src/hooks/auth';
+import { useConnectivity } from '../src/hooks/useConnectivity';
 import { startClock } from '../src/store/clockStore';
 import { useThemedStyles } from '../src/theme';
 import NavigationFrame from './NavigationFrame';
@@ -13,6 +14,7 @@ import { SIGNED_OUT_SCREENS } from './sharedRoutes';
 const AppNavigator = () => {
     const styles = useThemedStyles(createStyles);
     const { isRestoring, userId, role } = useRestoredAuth();
+    useConnectivity();
     useEffect(startClock, []);
 
     if (isRestoring) {

@@ -1,7 +1,14 @@
+import CreditsScreen from '../screens/member/CreditsScreen';
+import MemberHomeScreen from '../screens/member/MemberHomeScreen';
+import MembershipCardScreen from '../screens/member/MembershipCardScreen';
 import MySessionsScreen from '../screens/member/MySessionsScreen';
+import OnboardingDeclarationScreen from '../screens/member/OnboardingDeclarationScreen';
+import OnboardingDetailsScreen from '../screens/member/OnboardingDetailsScreen';
+import OnboardingPhotoScreen from '../screens/member/OnboardingPhotoScreen';
 import { SHARED_SCREENS } from './sharedRoutes';
 
 export const MEMBER_TABS = [
+    { screen: 'Home', icon: 'home-outline' },
     { screen: 'Book', icon: 'calendar-plus-outline' },
     { screen: 'Sessions', icon: 'calendar-check-outline' },
     { screen: 'Profile', icon: 'account-circle-outline' },
@@ -9,5 +16,14 @@ export const MEMBER_TABS = [
 
 export const MEMBER_SCREENS = {
     ...SHARED_SCREENS,
+    Home: MemberHomeScreen,
+    MembershipCard: MembershipCardScreen,
+    Credits: CreditsScreen,
     Sessions: MySessionsScreen,
+};
+
+export const ONBOARDING_SCREENS = {
+    OnboardingDetails: OnboardingDetailsScreen,
+    OnboardingPhoto: OnboardingPhotoScreen,
+    OnboardingDeclaration: OnboardingDeclarationScreen,
 };

@@ -1,6 +1,11 @@
+import BatchHistoryScreen from '../screens/BatchHistoryScreen';
 import BookingScreen from '../screens/BookingScreen';
 import BookScreen from '../screens/BookScreen';
+import ChangeEmailScreen from '../screens/ChangeEmailScreen';
+import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import ChooseTimeScreen from '../screens/ChooseTimeScreen';
+import ConfirmEmailScreen from '../screens/ConfirmEmailScreen';
+import EditProfileScreen from '../screens/EditProfileScreen';
 import ProfileScreen from '../screens/ProfileScreen';
 import RequestCodeScreen from '../screens/RequestCodeScreen';
 import SetPasswordScreen from '../screens/SetPasswordScreen';
@@ -16,5 +21,10 @@ export const SHARED_SCREENS = {
     Book: BookScreen,
     ChooseTime: ChooseTimeScreen,
     Booking: BookingScreen,
+    BatchHistory: BatchHistoryScreen,
     Profile: ProfileScreen,
+    EditProfile: EditProfileScreen,
+    ChangePassword: ChangePasswordScreen,
+    ChangeEmail: ChangeEmailScreen,
+    ConfirmEmail: ConfirmEmailScreen,
 };

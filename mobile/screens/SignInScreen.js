@@ -11,6 +11,7 @@ import AppButton from '../components/ui/AppButton';
 import AppText from '../components/ui/AppText';
 import Column from '../components/ui/Column';
 import KettlebellMark from '../components/ui/KettlebellMark';
+import OfflineBanner from '../components/ui/OfflineBanner';
 import { useSignIn } from '../src/hooks/auth';
 import { useApiForm } from '../src/hooks/useApiForm';
 import { useThemedStyles } from '../src/theme';
@@ -30,6 +31,7 @@ const SignInScreen = ({ navigation }) => {
 
     return (
         <SafeAreaView edges={['top']} style={styles.screen}>
+            <OfflineBanner />
             <FormScrollView form={form}>
                 <Column gap={4} align="center" style={styles.brand}>
                     <View style={styles.mark}>

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
-import { createApiError } from './support/fakeBackend';
+import { createApiError, throwTimeout } from './support/fakeBackend';
 import { BOOKING, MEMBER, SLOT } from './support/records';
-import { renderApp, tapButton, tapTab } from './support/renderApp';
+import { advanceTime, renderApp, tapButton, tapTab } from './support/renderApp';
 
 const NEW_BOOKING = { ...BOOKING, ...SLOT };
 
@@ -51,4 +51,20 @@ test('a double tap sends one request', async () => {
 
     await screen.findByText('Session booked');
     expect(backend.getRequests('POST /bookings')).toHaveLength(1);
+});
+
+test('a retry after a timeout reuses the idempotency key', async () => {
+    const { backend } = await openConfirmSheet({ 'POST /bookings': throwTimeout });
+    await tapButton('Confirm booking');
+    backend.setResponse('POST /bookings', NEW_BOOKING);
+    await advanceTime(1000);
+
+    await tapButton('Confirm booking');
+
+    await screen.findByText('Session booked');
+    const [firstKey, secondKey] = backend
+        .getRequests('POST /bookings')
+        .map(request => request.headers['Idempotency-Key']);
+    expect(firstKey).toHaveLength(36);
+    expect(secondKey).toBe(firstKey);
 });

@@ -20,7 +20,7 @@ const listTabNames = async () =>
     );
 
 test.each([
-    [MEMBER, ['Book', 'Sessions', 'Profile']],
+    [MEMBER, ['Home', 'Book', 'Sessions', 'Profile']],
     [STAFF, ['Profile']],
 ])('sign-in opens the tabs of the role (%#)', async (user, expectedTabNames) => {
     await renderApp(null, createSignInResponses(user));

@@ -9,6 +9,7 @@ import { GymContext } from '../../src/hooks/useGym';
 import { useIsOffline } from '../../src/store/connectionStore';
 import { createGymTimeFormatter } from '../../src/utils/formatting';
 import AppButton from '../ui/AppButton';
+import OfflineBanner from '../ui/OfflineBanner';
 import QueryContent from '../ui/QueryContent';
 import ScrollContent from '../ui/ScrollContent';
 import DialogHost from './DialogHost';
@@ -36,6 +37,7 @@ const GymProvider = ({ children }) => {
     const missingQuery = user ? settingsQuery : profileQuery;
     return (
         <SafeAreaView style={styles.screen}>
+            <OfflineBanner />
             <ScrollContent>
                 <QueryContent query={missingQuery} />
                 {(isOffline || missingQuery.isError) && (

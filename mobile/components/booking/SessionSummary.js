@@ -27,14 +27,17 @@ const SessionSummary = ({ session }) => {
                 }
                 title={getSessionTitle(session)}
                 subtitle={getSessionSubtitle(session, t)}
-                trailing={session.status && <BookingStatusPill status={session.status} />}
             />
             <Divider />
             <DetailRow
                 icon="calendar-outline"
                 text={formatDate(gymTime.toDate(session.start), 'dddd D MMMM YYYY')}
             />
-            <DetailRow icon="clock-outline" text={gymTime.formatTimeRange(session)} />
+            <DetailRow
+                icon="clock-outline"
+                text={gymTime.formatTimeRange(session)}
+                trailing={session.status && <BookingStatusPill status={session.status} />}
+            />
         </Column>
     );
 };

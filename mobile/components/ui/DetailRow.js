@@ -3,7 +3,7 @@ import Column from './Column';
 import Icon from './Icon';
 import Row from './Row';
 
-const DetailRow = ({ icon, text, caption }) => (
+const DetailRow = ({ icon, text, caption, trailing }) => (
     <Row align="flex-start">
         <Icon name={icon} />
         <Column gap={0} fill>
@@ -14,6 +14,7 @@ const DetailRow = ({ icon, text, caption }) => (
                 </AppText>
             ) : null}
         </Column>
+        {trailing}
     </Row>
 );
 

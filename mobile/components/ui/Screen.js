@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../src/theme';
 import HeaderBar from './HeaderBar';
+import OfflineBanner from './OfflineBanner';
 
 /** @param {{action?: {icon: string, label: string, onPress: Function} | false}} props */
 const Screen = ({ title, subtitle, action, children }) => {
@@ -9,6 +10,7 @@ const Screen = ({ title, subtitle, action, children }) => {
     return (
         <View style={styles.screen}>
             <HeaderBar title={title} subtitle={subtitle} action={action} />
+            <OfflineBanner />
             {children}
         </View>
     );

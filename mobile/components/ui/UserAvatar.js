@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTintStyle } from '../../src/theme';
 import { getInitials } from '../../src/utils/formatting';
+import ApiPhoto from './ApiPhoto';
 import AppText from './AppText';
 
 const TONES = ['primary', 'info', 'success', 'warning', 'error'];
@@ -23,6 +24,7 @@ const UserAvatar = ({ user, size = 48 }) => {
                 style={{ fontSize: size * 0.36, lineHeight: size / 2 }}>
                 {getInitials(user.name)}
             </AppText>
+            {user.photoUrl ? <ApiPhoto url={user.photoUrl} /> : null}
         </View>
     );
 };

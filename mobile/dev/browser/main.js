@@ -1,12 +1,16 @@
 import { AppRegistry } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import App from '../../App';
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { fileInputPhotoPicker } from './fileInputPhotoPicker';
 import { localStorageCredentialStore } from './localStorageCredentialStore';
 
 /** @type {import('../../src/services').Services} */
 const browserServices = {
     apiUrl: `${window.location.origin}/api`,
     credentialStore: localStorageCredentialStore,
+    photoPicker: fileInputPhotoPicker,
+    DateTimePicker: BrowserDateTimePicker,
 };
 
 const Root = () => <App services={browserServices} />;

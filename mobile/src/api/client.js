@@ -39,3 +39,11 @@ export const createRecord = (path, body, { idempotencyKey, ...options }) =>
         ...options,
         headers: { ...options.headers, 'Idempotency-Key': idempotencyKey },
     });
+
+export const PHOTO_TIMEOUT_MS = 180000;
+
+/** axios would otherwise label the body as a URL-encoded form, which Android refuses to send. */
+export const MULTIPART_OPTIONS = {
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: PHOTO_TIMEOUT_MS,
+};

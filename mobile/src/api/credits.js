@@ -1,3 +1,6 @@
-import { fetchItems } from './client';
+import { apiClient, fetchItems } from './client';
 
 export const fetchCreditBatches = params => fetchItems('/credits', params);
+
+export const fetchLedger = ({ id, page }) =>
+    apiClient.get(`/credits/${id}/ledger`, { params: { page } });

@@ -1,5 +1,5 @@
-import { fetchCreditBatches } from '../api/credits';
-import { useApiQuery } from './useApiQuery';
+import { fetchCreditBatches, fetchLedger } from '../api/credits';
+import { useApiQuery, usePagedQuery } from './useApiQuery';
 
 /** @param {string} [memberId] Omitted for the signed-in member. */
 export const useCreditBatches = memberId =>
@@ -8,4 +8,12 @@ export const useCreditBatches = memberId =>
         request: fetchCreditBatches,
         params: { memberId },
         persistence: memberId ? 'recent' : 'always',
+    });
+
+export const useLedger = id =>
+    usePagedQuery({
+        resource: 'ledger',
+        request: fetchLedger,
+        params: { id },
+        persistence: 'recent',
     });

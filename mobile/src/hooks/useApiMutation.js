@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { useIsOffline } from '../store/connectionStore';
 import { displayToast } from '../store/feedbackStore';
-import { invalidateChange } from '../sync/invalidation';
+import { invalidateChanges } from '../sync/invalidation';
 import { describeError } from '../utils/requestError';
 
 /**
@@ -59,7 +59,12 @@ export const useApiMutation = ({ request, changes = [], successKey, updateCache 
             }
         },
         // After a failure too, because a refusal often means that the screen was out of date.
-        onSettled: () => changes.forEach(change => invalidateChange(queryClient, change)),
+        onSettled: () => {
+            invalidateChanges(
+                queryClient,
+                changes.map(name => ({ name })),
+            );
+        },
     });
 
     const displayError = failure => displayToast(describeError(failure, t));

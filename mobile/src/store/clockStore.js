@@ -7,7 +7,7 @@ const useClockStore = create(() => ({ offsetMs: 0, now: Date.now() }));
 
 export const toServerTime = deviceTimeMs => deviceTimeMs + useClockStore.getState().offsetMs;
 
-const updateCurrentTime = () => useClockStore.setState({ now: toServerTime(Date.now()) });
+export const updateCurrentTime = () => useClockStore.setState({ now: toServerTime(Date.now()) });
 
 export const synchronizeClock = serverTimeMs => {
     useClockStore.setState({ offsetMs: serverTimeMs - Date.now() });

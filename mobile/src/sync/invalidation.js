@@ -1,18 +1,40 @@
-/** The query resources that each kind of change outdates, whether made here or on another device. */
+const SLOT_RESOURCES = ['slots', 'bookingDays'];
+const WINDOW_RESOURCES = ['groupWindows', 'windowDays'];
+
+/**
+ * The query resources that each kind of change outdates. A mutation names its changes, and the live
+ * event `<change>.changed` reports one from another device.
+ */
 const RESOURCES_BY_CHANGE = {
     booking: ['bookings', 'booking'],
-    slots: ['slots', 'bookingDays'],
-    windows: ['groupWindows', 'windowDays'],
-    credits: ['credits'],
+    slots: SLOT_RESOURCES,
+    windows: WINDOW_RESOURCES,
+    schedule: [...WINDOW_RESOURCES],
+    credits: ['credits', 'ledger'],
+    membership: ['membership'],
+    member: ['profile', 'bookings'],
+    employees: ['profile', 'providers', 'bookings', ...SLOT_RESOURCES, ...WINDOW_RESOURCES],
+    settings: ['settings', ...SLOT_RESOURCES, ...WINDOW_RESOURCES],
 };
 
 /**
- * Refetches the outdated queries that are on screen, and marks the others stale.
- * @param {keyof RESOURCES_BY_CHANGE} change
- * @param {object} [params] Limits it to the queries whose params include these.
+ * Refetches the outdated queries that are in use, and marks the others stale.
+ * @param {{name: string, providerId?: string}[]} changes `providerId` narrows it to that provider.
  */
-export const invalidateChange = (queryClient, change, params = {}) => {
-    for (const resource of RESOURCES_BY_CHANGE[change] ?? []) {
-        queryClient.invalidateQueries({ queryKey: [resource, params] });
-    }
+export const invalidateChanges = async (queryClient, changes) => {
+    const predicate = ({ queryKey: [resource, params] }) =>
+        changes.some(
+            ({ name, providerId }) =>
+                RESOURCES_BY_CHANGE[name]?.includes(resource) &&
+                (!providerId || providerId === params.providerId),
+        );
+    // A first load that is still in flight may predate the change, and invalidation would reuse it.
+    await queryClient.cancelQueries({ predicate });
+    await queryClient.invalidateQueries({ predicate });
 };
+
+/** Skips photos, because a changed photo has a new URL. */
+export const invalidateEverything = queryClient =>
+    queryClient.invalidateQueries({
+        predicate: ({ queryKey: [resource] }) => resource !== 'photo',
+    });

@@ -38,3 +38,5 @@ export const getInitials = name => {
     const namedWords = words.length > 1 ? [words[0], words.at(-1)] : words;
     return namedWords.map(word => Array.from(word)[0].toUpperCase()).join('');
 };
+
+export const formatSignedNumber = number => `${number < 0 ? '−' : '+'}${Math.abs(number)}`;

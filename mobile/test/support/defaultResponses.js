@@ -1,4 +1,13 @@
-import { BATCH, BOOKING, GROUP_WINDOW, SETTINGS, SLOT, TRAINER } from './records';
+import {
+    BATCH,
+    BOOKING,
+    GROUP_WINDOW,
+    LEDGER_ENTRY,
+    MEMBERSHIP,
+    SETTINGS,
+    SLOT,
+    TRAINER,
+} from './records';
 
 export const toList = (...items) => ({ items, hasMore: false });
 
@@ -11,6 +20,8 @@ export const DEFAULT_RESPONSES = {
     'GET /slots': toList(SLOT),
     'GET /group-windows': toList(GROUP_WINDOW),
     'GET /credits': toList(BATCH),
+    'GET /credits/:id/ledger': toList(LEDGER_ENTRY),
+    'GET /membership': { membership: MEMBERSHIP },
     'GET /bookings': toList(BOOKING),
     'GET /bookings/:id': BOOKING,
 };

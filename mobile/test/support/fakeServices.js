@@ -1,3 +1,5 @@
+import DeviceDateTimePicker from '../../src/services/device/DeviceDateTimePicker';
+
 export const createFakeCredentialStore = user => {
     let storedCredentials = user
         ? { accessToken: 'access-1', refreshToken: 'refresh-1', userId: user.id, role: user.role }
@@ -17,4 +19,6 @@ export const createFakeCredentialStore = user => {
 export const createFakeServices = user => ({
     apiUrl: 'https://gym.example.com',
     credentialStore: createFakeCredentialStore(user),
+    photoPicker: { pickPhotos: jest.fn(), openSettings: jest.fn() },
+    DateTimePicker: DeviceDateTimePicker,
 });

@@ -78,3 +78,22 @@ export const BOOKING = {
     cancelReason: null,
     updatedAt: NOW,
 };
+
+export const MEMBERSHIP = {
+    id: createId(40),
+    memberId: MEMBER.id,
+    planName: 'Annual',
+    startDate: '2027-01-01',
+    endDate: '2027-12-31',
+    status: 'active',
+};
+
+export const LEDGER_ENTRY = {
+    id: '1',
+    kind: 'grant',
+    delta: 10,
+    reason: null,
+    createdAt: NOW,
+    sessionStart: null,
+    sessionTitle: null,
+};

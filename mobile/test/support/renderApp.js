@@ -1,9 +1,12 @@
-import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import App from '../../App';
 import { useAuthStore } from '../../src/store/authStore';
 import { useConnectionStore } from '../../src/store/connectionStore';
 import { installFakeBackend } from './fakeBackend';
 import { createFakeServices } from './fakeServices';
+import { installFakeWebSocket } from './fakeWebSocket';
 
 /** Mounts the app as a new process would: only the keystore and AsyncStorage carry over. */
 export const launchApp = services => {
@@ -18,19 +21,26 @@ export const launchApp = services => {
  * @param {object} [responses] Overrides for the fake backend, by route.
  */
 export const renderApp = async (user, responses = {}, serviceOverrides = {}) => {
+    await AsyncStorage.clear();
+    AppState.addEventListener.mockClear();
+    const sockets = installFakeWebSocket();
     const backend = installFakeBackend();
     for (const [route, responder] of Object.entries({ 'GET /users/me': user, ...responses })) {
         backend.setResponse(route, responder);
     }
     const services = { ...createFakeServices(user), ...serviceOverrides };
     await launchApp(services);
-    return { backend, services };
+    return { backend, services, sockets };
 };
 
 export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 export const tap = async (role, name) => {
-    await fireEventAsync.press(await screen.findByRole(role, { name }));
+    const element = await screen.findByRole(role, { name });
+    // The handler's promise is not awaited, because it can be waiting for a dialog.
+    await act(async () => {
+        fireEvent.press(element);
+    });
     await advanceTime(0);
 };
 
@@ -40,3 +50,10 @@ export const tapTab = name => tap(/^(tab|button)$/, new RegExp(`^${name}($|, tab
 
 export const fillField = async (label, text) =>
     fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+export const emitAppState = appState =>
+    act(async () => {
+        for (const [, listener] of AppState.addEventListener.mock.calls) {
+            listener(appState);
+        }
+    });

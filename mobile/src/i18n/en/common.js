@@ -15,10 +15,16 @@ export const common = {
     discardMessage: 'What you entered hasn’t been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
+    offline: 'Offline',
+    lastSync: 'Last synced {{time}}',
+    reconnecting: 'Reconnecting…',
+    choose: 'Choose',
+    clearField: 'Clear {{label}}',
     optionalLabel: '{{label}} (optional)',
 };
 
 export const tabs = {
+    Home: 'Home',
     Book: 'Book',
     Sessions: 'Sessions',
     Profile: 'Profile',

@@ -47,5 +47,11 @@ export const validation = {
         max: 'Enter {{limit}} or less.',
     },
     code: { format: 'Enter the 8 digits from the e-mail.' },
-    password: { common: 'That password is too easy to guess. Choose another.' },
+    password: {
+        common: 'That password is too easy to guess. Choose another.',
+        wrong: 'That isn’t your current password.',
+    },
+    email: { taken: 'Someone already uses this e-mail.' },
+    phone: { invalid: 'Enter a whole phone number. Start with + for another country.' },
+    date: { future: 'Choose a date in the past.', order: 'Choose a date on or after the start.' },
 };

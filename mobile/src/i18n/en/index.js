@@ -2,4 +2,5 @@ export * from './auth';
 export * from './booking';
 export * from './common';
 export * from './errors';
+export * from './membership';
 export * from './profile';

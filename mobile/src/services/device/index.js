@@ -1,8 +1,12 @@
 import { API_URL } from '../../config';
+import DeviceDateTimePicker from './DeviceDateTimePicker';
+import { devicePhotoPicker } from './devicePhotoPicker';
 import { keychainCredentialStore } from './keychainCredentialStore';
 
 /** @type {import('..').Services} */
 export const deviceServices = {
     apiUrl: API_URL,
     credentialStore: keychainCredentialStore,
+    photoPicker: devicePhotoPicker,
+    DateTimePicker: DeviceDateTimePicker,
 };

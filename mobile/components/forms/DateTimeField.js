@@ -1,0 +1,73 @@
+import { MAX_DATE, MIN_DATE } from '@kettlebook/domain';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../src/hooks/useGym';
+import { useServices } from '../../src/services';
+import { formatDate } from '../../src/utils/formatting';
+import Column from '../ui/Column';
+import IconAction from '../ui/IconAction';
+import Row from '../ui/Row';
+import FieldFrame from './FieldFrame';
+import PickerButton from './PickerButton';
+
+const DEFAULT_TIME = '09:00';
+
+/**
+ * Holds a `YYYY-MM-DD` date or, with `mode="time"`, an `HH:mm` time; '' until one is chosen.
+ * @param {{initialValue?: string}} props Where the picker opens while the field is empty.
+ */
+const DateTimeField = ({
+    name,
+    mode = 'date',
+    initialValue,
+    minDate = MIN_DATE,
+    maxDate = MAX_DATE,
+    ...frameProps
+}) => {
+    const { t } = useTranslation();
+    const { DateTimePicker } = useServices();
+    const today = useToday();
+    const { field, fieldState } = useController({ name });
+    const [isPickerOpen, setIsPickerOpen] = useState(false);
+    const isDate = mode === 'date';
+
+    const confirmValue = value => {
+        setIsPickerOpen(false);
+        field.onChange(value);
+    };
+
+    return (
+        <FieldFrame {...frameProps} error={fieldState.error}>
+            <Row gap={4}>
+                <Column fill>
+                    <PickerButton
+                        label={frameProps.label}
+                        text={isDate && field.value ? formatDate(field.value) : field.value}
+                        icon={isDate ? 'calendar-outline' : 'clock-outline'}
+                        isInvalid={fieldState.invalid}
+                        onPress={() => setIsPickerOpen(true)}
+                    />
+                </Column>
+                {frameProps.isOptional && field.value ? (
+                    <IconAction
+                        icon="close"
+                        label={t('common.clearField', { label: frameProps.label })}
+                        onPress={() => field.onChange('')}
+                    />
+                ) : null}
+            </Row>
+            <DateTimePicker
+                mode={mode}
+                isVisible={isPickerOpen}
+                value={field.value || initialValue || (isDate ? today : DEFAULT_TIME)}
+                minDate={minDate}
+                maxDate={maxDate}
+                onConfirm={confirmValue}
+                onCancel={() => setIsPickerOpen(false)}
+            />
+        </FieldFrame>
+    );
+};
+
+export default DateTimeField;

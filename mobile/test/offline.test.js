@@ -1,0 +1,65 @@
+import { DAY_MS } from '@kettlebook/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { createApiError, throwTimeout } from './support/fakeBackend';
+import { MEMBER } from './support/records';
+import { advanceTime, launchApp, renderApp, tapButton, tapTab } from './support/renderApp';
+
+const CACHE_THROTTLE_MS = 2000;
+
+const restartOffline = async (offlineDurationMs = 0) => {
+    const app = await renderApp(MEMBER);
+    await screen.findByText('Annual');
+    await advanceTime(CACHE_THROTTLE_MS);
+    await screen.unmountAsync();
+
+    jest.setSystemTime(Date.now() + offlineDurationMs);
+    app.backend.setResponse('*', throwTimeout);
+    await launchApp(app.services);
+    await screen.findByText('Offline');
+    return app;
+};
+
+test('the card is readable after a month offline', async () => {
+    await restartOffline(30 * DAY_MS);
+
+    expect(await screen.findByText('Annual')).toBeOnTheScreen();
+    expect(screen.getByText('Last synced Mon 1 Mar, 08:00')).toBeOnTheScreen();
+});
+
+test('the card survives a second offline start', async () => {
+    const { services } = await restartOffline();
+    await advanceTime(CACHE_THROTTLE_MS);
+    await screen.unmountAsync();
+
+    await launchApp(services);
+
+    expect(await screen.findByText('Annual')).toBeOnTheScreen();
+});
+
+test('a form cannot be saved offline', async () => {
+    await restartOffline();
+
+    await tapTab('Profile');
+    await tapButton('Edit details');
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('signing out offline clears the tokens and the cache', async () => {
+    const { services } = await restartOffline();
+
+    await tapTab('Profile');
+    await tapButton('Sign out');
+    await tapButton('Sign out');
+    await advanceTime(CACHE_THROTTLE_MS);
+
+    expect(await services.credentialStore.load()).toBeNull();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('a refused refresh returns to Sign in', async () => {
+    await renderApp(MEMBER, { '*': createApiError('UNAUTHENTICATED') });
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
