@@ -13,7 +13,7 @@ const STATUS_TRANSITIONS = {
 const ATTENDANCE_STATUSES = ['attended', 'no_show'];
 
 export const BOOKING_STATUSES = Object.keys(STATUS_TRANSITIONS);
-export const BOOKING_SCOPES = ['upcoming', 'past', 'all'];
+export const BOOKING_SCOPES = ['upcoming', 'past', 'needsAction', 'all'];
 
 export const getInitialStatus = settings => (settings.autoConfirm ? 'confirmed' : 'tentative');
 

@@ -2,8 +2,9 @@ import { addDays, toEpochMs } from './gymTime.js';
 
 export const isBatchExpired = (batch, today) => batch.validUntil < today;
 
-export const isBatchUsable = (batch, date) =>
-    batch.remaining > 0 && batch.validFrom <= date && date <= batch.validUntil;
+export const isBatchValidOn = (batch, date) => batch.validFrom <= date && date <= batch.validUntil;
+
+export const isBatchUsable = (batch, date) => batch.remaining > 0 && isBatchValidOn(batch, date);
 
 // The tie-breakers make the app's preview and the server's charge select the same batch.
 const compareByExpiry = (first, second) =>

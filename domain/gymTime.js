@@ -11,6 +11,7 @@ export const DATE_FORMAT = 'YYYY-MM-DD';
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 // UTC has no daylight saving, so calendar arithmetic is independent of the process timezone.
 const parseDate = date => moment.utc(Date.parse(date));
@@ -19,9 +20,12 @@ export const toEpochMs = instant => new Date(instant).getTime();
 
 export const addMilliseconds = (instant, durationMs) => new Date(toEpochMs(instant) + durationMs);
 
+/** @param {string} pattern A moment format string. */
+export const formatInstant = (instant, timezone, pattern) =>
+    moment.tz(toEpochMs(instant), timezone).format(pattern);
+
 /** @returns {CalendarDate} The date in `timezone` at `instant`. */
-export const toGymDate = (instant, timezone) =>
-    moment.tz(toEpochMs(instant), timezone).format(DATE_FORMAT);
+export const toGymDate = (instant, timezone) => formatInstant(instant, timezone, DATE_FORMAT);
 
 /**
  * A time that daylight saving skips moves forward; a repeated one resolves to its first occurrence.
@@ -41,6 +45,23 @@ export const getWeekday = date => parseDate(date).day();
 
 export const listDates = (firstDate, dayCount) =>
     Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+
+/** The number of dates from `firstDate` to `lastDate`, both included. */
+export const countDays = (firstDate, lastDate) =>
+    parseDate(lastDate).diff(parseDate(firstDate), 'days') + 1;
+
+export const getLaterDate = (firstDate, secondDate) =>
+    firstDate > secondDate ? firstDate : secondDate;
+
+/** Monday to Sunday of the week that contains `date`. */
+export const listWeekDates = date =>
+    listDates(parseDate(date).startOf('isoWeek').format(DATE_FORMAT), DAYS_PER_WEEK);
+
+/** Repeats at the same local time, so the UTC time follows daylight saving. */
+export const listWeeklyInstants = (firstInstant, weekCount, timezone) =>
+    Array.from({ length: weekCount }, (_, index) =>
+        moment.tz(toEpochMs(firstInstant), timezone).add(index, 'weeks').toDate(),
+    );
 
 /** @returns {Interval} From the start of `firstDate` to the end of `lastDate` in `timezone`. */
 export const getDateRangeInterval = (firstDate, lastDate, timezone) => ({

@@ -11,6 +11,7 @@ export * from './schemas/common.js';
 export * from './schemas/credits.js';
 export * from './schemas/fieldErrors.js';
 export * from './schemas/fields.js';
+export * from './schemas/groupWindows.js';
 export * from './schemas/memberships.js';
 export * from './schemas/photos.js';
 export * from './schemas/schedule.js';

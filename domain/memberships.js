@@ -3,13 +3,27 @@
 const includesDate = (membership, date) =>
     membership.startDate <= date && date <= membership.endDate;
 
-/** @returns {MembershipStatus} Expiry is derived from `date`, so no job has to store it. */
+/** True if a dated freeze covers `date` or starts after it. */
+export const hasUnfinishedDatedFreeze = (membership, date) =>
+    Boolean(membership.freezeEndDate) && membership.freezeEndDate >= date;
+
+/** @returns {MembershipStatus} Derived from `date`, so no job has to start or end a status. */
 export const getMembershipStatus = (membership, date) => {
-    if (membership.status !== 'cancelled' && membership.endDate < date) {
+    if (membership.status === 'cancelled') {
+        return 'cancelled';
+    }
+    if (membership.endDate < date) {
         return 'expired';
+    }
+    if (hasUnfinishedDatedFreeze(membership, date) && membership.freezeStartDate <= date) {
+        return 'frozen';
     }
     return membership.status;
 };
+
+export const canFreezeMembership = (membership, today) =>
+    getMembershipStatus(membership, today) === 'active' &&
+    !hasUnfinishedDatedFreeze(membership, today);
 
 export const hasActiveMembership = (memberships, date) =>
     memberships.some(

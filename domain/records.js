@@ -51,6 +51,9 @@
  * @property {CalendarDate} endDate Inclusive.
  * @property {import('./memberships.js').MembershipStatus} status
  * @property {?string} [notes] Returned to employees only.
+ * @property {?CalendarDate} freezeStartDate
+ * @property {?CalendarDate} freezeEndDate Inclusive.
+ * @property {number} version Sent back with an edit, which is refused if it is not current.
  */
 
 /**
@@ -94,6 +97,7 @@
  * @property {number} capacity
  * @property {number} bookedCount
  * @property {boolean} cancelled
+ * @property {?string} seriesId Shared by the windows of one weekly series.
  * @property {boolean} suspended Its provider is away or inactive, or the gym is closed.
  */
 

@@ -10,3 +10,5 @@ export const isMember = user => user.role === 'member';
 export const isProvider = user => PROVIDER_ROLES.includes(user.role);
 export const isClinician = user => CLINICAL_ROLES.includes(user.role);
 export const isGeneralStaff = user => user.role === 'staff';
+
+export const canBeInvited = user => Boolean(user.email) && user.active && !user.hasPassword;

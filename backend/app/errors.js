@@ -15,10 +15,16 @@ export class ApiError extends Error {
 }
 
 /** An error in one field that its schema cannot detect, because it depends on stored data. */
-export const createFieldError = ({ code = 'INVALID_INPUT', field, type, message, limit }) => {
+export const createFieldError = ({
+    code = 'INVALID_INPUT',
+    field,
+    type,
+    message,
+    ...parameters
+}) => {
     const fieldMessage = `"${field}" ${message}`;
     return new ApiError(code, fieldMessage, {
-        fields: { [field]: { type, message: fieldMessage, limit } },
+        fields: { [field]: { type, message: fieldMessage, ...parameters } },
     });
 };
 

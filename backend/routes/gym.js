@@ -1,4 +1,5 @@
-import { ALL_ROLES, emptySchema, settingsSchema } from '@kettlebook/domain';
+import { ALL_ROLES, EMPLOYEE_ROLES, emptySchema, settingsSchema } from '@kettlebook/domain';
+import { getDashboard, getSetupProgress } from '../app/controllers/dashboard.js';
 import { checkHealth } from '../app/controllers/health.js';
 import { editSettings, getSettings } from '../app/controllers/settings.js';
 
@@ -23,5 +24,19 @@ export const gymRoutes = [
         roles: ['staff'],
         schema: settingsSchema,
         controller: editSettings,
+    },
+    {
+        method: 'GET',
+        path: '/dashboard',
+        roles: EMPLOYEE_ROLES,
+        schema: emptySchema,
+        controller: getDashboard,
+    },
+    {
+        method: 'GET',
+        path: '/setup-progress',
+        roles: ['staff'],
+        schema: emptySchema,
+        controller: getSetupProgress,
     },
 ];

@@ -1,5 +1,6 @@
 import { authRoutes } from './auth.js';
 import { bookingRoutes } from './bookings.js';
+import { groupWindowRoutes } from './groupWindows.js';
 import { gymRoutes } from './gym.js';
 import { membershipRoutes } from './memberships.js';
 import { profileRoutes } from './profile.js';
@@ -30,6 +31,7 @@ import { userRoutes } from './users.js';
 export const routes = [
     ...bookingRoutes,
     ...scheduleRoutes,
+    ...groupWindowRoutes,
     ...membershipRoutes,
     // Before userRoutes, whose /users/:id would match /users/me.
     ...profileRoutes,

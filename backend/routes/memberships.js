@@ -1,18 +1,25 @@
 import {
     ALL_ROLES,
+    adjustCreditBatchSchema,
     createCreditBatchSchema,
     createMembershipSchema,
+    editMembershipSchema,
+    freezeMembershipSchema,
     idPageSchema,
     memberScopeSchema,
+    membershipChangeSchema,
 } from '@kettlebook/domain';
 import {
+    adjustCreditBatch,
     createCreditBatch,
     getCreditBatch,
     listCreditBatches,
     listLedgerEntries,
 } from '../app/controllers/credits.js';
+import { freezeMembership, unfreezeMembership } from '../app/controllers/membershipFreezes.js';
 import {
     createMembership,
+    editMembership,
     getCurrentMembership,
     getMembership,
 } from '../app/controllers/memberships.js';
@@ -54,5 +61,34 @@ export const membershipRoutes = [
         roles: ALL_ROLES,
         schema: idPageSchema,
         controller: listLedgerEntries,
+    },
+    {
+        method: 'POST',
+        path: '/credits/:id/adjustments',
+        roles: ['staff'],
+        schema: adjustCreditBatchSchema,
+        controller: adjustCreditBatch,
+        readCreated: getCreditBatch,
+    },
+    {
+        method: 'PATCH',
+        path: '/memberships/:id',
+        roles: ['staff'],
+        schema: editMembershipSchema,
+        controller: editMembership,
+    },
+    {
+        method: 'POST',
+        path: '/memberships/:id/freeze',
+        roles: ['staff'],
+        schema: freezeMembershipSchema,
+        controller: freezeMembership,
+    },
+    {
+        method: 'POST',
+        path: '/memberships/:id/unfreeze',
+        roles: ['staff'],
+        schema: membershipChangeSchema,
+        controller: unfreezeMembership,
     },
 ];

@@ -3,23 +3,20 @@ import {
     EMPLOYEE_ROLES,
     availabilitySchema,
     bookingDaysQuerySchema,
-    cancelGroupWindowSchema,
-    createGroupWindowSchema,
     emptySchema,
-    groupWindowsQuerySchema,
     idSchema,
+    pageSchema,
     slotsQuerySchema,
     timeOffSchema,
 } from '@kettlebook/domain';
-import {
-    cancelGroupWindow,
-    createGroupWindow,
-    getGroupWindow,
-    listGroupWindows,
-} from '../app/controllers/groupWindows.js';
 import { getAvailability, listProviders, setAvailability } from '../app/controllers/providers.js';
 import { listBookingDays, listFreeSlots } from '../app/controllers/slots.js';
-import { createTimeOff, getTimeOff } from '../app/controllers/timeOff.js';
+import {
+    createTimeOff,
+    getTimeOff,
+    listTimeOff,
+    removeTimeOff,
+} from '../app/controllers/timeOff.js';
 
 export const scheduleRoutes = [
     {
@@ -58,6 +55,13 @@ export const scheduleRoutes = [
         controller: setAvailability,
     },
     {
+        method: 'GET',
+        path: '/time-off',
+        roles: EMPLOYEE_ROLES,
+        schema: pageSchema,
+        controller: listTimeOff,
+    },
+    {
         method: 'POST',
         path: '/time-off',
         roles: EMPLOYEE_ROLES,
@@ -66,32 +70,10 @@ export const scheduleRoutes = [
         readCreated: getTimeOff,
     },
     {
-        method: 'GET',
-        path: '/group-windows',
-        roles: ALL_ROLES,
-        schema: groupWindowsQuerySchema,
-        controller: listGroupWindows,
-    },
-    {
-        method: 'POST',
-        path: '/group-windows',
-        roles: ['staff'],
-        schema: createGroupWindowSchema,
-        controller: createGroupWindow,
-        readCreated: getGroupWindow,
-    },
-    {
-        method: 'GET',
-        path: '/group-windows/:id',
-        roles: ALL_ROLES,
-        schema: idSchema,
-        controller: getGroupWindow,
-    },
-    {
-        method: 'POST',
-        path: '/group-windows/:id/cancel',
+        method: 'DELETE',
+        path: '/time-off/:id',
         roles: EMPLOYEE_ROLES,
-        schema: cancelGroupWindowSchema,
-        controller: cancelGroupWindow,
+        schema: idSchema,
+        controller: removeTimeOff,
     },
 ];

@@ -1,5 +1,19 @@
-import { createUserSchema, idSchema, updateUserSchema } from '@kettlebook/domain';
-import { createUser, editUser, getUser } from '../app/controllers/users.js';
+import {
+    EMPLOYEE_ROLES,
+    clientsQuerySchema,
+    createUserSchema,
+    emptySchema,
+    idSchema,
+    updateUserSchema,
+} from '@kettlebook/domain';
+import { getClient, listClients } from '../app/controllers/clients.js';
+import {
+    createUser,
+    editUser,
+    getUser,
+    listEmployees,
+    resendInvitation,
+} from '../app/controllers/users.js';
 
 export const userRoutes = [
     {
@@ -23,5 +37,33 @@ export const userRoutes = [
         roles: ['staff'],
         schema: updateUserSchema,
         controller: editUser,
+    },
+    {
+        method: 'POST',
+        path: '/users/:id/invitation',
+        roles: ['staff'],
+        schema: idSchema,
+        controller: resendInvitation,
+    },
+    {
+        method: 'GET',
+        path: '/employees',
+        roles: ['staff'],
+        schema: emptySchema,
+        controller: listEmployees,
+    },
+    {
+        method: 'GET',
+        path: '/clients',
+        roles: EMPLOYEE_ROLES,
+        schema: clientsQuerySchema,
+        controller: listClients,
+    },
+    {
+        method: 'GET',
+        path: '/clients/:id',
+        roles: EMPLOYEE_ROLES,
+        schema: idSchema,
+        controller: getClient,
     },
 ];

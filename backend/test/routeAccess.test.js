@@ -51,6 +51,20 @@ const EXPECTED_CALLERS_BY_ROUTE = {
     'GET /credits/:id/ledger': SIGNED_IN,
     'GET /membership': SIGNED_IN,
     'POST /memberships': STAFF,
+    'PATCH /memberships/:id': STAFF,
+    'POST /memberships/:id/freeze': STAFF,
+    'POST /memberships/:id/unfreeze': STAFF,
+    'POST /credits/:id/adjustments': STAFF,
+    'GET /time-off': EMPLOYEES,
+    'DELETE /time-off/:id': EMPLOYEES,
+    'PATCH /group-windows/:id': STAFF,
+    'POST /group-windows/:id/roster-status': EMPLOYEES,
+    'POST /users/:id/invitation': STAFF,
+    'GET /employees': STAFF,
+    'GET /clients': EMPLOYEES,
+    'GET /clients/:id': EMPLOYEES,
+    'GET /dashboard': EMPLOYEES,
+    'GET /setup-progress': STAFF,
 };
 
 // No request reaches a controller, so the tests share one set of users.

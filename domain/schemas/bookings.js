@@ -24,6 +24,8 @@ export const bookingsQuerySchema = memberScopeSchema.keys({
         .default('all'),
     date: dateField,
     status: statusField,
+    type: Joi.string().valid('trainer', 'group'),
+    groupWindowId: idField,
     page: pageField,
 });
 

@@ -8,4 +8,6 @@ export const idSchema = Joi.object({ id: idField.required() });
 /** Members omit `memberId`; employees must send it. */
 export const memberScopeSchema = Joi.object({ memberId: idField });
 
+export const pageSchema = Joi.object({ page: pageField });
+
 export const idPageSchema = idSchema.keys({ page: pageField });

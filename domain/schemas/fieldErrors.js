@@ -3,6 +3,7 @@
  * @property {string} type A stable identifier such as `string.max`, which the app translates.
  * @property {string} message A technical description, never shown in the app.
  * @property {number} [limit] The bound that the value violates.
+ * @property {string} [date] The date on which a conflict occurs.
  */
 
 /**

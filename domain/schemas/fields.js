@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import moment from 'moment-timezone';
-import { DATE_FORMAT } from '../gymTime.js';
+import { DATE_FORMAT, countDays } from '../gymTime.js';
 
 /**
  * Pass as Joi's `context` option when a schema includes a phone number or a date of birth.
@@ -49,6 +49,8 @@ export const idField = Joi.string().lowercase().guid({ separator: '-', wrapper: 
 
 export const pageField = Joi.number().integer().min(1).max(MAX_PAGE).default(1);
 
+export const versionField = Joi.number().integer().min(1);
+
 export const emailField = createTextField(254).lowercase().email({ tlds: false });
 
 export const currentPasswordField = Joi.string().max(MAX_PASSWORD_LENGTH);
@@ -75,13 +77,23 @@ export const dateField = addRule(Joi.string().trim(), {
 });
 
 /** The inclusive end of a date range that starts at the sibling field `startKey`. */
-export const createEndDateField = startKey =>
-    addRule(dateField, {
-        type: 'date.order',
-        message: `must not be before "${startKey}"`,
-        isValid: (value, { siblings }) =>
-            typeof siblings[startKey] !== 'string' || siblings[startKey] <= value,
-    });
+export const createEndDateField = (startKey, maxDayCount = Infinity) =>
+    dateField
+        .custom((endDate, helpers) => {
+            const startDate = helpers.state.ancestors[0][startKey];
+            // NaN if either date is invalid, which that field reports itself.
+            const dayCount = typeof startDate === 'string' ? countDays(startDate, endDate) : NaN;
+            if (dayCount < 1) {
+                return helpers.error('date.order');
+            }
+            return dayCount > maxDayCount
+                ? helpers.error('date.range', { limit: maxDayCount })
+                : endDate;
+        })
+        .messages({
+            'date.order': `{{#label}} must not be before "${startKey}"`,
+            'date.range': `{{#label}} must be within {{#limit}} days of "${startKey}"`,
+        });
 
 /** Converts to a Date. The offset is required, because the process timezone is not the gym's. */
 export const instantField = Joi.string()

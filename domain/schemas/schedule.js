@@ -4,17 +4,21 @@ import { idSchema } from './common.js';
 import {
     addRule,
     affectedField,
-    createTextField,
     dateField,
     endInstantField,
     idField,
     instantField,
-    reasonField,
     timeOfDayField,
 } from './fields.js';
 
 const MAX_RULE_COUNT = 70;
-const MAX_CAPACITY = 10000;
+
+export const endTimeField = addRule(timeOfDayField, {
+    type: 'time.order',
+    message: 'must be after "startTime"; split hours that cross midnight into two rules',
+    isValid: (value, { siblings }) =>
+        typeof siblings.startTime !== 'string' || siblings.startTime < value,
+});
 
 export const availabilityRuleSchema = Joi.object({
     // Ignored, so that a client can send back the rules that it read.
@@ -22,12 +26,7 @@ export const availabilityRuleSchema = Joi.object({
     providerId: Joi.any().strip(),
     weekday: Joi.number().integer().min(0).max(6).required(),
     startTime: timeOfDayField.required(),
-    endTime: addRule(timeOfDayField, {
-        type: 'time.order',
-        message: 'must be after "startTime"; split hours that cross midnight into two rules',
-        isValid: (value, { siblings }) =>
-            typeof siblings.startTime !== 'string' || siblings.startTime < value,
-    }).required(),
+    endTime: endTimeField.required(),
     slotMinutes: Joi.number()
         .valid(...SLOT_DURATIONS_MINUTES)
         .required(),
@@ -38,16 +37,17 @@ const hasRuleOverlap = (first, second) =>
     first.startTime < second.endTime &&
     second.startTime < first.endTime;
 
+export const hasOverlappingRules = rules =>
+    rules.some((rule, index) =>
+        rules.slice(0, index).some(earlierRule => hasRuleOverlap(rule, earlierRule)),
+    );
+
 const rulesField = addRule(Joi.array().max(MAX_RULE_COUNT).items(availabilityRuleSchema), {
     type: 'rules.overlap',
     message: 'must not contain two rules that overlap on the same weekday',
-    isValid: rules => {
-        // Joi runs this rule even if an item is malformed; that item has its own error.
-        const validRules = rules.filter(rule => !availabilityRuleSchema.validate(rule).error);
-        return validRules.every((rule, index) =>
-            validRules.slice(0, index).every(earlierRule => !hasRuleOverlap(rule, earlierRule)),
-        );
-    },
+    // Joi runs this rule even if an item is malformed; that item has its own error.
+    isValid: rules =>
+        !hasOverlappingRules(rules.filter(rule => !availabilityRuleSchema.validate(rule).error)),
 });
 
 export const availabilitySchema = idSchema.keys({
@@ -62,21 +62,12 @@ export const slotsQuerySchema = Joi.object({
 
 export const bookingDaysQuerySchema = Joi.object({ providerId: idField, from: dateField });
 
-const providerIntervalFields = {
+export const intervalSchema = Joi.object({
     start: instantField.required(),
     end: endInstantField.required(),
-    providerId: idField.allow(null).default(null),
-    affected: affectedField,
-};
-
-export const timeOffSchema = Joi.object(providerIntervalFields);
-
-export const groupWindowsQuerySchema = Joi.object({ date: dateField.required() });
-
-export const createGroupWindowSchema = Joi.object({
-    title: createTextField(100).required(),
-    capacity: Joi.number().integer().min(1).max(MAX_CAPACITY).required(),
-    ...providerIntervalFields,
 });
 
-export const cancelGroupWindowSchema = idSchema.keys({ reason: reasonField.required() });
+export const timeOffSchema = intervalSchema.keys({
+    providerId: idField.allow(null).default(null),
+    affected: affectedField,
+});

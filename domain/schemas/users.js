@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { ALL_ROLES } from '../roles.js';
-import { idSchema } from './common.js';
+import { idSchema, pageSchema } from './common.js';
 import {
     addRule,
     affectedField,
@@ -56,4 +56,8 @@ export const updateUserSchema = idSchema.keys({
     ...optionalUserFields,
     active: Joi.boolean(),
     affected: affectedField,
+});
+
+export const clientsQuerySchema = pageSchema.keys({
+    q: createTextField(100).allow('').default(''),
 });

@@ -5,11 +5,11 @@ import {
     isMember,
 } from '@kettlebook/domain';
 import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
-import { publishBookingChange } from '../live/events.js';
-import { findBooking, findBookingPage, updateBookingStatus } from '../models/bookings.js';
+import { findBooking, findBookingPage } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { cancelOpenBooking } from '../services/bookingCancellation.js';
 import { bookSession } from '../services/bookingCreation.js';
+import { applyBookingStatus } from '../services/bookingStatus.js';
 import { requireGroupWindow } from '../services/groupWindows.js';
 import {
     authorizeBookingAccess,
@@ -25,13 +25,13 @@ export const getBooking = async ({ id }, context) => {
     return booking;
 };
 
-export const listBookings = async ({ scope, date, status, memberId, page }, context) => {
+export const listBookings = async ({ scope, date, memberId, page, ...columnFilters }, context) => {
     const { db, caller, settings, now } = context;
     const isAboutMember = memberId || isMember(caller);
     const filter = {
         memberId: isAboutMember ? await authorizeMemberAccess(memberId, context) : undefined,
         providerId: getProviderScope(caller),
-        status,
+        ...columnFilters,
         startsWithin: date && getDateRangeInterval(date, date, settings.timezone),
     };
     return findBookingPage(db, {
@@ -99,12 +99,10 @@ export const cancelBooking = async ({ id, reason, restoreCredit }, context) => {
 };
 
 export const changeBookingStatus = async ({ id, status }, context) => {
-    const { db, now } = context;
     const booking = await lockBooking(id, context);
-    const errorCode = getStatusChangeError(booking, status, now);
+    const errorCode = getStatusChangeError(booking, status, context.now);
     if (errorCode) {
         throw createTransitionError(errorCode, booking, status);
     }
-    publishBookingChange(booking, context);
-    return updateBookingStatus(db, { id, status, now });
+    return applyBookingStatus({ booking, status }, context);
 };

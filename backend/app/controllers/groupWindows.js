@@ -1,17 +1,36 @@
-import { getDateRangeInterval, hasStarted, isMember } from '@kettlebook/domain';
-import { ApiError, createFieldError, requireRecord } from '../errors.js';
+import { randomUUID } from 'node:crypto';
+import {
+    DAYS_PER_WEEK,
+    DAY_MS,
+    addMilliseconds,
+    countDays,
+    getDateRangeInterval,
+    getStatusChangeError,
+    isMember,
+    listWeeklyInstants,
+    toGymDate,
+} from '@kettlebook/domain';
+import { createFieldError } from '../errors.js';
 import { publishScheduleChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
 import {
+    findFollowingWindows,
     findGroupWindows,
     insertGroupWindow,
-    markGroupWindowCancelled,
+    updateGroupWindow,
 } from '../models/groupWindows.js';
-import { findProviderSchedule } from '../models/providerSchedules.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
-import { cancelOpenBooking, resolveAffectedBookings } from '../services/bookingCancellation.js';
-import { requireGroupWindow } from '../services/groupWindows.js';
+import { cancelOpenBooking } from '../services/bookingCancellation.js';
+import { applyBookingStatus } from '../services/bookingStatus.js';
+import {
+    checkStartsInFuture,
+    lockGroupWindow,
+    requireGroupWindow,
+    reserveWindowIntervals,
+} from '../services/groupWindows.js';
 import { authorizeScheduleAccess } from '../services/permissions.js';
+
+const MAX_SERIES_WEEKS = 53;
 
 export const getGroupWindow = ({ id }, context) => requireGroupWindow(id, context);
 
@@ -25,67 +44,68 @@ export const listGroupWindows = async ({ date }, { db, caller, settings }) => {
     };
 };
 
-const reserveProviderTime = async ({ providerId, start, end, affected }, context) => {
-    const { db } = context;
-    const schedule = requireRecord(
-        await findProviderSchedule(db, providerId, { start, end }),
-        'Provider',
-        providerId,
-    );
-    const bookings = await findOpenBookings(db, {
-        providerId,
-        type: 'trainer',
-        overlaps: { start, end },
-    });
-    if (!schedule.active || schedule.busyIntervals.length > bookings.length) {
+const listOccurrences = ({ start, end, repeatUntil }, { timezone }) => {
+    if (!repeatUntil) {
+        return [{ start, end }];
+    }
+    const weekCount = Math.ceil(countDays(toGymDate(start, timezone), repeatUntil) / DAYS_PER_WEEK);
+    if (weekCount < 1 || weekCount > MAX_SERIES_WEEKS || end - start > DAY_MS) {
         throw createFieldError({
-            code: 'SLOT_TAKEN',
-            field: 'providerId',
-            type: 'provider.busy',
-            message: `is inactive or has a group window or time off at ${start.toISOString()}`,
+            field: 'repeatUntil',
+            type: 'series.length',
+            limit: MAX_SERIES_WEEKS,
+            message: `must be within ${MAX_SERIES_WEEKS} weeks after "start", for a window of at most 24 hours`,
         });
     }
-    await resolveAffectedBookings(
-        {
-            bookings,
-            affected,
-            reason: 'The provider now leads a group at that time.',
-            canKeep: false,
-        },
-        context,
-    );
+    return listWeeklyInstants(start, weekCount, timezone).map(occurrenceStart => ({
+        start: occurrenceStart,
+        end: addMilliseconds(occurrenceStart, end - start),
+    }));
 };
 
+/** With `repeatUntil`, creates a weekly series and returns its first window. */
 export const createGroupWindow = async (input, context) => {
-    if (hasStarted(input, context.now)) {
-        throw createFieldError({
-            field: 'start',
-            type: 'time.past',
-            message: 'must be in the future',
-        });
+    const { db, settings } = context;
+    const { providerId, affected } = input;
+    checkStartsInFuture(input, context);
+    const intervals = listOccurrences(input, settings);
+
+    await lockSchedule(db, { wholeGym: true });
+    await reserveWindowIntervals({ providerId, intervals, affected }, context);
+    const seriesId = intervals.length > 1 ? randomUUID() : null;
+    const insertedWindows = [];
+    for (const interval of intervals) {
+        insertedWindows.push(await insertGroupWindow(db, { ...input, ...interval, seriesId }));
     }
-    await lockSchedule(context.db, { wholeGym: true });
-    if (input.providerId) {
-        await reserveProviderTime(input, context);
+    publishScheduleChange(providerId, context);
+    return requireGroupWindow(insertedWindows[0].id, context);
+};
+
+export const cancelGroupWindow = async ({ id, reason, includeFollowing }, context) => {
+    const { db } = context;
+    const firstWindow = await lockGroupWindow(id, context);
+    const followingWindows = includeFollowing ? await findFollowingWindows(db, firstWindow) : [];
+
+    for (const groupWindow of [firstWindow, ...followingWindows]) {
+        authorizeScheduleAccess(groupWindow.providerId, context);
+        await updateGroupWindow(db, groupWindow.id, { cancelled: true });
+        for (const booking of await findOpenBookings(db, { groupWindowId: groupWindow.id })) {
+            await cancelOpenBooking({ booking, reason }, context);
+        }
+        publishScheduleChange(groupWindow.providerId, context);
     }
-    const { id } = await insertGroupWindow(context.db, input);
-    publishScheduleChange(input.providerId, context);
     return requireGroupWindow(id, context);
 };
 
-export const cancelGroupWindow = async ({ id, reason }, context) => {
-    const { db } = context;
-    await lockSchedule(db, { wholeGym: true });
-    const groupWindow = await requireGroupWindow(id, context);
-    authorizeScheduleAccess(groupWindow.providerId, context);
-    if (groupWindow.cancelled) {
-        throw new ApiError('INVALID_TRANSITION', `Group window ${id} is already cancelled`);
+/** Applies `status` to each of the window's bookings that allows it, and leaves the others. */
+export const changeRosterStatus = async ({ id, status }, context) => {
+    await lockGroupWindow(id, context);
+    const openBookings = await findOpenBookings(context.db, { groupWindowId: id });
+    const bookings = openBookings.filter(
+        booking => !getStatusChangeError(booking, status, context.now),
+    );
+    for (const booking of bookings) {
+        await applyBookingStatus({ booking, status }, context);
     }
-
-    await markGroupWindowCancelled(db, id);
-    for (const booking of await findOpenBookings(db, { groupWindowId: id })) {
-        await cancelOpenBooking({ booking, reason }, context);
-    }
-    publishScheduleChange(groupWindow.providerId, context);
-    return requireGroupWindow(id, context);
+    return { changedCount: bookings.length };
 };

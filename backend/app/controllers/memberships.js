@@ -1,30 +1,28 @@
-import { getMembershipStatus, isMember, selectCurrentMembership } from '@kettlebook/domain';
-import { requireRecord } from '../errors.js';
+import { membershipDatesSchema } from '@kettlebook/domain';
+import { validateInput } from '../errors.js';
 import { publishMemberChange } from '../live/events.js';
-import { findMembership, findMemberships, insertMembership } from '../models/memberships.js';
+import { findMemberships, insertMembership, updateMembership } from '../models/memberships.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
+import {
+    changeMembership,
+    requireMembership,
+    serializeCurrentMembership,
+    serializeMembership,
+} from '../services/memberships.js';
 import { authorizeMemberAccess } from '../services/permissions.js';
-
-const serializeMembership = (membership, { caller, today }) => ({
-    ...membership,
-    status: getMembershipStatus(membership, today),
-    notes: isMember(caller) ? undefined : membership.notes,
-});
 
 export const getCurrentMembership = async (input, context) => {
     const memberId = await authorizeMemberAccess(input.memberId, context);
-    const membership = selectCurrentMembership(
-        await findMemberships(context.db, memberId),
-        context.today,
-    );
-    return { membership: membership && serializeMembership(membership, context) };
+    return {
+        membership: serializeCurrentMembership(
+            await findMemberships(context.db, memberId),
+            context,
+        ),
+    };
 };
 
 export const getMembership = async ({ id }, context) =>
-    serializeMembership(
-        requireRecord(await findMembership(context.db, id), 'Membership', id),
-        context,
-    );
+    serializeMembership(await requireMembership(id, context), context);
 
 export const createMembership = async (input, context) => {
     await lockSchedule(context.db, { memberIds: [input.memberId] });
@@ -32,3 +30,15 @@ export const createMembership = async (input, context) => {
     publishMemberChange('membership.changed', input.memberId, context);
     return serializeMembership(await insertMembership(context.db, input), context);
 };
+
+export const editMembership = (input, context) =>
+    changeMembership(
+        input,
+        membership => {
+            // The request can carry one date of the pair, so the order is checked after merging.
+            const { startDate, endDate } = { ...membership, ...input };
+            validateInput(membershipDatesSchema, { startDate, endDate });
+            return updateMembership(context.db, membership.id, input);
+        },
+        context,
+    );

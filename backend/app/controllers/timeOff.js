@@ -2,9 +2,14 @@ import { requireRecord } from '../errors.js';
 import { publishScheduleChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
-import { findTimeOff, insertTimeOff } from '../models/timeOff.js';
+import {
+    deleteTimeOff,
+    findTimeOff,
+    findUnfinishedTimeOff,
+    insertTimeOff,
+} from '../models/timeOff.js';
 import { resolveAffectedBookings } from '../services/bookingCancellation.js';
-import { authorizeScheduleAccess } from '../services/permissions.js';
+import { authorizeScheduleAccess, getProviderScope } from '../services/permissions.js';
 import { requireProvider } from '../services/providers.js';
 
 export const getTimeOff = async ({ id }, context) => {
@@ -34,4 +39,14 @@ export const createTimeOff = async ({ providerId, start, end, affected }, contex
     );
     publishScheduleChange(providerId, context);
     return timeOff;
+};
+
+export const listTimeOff = ({ page }, { db, caller, now }) =>
+    findUnfinishedTimeOff(db, { providerId: getProviderScope(caller), now, page });
+
+export const removeTimeOff = async ({ id }, context) => {
+    await lockSchedule(context.db, { wholeGym: true });
+    const timeOff = await getTimeOff({ id }, context);
+    await deleteTimeOff(context.db, id);
+    publishScheduleChange(timeOff.providerId, context);
 };

@@ -1,14 +1,33 @@
-import { isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
-import { createFieldError, requireRecord } from '../errors.js';
+import { canBeInvited, isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
+import { ApiError, createFieldError, requireRecord } from '../errors.js';
 import { publishUserChange, revokeSockets } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
+import { enqueueJob } from '../models/jobs.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
-import { findUser, hasOtherActiveStaff, insertUser, updateUser } from '../models/users.js';
+import {
+    findEmployees,
+    findUser,
+    hasOtherActiveStaff,
+    insertUser,
+    updateUser,
+} from '../models/users.js';
 import { assignUserEmail } from '../services/accounts.js';
 import { endUserAuthSessions } from '../services/authSessions.js';
 import { resolveAffectedBookings } from '../services/bookingCancellation.js';
 
 export const getUser = async ({ id }, { db }) => requireRecord(await findUser(db, id), 'User', id);
+
+export const listEmployees = async (input, { db }) => ({ items: await findEmployees(db) });
+
+export const resendInvitation = async ({ id }, context) => {
+    if (!canBeInvited(await getUser({ id }, context))) {
+        throw new ApiError(
+            'INVALID_TRANSITION',
+            `User ${id} is inactive, has no email or already has a password`,
+        );
+    }
+    await enqueueJob(context.db, 'sendInvitation', { userId: id });
+};
 
 export const createUser = async ({ email, ...profile }, context) => {
     const { id } = await insertUser(context.db, { ...profile, now: context.now });

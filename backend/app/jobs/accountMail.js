@@ -1,3 +1,4 @@
+import { canBeInvited } from '@kettlebook/domain';
 import {
     composeEmailChangeCode,
     composeInvitation,
@@ -9,7 +10,7 @@ import { issueVerificationCode } from '../services/verificationCodes.js';
 
 export const sendInvitation = async ({ userId }, { db, settings, sendMail }) => {
     const user = await findUser(db, userId);
-    if (user.email && user.active && !user.hasPassword) {
+    if (canBeInvited(user)) {
         await sendMail(user.email, composeInvitation({ user, gymName: settings.name }));
     }
 };

@@ -4,9 +4,16 @@ import { loadSystemContext } from '../context.js';
 import { renderMail } from '../mail/layout.js';
 import { sendEmailChangeCode, sendInvitation, sendResetCode } from './accountMail.js';
 import { deleteExpiredRecords } from './cleanup.js';
+import { sendNotificationMail } from './notificationMail.js';
 
 /** Each job takes its payload and a Context with `sendMail(to, content)`. It is retried if it throws. */
-const JOBS = { sendInvitation, sendResetCode, sendEmailChangeCode, deleteExpiredRecords };
+const JOBS = {
+    sendInvitation,
+    sendResetCode,
+    sendEmailChangeCode,
+    sendNotificationMail,
+    deleteExpiredRecords,
+};
 
 const CRONTAB = '0 3 * * * deleteExpiredRecords';
 const CONCURRENCY = 4;

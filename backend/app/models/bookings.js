@@ -52,11 +52,12 @@ const matchFilter = ({
     AND ${startsWithin ? matchStartWithin('bookings', startsWithin) : sql`true`}
     AND ${overlaps ? matchOverlap('bookings', overlaps) : sql`true`}`;
 
-const matchScope = (scope, now) =>
+export const matchScope = (scope, now) =>
     ({
         upcoming: sql`${IS_OPEN} AND bookings.ends_at > ${now}`,
         past: sql`bookings.starts_at <= ${now}
             AND (bookings.ends_at <= ${now} OR status IN ('attended', 'no_show'))`,
+        needsAction: sql`${IS_OPEN} AND (status = 'tentative' OR bookings.starts_at <= ${now})`,
         all: sql`true`,
     })[scope];
 
@@ -113,3 +114,20 @@ export const markBookingCancelled = (db, { id, reason, creditRestored, actorId, 
             credit_restored = ${creditRestored}, updated_at = ${now}
         WHERE id = ${id}`,
     );
+
+export const updateBookingSession = (db, { id, session, status, creditBatchId, now }) =>
+    writeBooking(
+        db,
+        sql`
+        UPDATE bookings
+        SET starts_at = ${session.start}, ends_at = ${session.end}, status = ${status},
+            credit_batch_id = ${creditBatchId}, updated_at = ${now}
+        WHERE id = ${id}`,
+    );
+
+/** Applies an edit of a group window to its non-cancelled bookings. */
+export const updateWindowBookings = (db, { groupWindowId, providerId, now }) =>
+    db.queryRows(sql`
+        UPDATE bookings SET provider_id = ${providerId}, updated_at = ${now}
+        WHERE group_window_id = ${groupWindowId} AND status <> 'cancelled'
+        RETURNING id, member_id AS "memberId"`);

@@ -1,4 +1,8 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
+import { selectUnexpiredBatches } from './creditBatches.js';
+import { aggregateRows, includeIf, queryPage } from './fragments.js';
+import { selectMemberships } from './memberships.js';
+import { USER_COLUMNS, selectPhotoUrl } from './users.js';
 
 /** A provider's clients are the members who have a non-cancelled booking with them. */
 const CLIENT_RELATIONS = sql`(
@@ -16,3 +20,43 @@ export const findProviderIdsOfMember = async (db, memberId) => {
         SELECT DISTINCT provider_id AS id FROM ${CLIENT_RELATIONS} WHERE member_id = ${memberId}`);
     return rows.map(row => row.id);
 };
+
+const selectClientIds = providerId =>
+    sql`SELECT member_id FROM ${CLIENT_RELATIONS} WHERE provider_id = ${providerId}`;
+
+const selectMembershipsAndBatches = today => sql`
+    ${aggregateRows(selectMemberships(sql`users.id`))} AS memberships,
+    ${aggregateRows(selectUnexpiredBatches(sql`users.id`, today))} AS batches`;
+
+export const findClient = (db, { id, today }) =>
+    db.queryRow(sql`
+        SELECT ${USER_COLUMNS}, accepted_at AS "declarationAcceptedAt",
+            ${selectMembershipsAndBatches(today)}
+        FROM users LEFT JOIN accounts USING (id) LEFT JOIN health_declarations ON member_id = id
+        WHERE id = ${id}`);
+
+const matchSearch = ({ words, digits, phonePrefix }) => {
+    if (digits) {
+        return sql`(search_text LIKE ${`%${digits}%`} OR search_text LIKE ${`%${phonePrefix}%`})`;
+    }
+    const wordConditions = words.map(
+        word => sql`search_text LIKE '%' || normalize_search_text(${word}) || '%'`,
+    );
+    return join([sql`true`, ...wordConditions], ' AND ');
+};
+
+/**
+ * Members in name order, each with their memberships and unexpired batches.
+ * @param {{search: import('../services/clientSearch.js').ClientSearch, providerId?: string}} query
+ */
+export const findClientPage = (db, { search, providerId, today, page }) =>
+    queryPage(
+        db,
+        sql`SELECT id, name, phone, member_no AS "memberNo", active,
+                ${selectPhotoUrl('users')} AS "photoUrl", ${selectMembershipsAndBatches(today)}
+            FROM users
+            WHERE role = 'member' AND ${matchSearch(search)}
+                ${includeIf(providerId, sql`AND users.id IN (${selectClientIds(providerId)})`)}
+            ORDER BY search_text, id`,
+        page,
+    );

@@ -28,11 +28,20 @@ export const insertCreditBatch = (db, { memberId, total, validFrom, validUntil, 
         )
         SELECT ${COLUMNS} FROM batch`);
 
-/** The only statement that changes `remaining`, so every change has a ledger entry. */
-export const applyCreditChange = (db, { batchId, kind, delta, bookingId, reason, actorId, now }) =>
+/**
+ * The only statement that changes a batch, so every change has a ledger entry. `total` stays at
+ * least 1 when an adjustment empties an unused batch.
+ */
+export const applyCreditChange = (
+    db,
+    { batchId, kind, delta, totalDelta = 0, validUntil, bookingId, reason, actorId, now },
+) =>
     db.execute(sql`
         WITH batch AS (
-            UPDATE credit_batches SET remaining = remaining + ${delta} WHERE id = ${batchId}
+            UPDATE credit_batches
+            SET remaining = remaining + ${delta}, total = greatest(1, total + ${totalDelta}),
+                valid_until = coalesce(${validUntil}, valid_until)
+            WHERE id = ${batchId}
         )
         INSERT INTO credit_ledger (batch_id, kind, delta, booking_id, reason, created_by, created_at)
         VALUES (${batchId}, ${kind}, ${delta}, ${bookingId}, ${reason}, ${actorId}, ${now})`);

@@ -1,6 +1,6 @@
 import { PROVIDER_ROLES } from '@kettlebook/domain';
 import sql from 'sql-template-tag';
-import { matchStartWithin } from './fragments.js';
+import { assignDefinedColumns, matchStartWithin } from './fragments.js';
 import { PROVIDER_JSON } from './users.js';
 
 // Derived, so that the window is bookable again once the time off or the provider is replaced.
@@ -15,7 +15,7 @@ export const IS_SUSPENDED = sql`(
 const SELECT_GROUP_WINDOWS = sql`
     SELECT group_windows.id, title, provider_id AS "providerId", ${PROVIDER_JSON} AS provider,
         starts_at AS start, ends_at AS end, capacity, booked_count AS "bookedCount",
-        cancelled, ${IS_SUSPENDED} AS suspended
+        cancelled, series_id AS "seriesId", ${IS_SUSPENDED} AS suspended
     FROM group_windows LEFT JOIN users AS provider ON provider.id = provider_id`;
 
 export const findGroupWindow = (db, id) =>
@@ -28,10 +28,16 @@ export const findGroupWindows = (db, interval) =>
         WHERE NOT cancelled AND ${matchStartWithin('group_windows', interval)}
         ORDER BY starts_at, group_windows.id`);
 
-export const insertGroupWindow = (db, { title, providerId, start, end, capacity }) =>
+/** The later windows of the same series that are not cancelled. */
+export const findFollowingWindows = (db, { seriesId, start }) =>
+    db.queryRows(sql`
+        ${SELECT_GROUP_WINDOWS}
+        WHERE NOT cancelled AND series_id = ${seriesId} AND starts_at > ${start}`);
+
+export const insertGroupWindow = (db, { title, providerId, start, end, capacity, seriesId }) =>
     db.queryRow(sql`
-        INSERT INTO group_windows (title, provider_id, starts_at, ends_at, capacity)
-        VALUES (${title}, ${providerId}, ${start}, ${end}, ${capacity})
+        INSERT INTO group_windows (title, provider_id, starts_at, ends_at, capacity, series_id)
+        VALUES (${title}, ${providerId}, ${start}, ${end}, ${capacity}, ${seriesId})
         RETURNING id`);
 
 export const adjustBookedCount = (db, id, delta) =>
@@ -39,5 +45,14 @@ export const adjustBookedCount = (db, id, delta) =>
         sql`UPDATE group_windows SET booked_count = booked_count + ${delta} WHERE id = ${id}`,
     );
 
-export const markGroupWindowCancelled = (db, id) =>
-    db.execute(sql`UPDATE group_windows SET cancelled = true WHERE id = ${id}`);
+export const updateGroupWindow = (db, id, { title, providerId, start, end, capacity, cancelled }) =>
+    db.execute(sql`
+        UPDATE group_windows SET ${assignDefinedColumns({
+            title,
+            provider_id: providerId,
+            starts_at: start,
+            ends_at: end,
+            capacity,
+            cancelled,
+        })}
+        WHERE id = ${id}`);

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { includeIf, matchOverlap, queryPage } from './fragments.js';
 
 const COLUMNS = sql`id, provider_id AS "providerId", starts_at AS start, ends_at AS end`;
 
@@ -10,3 +11,24 @@ export const insertTimeOff = (db, { providerId, start, end }) =>
         INSERT INTO time_off (provider_id, starts_at, ends_at)
         VALUES (${providerId}, ${start}, ${end})
         RETURNING ${COLUMNS}`);
+
+/** With `providerId`, only that provider's time off and the gym's closures. */
+export const findUnfinishedTimeOff = (db, { providerId, now, page }) =>
+    queryPage(
+        db,
+        sql`SELECT ${COLUMNS}, (SELECT name FROM users WHERE id = provider_id) AS "providerName"
+            FROM time_off
+            WHERE ${matchOverlap('time_off', { start: now, end: null })}
+                ${includeIf(providerId, sql`AND (provider_id = ${providerId} OR provider_id IS NULL)`)}
+            ORDER BY starts_at, id`,
+        page,
+    );
+
+export const hasGymClosure = async (db, interval) =>
+    Boolean(
+        await db.queryRow(sql`
+            SELECT FROM time_off
+            WHERE provider_id IS NULL AND ${matchOverlap('time_off', interval)} LIMIT 1`),
+    );
+
+export const deleteTimeOff = (db, id) => db.execute(sql`DELETE FROM time_off WHERE id = ${id}`);

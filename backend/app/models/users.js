@@ -20,6 +20,9 @@ const SELECT_USERS = sql`SELECT ${USER_COLUMNS} FROM users LEFT JOIN accounts US
 
 export const findUser = (db, id) => db.queryRow(sql`${SELECT_USERS} WHERE id = ${id}`);
 
+export const findEmployees = db =>
+    db.queryRows(sql`${SELECT_USERS} WHERE role <> 'member' ORDER BY active DESC, name, id`);
+
 export const findActiveProviders = db =>
     db.queryRows(sql`
         SELECT id, role, name, speciality, ${selectPhotoUrl('users')} AS "photoUrl"

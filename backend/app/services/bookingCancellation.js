@@ -4,6 +4,7 @@ import { publishAvailabilityChange, publishBookingChange } from '../live/events.
 import { markBookingCancelled } from '../models/bookings.js';
 import { adjustBookedCount } from '../models/groupWindows.js';
 import { refundCredit } from './credits.js';
+import { notifyBookingChange } from './notifications.js';
 
 /** Cancels a tentative or confirmed booking that was read under the schedule locks. */
 export const cancelOpenBooking = async ({ booking, reason, restoreCredit = true }, context) => {
@@ -16,15 +17,17 @@ export const cancelOpenBooking = async ({ booking, reason, restoreCredit = true 
     if (creditRestored) {
         await refundCredit(booking, context);
     }
-    publishBookingChange(booking, context);
-    publishAvailabilityChange(booking, context);
-    return markBookingCancelled(db, {
+    const cancelledBooking = await markBookingCancelled(db, {
         id: booking.id,
         reason,
         creditRestored,
         actorId: caller.id,
         now,
     });
+    publishBookingChange(booking, context);
+    publishAvailabilityChange(booking, context);
+    await notifyBookingChange({ kind: 'bookingCancelled', booking: cancelledBooking }, context);
+    return cancelledBooking;
 };
 
 /**

@@ -8,12 +8,18 @@ CREATE TABLE memberships (
     plan_name text NOT NULL,
     start_date date NOT NULL,
     end_date date NOT NULL CHECK (end_date >= start_date),
-    -- 'expired' is derived from end_date on each read.
+    -- 'frozen' here is open-ended. Expiry and dated freezes are derived from the dates on each read.
     status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'frozen', 'cancelled')),
     notes text,
+    freeze_start_date date,
+    freeze_end_date date CHECK (freeze_end_date >= freeze_start_date),
+    -- What the dated freeze extended, so that ending it early can take the unused days back.
+    freeze_extensions jsonb,
+    version integer NOT NULL DEFAULT 1,
+    -- DEFERRABLE checks after the whole statement, so one UPDATE can shift consecutive memberships.
     CONSTRAINT memberships_no_overlap EXCLUDE USING gist (
         member_id WITH =, daterange(start_date, end_date, '[]') WITH &&
-    ) WHERE (status <> 'cancelled')
+    ) WHERE (status <> 'cancelled') DEFERRABLE
 );
 CREATE INDEX ON memberships (member_id);
 

@@ -28,6 +28,7 @@ CREATE TABLE group_windows (
     capacity integer NOT NULL CHECK (capacity >= 1),
     booked_count integer NOT NULL DEFAULT 0,
     cancelled boolean NOT NULL DEFAULT false,
+    series_id uuid,
     CONSTRAINT group_windows_within_capacity CHECK (booked_count BETWEEN 0 AND capacity),
     CONSTRAINT group_windows_provider_no_overlap EXCLUDE USING gist (
         provider_id WITH =, tstzrange(starts_at, ends_at) WITH &&

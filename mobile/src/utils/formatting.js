@@ -1,4 +1,4 @@
-import { DATE_FORMAT } from '@kettlebook/domain';
+import { DATE_FORMAT, formatInstant } from '@kettlebook/domain';
 import moment from 'moment-timezone';
 
 const SHORT_DATE_FORMAT = 'ddd D MMM';
@@ -19,7 +19,7 @@ export const formatDateRange = (firstDate, lastDate) =>
 
 /** Formats instants in the gym's timezone, whatever the phone's is. */
 export const createGymTimeFormatter = timezone => {
-    const format = (instant, pattern) => moment.tz(instant, timezone).format(pattern);
+    const format = (instant, pattern) => formatInstant(instant, timezone, pattern);
     const formatTime = instant => format(instant, TIME_FORMAT);
 
     return {

@@ -1,0 +1,34 @@
+import { isClinician, summarizeCredits } from '@kettlebook/domain';
+import { findClient, findClientPage } from '../models/clients.js';
+import { parseClientSearch } from '../services/clientSearch.js';
+import { serializeCurrentMembership, serializeMembership } from '../services/memberships.js';
+import { authorizeMemberAccess, getProviderScope } from '../services/permissions.js';
+
+export const listClients = async ({ q, page }, context) => {
+    const { db, caller, settings, today } = context;
+    const search = parseClientSearch(q, settings.country);
+    const canSearchEveryone = isClinician(caller) && search.words.length > 0;
+    const providerId = canSearchEveryone ? undefined : getProviderScope(caller);
+
+    const { items, hasMore } = await findClientPage(db, { search, providerId, today, page });
+    return {
+        items: items.map(({ memberships, batches, ...member }) => ({
+            ...member,
+            membership: serializeCurrentMembership(memberships, context),
+            usableCredits: summarizeCredits(batches, today).usableCount,
+        })),
+        hasMore,
+    };
+};
+
+export const getClient = async ({ id }, context) => {
+    const { db, today } = context;
+    await authorizeMemberAccess(id, context);
+    const { memberships, batches, ...member } = await findClient(db, { id, today });
+    return {
+        ...member,
+        membership: serializeCurrentMembership(memberships, context),
+        memberships: memberships.map(membership => serializeMembership(membership, context)),
+        usableCredits: summarizeCredits(batches, today).usableCount,
+    };
+};

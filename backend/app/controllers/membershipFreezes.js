@@ -1,0 +1,144 @@
+import {
+    addDays,
+    canFreezeMembership,
+    countDays,
+    getLaterDate,
+    hasUnfinishedDatedFreeze,
+} from '@kettlebook/domain';
+import { ApiError, createFieldError } from '../errors.js';
+import { findCreditBatches } from '../models/creditBatches.js';
+import {
+    findFreezeExtensions,
+    findMemberships,
+    shiftMembershipDates,
+    updateMembership,
+} from '../models/memberships.js';
+import { setBatchExpiry } from '../services/credits.js';
+import { changeMembership } from '../services/memberships.js';
+
+/** Moves the end by `dayCount`, and with it each renewal that follows without a gap or would overlap. */
+const shiftMembershipEnd = async (membership, dayCount, { db }) => {
+    const renewalIds = [];
+    let previousEndDate = membership.endDate;
+    for (const { id, status, startDate, endDate } of await findMemberships(
+        db,
+        membership.memberId,
+    )) {
+        const isAdjacent =
+            startDate > previousEndDate &&
+            startDate <= addDays(previousEndDate, Math.max(dayCount, 1));
+        if (status !== 'cancelled' && isAdjacent) {
+            renewalIds.push(id);
+            previousEndDate = endDate;
+        }
+    }
+    await shiftMembershipDates(db, { id: membership.id, renewalIds, dayCount });
+};
+
+const shiftBatchExpiries = async ({ batches, dayCount, reason }, context) => {
+    for (const batch of batches) {
+        const shiftedDate = addDays(batch.validUntil, dayCount);
+        await setBatchExpiry(
+            { batch, validUntil: getLaterDate(shiftedDate, batch.validFrom), reason },
+            context,
+        );
+    }
+};
+
+const checkFreezeDates = (membership, { startDate, endDate, extendMembership }) => {
+    const datesByField = extendMembership ? { startDate } : { startDate, endDate };
+    for (const [field, date] of Object.entries(datesByField)) {
+        if (date < membership.startDate || date > membership.endDate) {
+            throw createFieldError({
+                field,
+                type: 'freeze.outside',
+                message: `must be from ${membership.startDate} to ${membership.endDate}`,
+            });
+        }
+    }
+};
+
+const startDatedFreeze = async (membership, freeze, context) => {
+    const { db } = context;
+    const { startDate, endDate, extendMembership, extendCredits } = freeze;
+    checkFreezeDates(membership, freeze);
+    const dayCount = countDays(startDate, endDate);
+
+    if (extendMembership) {
+        await shiftMembershipEnd(membership, dayCount, context);
+    }
+    const memberBatches = extendCredits ? await findCreditBatches(db, membership.memberId) : [];
+    const batches = memberBatches.filter(
+        batch => batch.validFrom <= endDate && batch.validUntil >= startDate,
+    );
+    await shiftBatchExpiries({ batches, dayCount, reason: 'Membership frozen' }, context);
+
+    await updateMembership(db, membership.id, {
+        freezeStartDate: startDate,
+        freezeEndDate: endDate,
+        freezeExtensions: {
+            isMembershipExtended: extendMembership,
+            batchIds: batches.map(batch => batch.id),
+        },
+    });
+};
+
+/** Takes back the extension for the days that are no longer frozen. */
+const endDatedFreeze = async (membership, context) => {
+    const { db, today } = context;
+    const dayCount = -countDays(
+        getLaterDate(today, membership.freezeStartDate),
+        membership.freezeEndDate,
+    );
+    const { isMembershipExtended, batchIds } = await findFreezeExtensions(db, membership.id);
+
+    // An edit since the freeze can have left the membership too short to shorten.
+    if (isMembershipExtended && addDays(membership.endDate, dayCount) >= membership.startDate) {
+        await shiftMembershipEnd(membership, dayCount, context);
+    }
+    const memberBatches = await findCreditBatches(db, membership.memberId);
+    const batches = memberBatches.filter(batch => batchIds.includes(batch.id));
+    await shiftBatchExpiries({ batches, dayCount, reason: 'Freeze ended early' }, context);
+
+    await updateMembership(db, membership.id, {
+        freezeStartDate: null,
+        freezeEndDate: null,
+        freezeExtensions: null,
+    });
+};
+
+/** Without dates, the freeze starts now and lasts until it is ended. */
+export const freezeMembership = (input, context) =>
+    changeMembership(
+        input,
+        membership => {
+            if (!canFreezeMembership(membership, context.today)) {
+                throw new ApiError(
+                    'INVALID_TRANSITION',
+                    `Membership ${membership.id} is not active or already has a freeze`,
+                );
+            }
+            return input.startDate
+                ? startDatedFreeze(membership, input, context)
+                : updateMembership(context.db, membership.id, { status: 'frozen' });
+        },
+        context,
+    );
+
+export const unfreezeMembership = (input, context) =>
+    changeMembership(
+        input,
+        membership => {
+            if (membership.status === 'frozen') {
+                return updateMembership(context.db, membership.id, { status: 'active' });
+            }
+            if (!hasUnfinishedDatedFreeze(membership, context.today)) {
+                throw new ApiError(
+                    'INVALID_TRANSITION',
+                    `Membership ${membership.id} has no freeze to end`,
+                );
+            }
+            return endDatedFreeze(membership, context);
+        },
+        context,
+    );

@@ -1,0 +1,13 @@
+import { publishBookingChange } from '../live/events.js';
+import { updateBookingStatus } from '../models/bookings.js';
+
+/** Applies a status change that getStatusChangeError allows. The caller holds the schedule locks. */
+export const applyBookingStatus = async ({ booking, status }, context) => {
+    const updatedBooking = await updateBookingStatus(context.db, {
+        id: booking.id,
+        status,
+        now: context.now,
+    });
+    publishBookingChange(updatedBooking, context);
+    return updatedBooking;
+};

@@ -1,0 +1,15 @@
+-- Up Migration
+
+CREATE TABLE notifications (
+    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    user_id uuid NOT NULL REFERENCES users,
+    kind text NOT NULL,
+    -- The facts at the time, so that a later change does not rewrite an earlier notification.
+    details jsonb NOT NULL,
+    -- Set by scheduled jobs, so that a repeated run does not notify twice.
+    deduplication_key text,
+    is_read boolean NOT NULL DEFAULT false,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON notifications (user_id, id);
+CREATE UNIQUE INDEX ON notifications (deduplication_key) WHERE deduplication_key IS NOT NULL;

@@ -1,0 +1,64 @@
+import {
+    ALL_ROLES,
+    EMPLOYEE_ROLES,
+    cancelGroupWindowSchema,
+    createGroupWindowSchema,
+    editGroupWindowSchema,
+    groupWindowsQuerySchema,
+    idSchema,
+    rosterStatusSchema,
+} from '@kettlebook/domain';
+import { editGroupWindow } from '../app/controllers/groupWindowEditing.js';
+import {
+    cancelGroupWindow,
+    changeRosterStatus,
+    createGroupWindow,
+    getGroupWindow,
+    listGroupWindows,
+} from '../app/controllers/groupWindows.js';
+
+export const groupWindowRoutes = [
+    {
+        method: 'GET',
+        path: '/group-windows',
+        roles: ALL_ROLES,
+        schema: groupWindowsQuerySchema,
+        controller: listGroupWindows,
+    },
+    {
+        method: 'POST',
+        path: '/group-windows',
+        roles: ['staff'],
+        schema: createGroupWindowSchema,
+        controller: createGroupWindow,
+        readCreated: getGroupWindow,
+    },
+    {
+        method: 'GET',
+        path: '/group-windows/:id',
+        roles: ALL_ROLES,
+        schema: idSchema,
+        controller: getGroupWindow,
+    },
+    {
+        method: 'PATCH',
+        path: '/group-windows/:id',
+        roles: ['staff'],
+        schema: editGroupWindowSchema,
+        controller: editGroupWindow,
+    },
+    {
+        method: 'POST',
+        path: '/group-windows/:id/cancel',
+        roles: EMPLOYEE_ROLES,
+        schema: cancelGroupWindowSchema,
+        controller: cancelGroupWindow,
+    },
+    {
+        method: 'POST',
+        path: '/group-windows/:id/roster-status',
+        roles: EMPLOYEE_ROLES,
+        schema: rosterStatusSchema,
+        controller: changeRosterStatus,
+    },
+];
