@@ -50,6 +50,10 @@ export const listDates = (firstDate, dayCount) =>
 export const countDays = (firstDate, lastDate) =>
     parseDate(lastDate).diff(parseDate(firstDate), 'days') + 1;
 
+/** The last date of a term of `monthCount` months: one month from 8 January ends on 7 February. */
+export const getTermEndDate = (startDate, monthCount) =>
+    parseDate(startDate).add(monthCount, 'months').subtract(1, 'day').format(DATE_FORMAT);
+
 export const getLaterDate = (firstDate, secondDate) =>
     firstDate > secondDate ? firstDate : secondDate;
 

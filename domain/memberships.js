@@ -1,7 +1,11 @@
+import { addDays, countDays, getLaterDate, getTermEndDate } from './gymTime.js';
+
 /** @typedef {'active' | 'frozen' | 'expired' | 'cancelled'} MembershipStatus */
 
 const includesDate = (membership, date) =>
     membership.startDate <= date && date <= membership.endDate;
+
+const compareByEndDate = (first, second) => first.endDate.localeCompare(second.endDate);
 
 /** True if a dated freeze covers `date` or starts after it. */
 export const hasUnfinishedDatedFreeze = (membership, date) =>
@@ -37,10 +41,27 @@ export const hasActiveMembership = (memberships, date) =>
  * @returns {import('./records.js').Membership | null}
  */
 export const selectCurrentMembership = (memberships, today) => {
-    const sorted = [...memberships].sort((first, second) =>
-        first.endDate.localeCompare(second.endDate),
-    );
+    const sorted = [...memberships].sort(compareByEndDate);
     const unexpired = sorted.filter(membership => membership.endDate >= today);
     const uncancelled = unexpired.find(membership => membership.status !== 'cancelled');
     return uncancelled ?? unexpired[0] ?? sorted.at(-1) ?? null;
+};
+
+const AVERAGE_DAYS_PER_MONTH = 365 / 12;
+
+/** A renewal repeats the latest plan for as many months, from the day after it ends or from today. */
+export const suggestNextMembership = (memberships, today) => {
+    const latest = memberships
+        .filter(({ status }) => status !== 'cancelled')
+        .sort(compareByEndDate)
+        .at(-1);
+    if (!latest) {
+        return { planName: '', startDate: today, endDate: getTermEndDate(today, 1) };
+    }
+    const monthCount = Math.max(
+        1,
+        Math.round(countDays(latest.startDate, latest.endDate) / AVERAGE_DAYS_PER_MONTH),
+    );
+    const startDate = getLaterDate(today, addDays(latest.endDate, 1));
+    return { planName: latest.planName, startDate, endDate: getTermEndDate(startDate, monthCount) };
 };

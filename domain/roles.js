@@ -12,3 +12,10 @@ export const isClinician = user => CLINICAL_ROLES.includes(user.role);
 export const isGeneralStaff = user => user.role === 'staff';
 
 export const canBeInvited = user => Boolean(user.email) && user.active && !user.hasPassword;
+
+/** General Staff manage every schedule, and a provider only their own. */
+export const canManageSchedule = (user, providerId) =>
+    isGeneralStaff(user) || (isProvider(user) && user.id === providerId);
+
+export const canBookWithProvider = (user, providerId) =>
+    isMember(user) || canManageSchedule(user, providerId);

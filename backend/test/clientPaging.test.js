@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { expectSuccess } from './support/apiClient.js';
+import { readItemValues } from './support/responses.js';
 import { startTestGym } from './support/testGym.js';
 
 const NAMES = ['Zoe Reed', ...Array(20).fill('Sam Reed'), 'Émile Roux', 'ana lopez'];
@@ -46,3 +47,14 @@ test('a search with exactly 20 matches has hasMore false', async () => {
 test('a page after the last is empty', async () => {
     assert.deepEqual(summarizePage(await readPage({ page: 3 })), { rowCount: 0, hasMore: false });
 });
+
+for (const [searchText, name] of [
+    ['ana 07700 900123', 'Ana Reed'],
+    ['ΝΙΚΟΣ', 'Νίκος Παππάς'],
+]) {
+    test(`search "${searchText}" finds ${name}`, async () => {
+        await gym.createUser('member', { name, phone: '07700 900123' });
+        const response = gym.staff.get('/clients', { q: searchText });
+        assert.deepEqual(await readItemValues(response, 'name'), [name]);
+    });
+}

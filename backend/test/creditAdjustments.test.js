@@ -113,3 +113,12 @@ test('a repeat with the same Idempotency-Key adjusts once', async () => {
     await expectFields(postAdjustment({ delta: 2 }, headers), { remaining: 12 });
     assert.deepEqual(await readItemValues(getLedger(), 'delta'), [2, 10]);
 });
+
+test('an unused batch that is emptied and given 5 credits has a total of 5', async () => {
+    const path = `/credits/${member.batch.id}/adjustments`;
+    await expectSuccess(gym.staff.post(path, { delta: -10, reason: 'Correction' }));
+    await expectFields(gym.staff.post(path, { delta: 5, reason: 'Correction' }), {
+        total: 5,
+        remaining: 5,
+    });
+});

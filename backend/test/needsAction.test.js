@@ -65,3 +65,13 @@ test("needsActionCount counts the caller's bookings of any date", async () => {
     await expectFields(trainer.get('/dashboard'), { needsActionCount: 1 });
     await expectFields(gym.staff.get('/dashboard'), { needsActionCount: 2 });
 });
+
+test('bookings that need action are listed earliest first', async () => {
+    await gym.bookSlot(member, trainer, '2027-03-01T10:00:00Z');
+    await gym.bookSlot(member, trainer, '2027-03-14T10:00:00Z');
+    const response = gym.staff.get('/bookings', { scope: 'needsAction' });
+    assert.deepEqual(await readItemValues(response, 'start'), [
+        '2027-03-01T10:00:00.000Z',
+        '2027-03-14T10:00:00.000Z',
+    ]);
+});

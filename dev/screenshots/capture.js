@@ -6,6 +6,7 @@ import { createAppDriver } from '../appDriver.js';
 import { buildBrowserApp, serveBrowserBuild } from '../browserApp.js';
 import { PHONE_CONTEXT_OPTIONS, getLaunchOptions } from '../chromium.js';
 import { MEMBER_SCENES } from './memberScenes.js';
+import { STAFF_SCENES } from './staffScenes.js';
 
 /**
  * @typedef {object} Scene
@@ -59,7 +60,9 @@ const captureScene = async (scene, { browser, appUrl }) => {
 };
 
 const namePattern = new RegExp(process.argv[2] ?? '');
-const pendingScenes = [...MEMBER_SCENES].filter(scene => namePattern.test(scene.name));
+const pendingScenes = [...MEMBER_SCENES, ...STAFF_SCENES].filter(scene =>
+    namePattern.test(scene.name),
+);
 
 const browser = await chromium.launch(getLaunchOptions());
 await buildBrowserApp();

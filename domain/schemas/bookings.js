@@ -34,6 +34,10 @@ export const cancelBookingSchema = idSchema.keys({
     restoreCredit: Joi.boolean().default(true),
 });
 
+export const employeeCancellationSchema = cancelBookingSchema.keys({
+    reason: reasonField.required(),
+});
+
 export const bookingStatusSchema = idSchema.keys({
     status: statusField.invalid('cancelled').required(),
 });

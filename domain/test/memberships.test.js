@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getMembershipStatus, hasActiveMembership, selectCurrentMembership } from '../index.js';
+import { suggestNextMembership } from '../memberships.js';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31', status: 'active' };
 const MARCH = { startDate: '2027-03-01', endDate: '2027-03-31', status: 'active' };
@@ -49,4 +50,26 @@ test('a replacement takes precedence over the cancelled membership that it overl
 
 test('the current membership is null when there are no records', () => {
     assert.equal(selectCurrentMembership([], '2027-03-10'), null);
+});
+
+test('a renewal repeats the plan and its length from the day after it ends', () => {
+    const memberships = [
+        { planName: 'Quarter', status: 'active', startDate: '2027-01-08', endDate: '2027-04-07' },
+    ];
+    assert.deepEqual(suggestNextMembership(memberships, '2027-03-01'), {
+        planName: 'Quarter',
+        startDate: '2027-04-08',
+        endDate: '2027-07-07',
+    });
+});
+
+test('the renewal of a lapsed membership starts today', () => {
+    const memberships = [
+        { planName: 'Month', status: 'expired', startDate: '2026-02-01', endDate: '2026-02-28' },
+    ];
+    assert.deepEqual(suggestNextMembership(memberships, '2027-03-01'), {
+        planName: 'Month',
+        startDate: '2027-03-01',
+        endDate: '2027-03-31',
+    });
 });

@@ -1,7 +1,60 @@
+import AdminScreen from '../screens/admin/AdminScreen';
+import EmployeeScreen from '../screens/admin/EmployeeScreen';
+import EmployeesScreen from '../screens/admin/EmployeesScreen';
+import GroupWindowFormScreen from '../screens/admin/GroupWindowFormScreen';
+import GroupWindowsScreen from '../screens/admin/GroupWindowsScreen';
+import GymSettingsScreen from '../screens/admin/GymSettingsScreen';
+import ProviderHoursScreen from '../screens/admin/ProviderHoursScreen';
+import WeeklyHoursScreen from '../screens/admin/WeeklyHoursScreen';
+import AddCreditsScreen from '../screens/staff/AddCreditsScreen';
+import AdjustBatchScreen from '../screens/staff/AdjustBatchScreen';
+import CancelBookingScreen from '../screens/staff/CancelBookingScreen';
+import CancelWindowScreen from '../screens/staff/CancelWindowScreen';
+import ClientSearchScreen from '../screens/staff/ClientSearchScreen';
+import EditMembershipScreen from '../screens/staff/EditMembershipScreen';
+import FreezeMembershipScreen from '../screens/staff/FreezeMembershipScreen';
+import MemberScreen from '../screens/staff/MemberScreen';
+import NeedsActionScreen from '../screens/staff/NeedsActionScreen';
+import NewMembershipScreen from '../screens/staff/NewMembershipScreen';
+import RosterScreen from '../screens/staff/RosterScreen';
+import StaffBookingsScreen from '../screens/staff/StaffBookingsScreen';
+import TimeOffFormScreen from '../screens/staff/TimeOffFormScreen';
+import TimeOffScreen from '../screens/staff/TimeOffScreen';
+import TodayScreen from '../screens/staff/TodayScreen';
+import UserFormScreen from '../screens/staff/UserFormScreen';
 import { SHARED_SCREENS } from './sharedRoutes';
 
-export const STAFF_TABS = [{ screen: 'Profile', icon: 'account-circle-outline' }];
+export const STAFF_TABS = [
+    { screen: 'Today', icon: 'view-dashboard-outline' },
+    { screen: 'Bookings', icon: 'calendar-check-outline' },
+    { screen: 'Clients', icon: 'account-multiple-outline' },
+    { screen: 'Profile', icon: 'account-circle-outline' },
+];
 
 export const STAFF_SCREENS = {
     ...SHARED_SCREENS,
+    Today: TodayScreen,
+    NeedsAction: NeedsActionScreen,
+    Bookings: StaffBookingsScreen,
+    CancelBooking: CancelBookingScreen,
+    Roster: RosterScreen,
+    CancelWindow: CancelWindowScreen,
+    Clients: ClientSearchScreen,
+    Member: MemberScreen,
+    UserForm: UserFormScreen,
+    NewMembership: NewMembershipScreen,
+    EditMembership: EditMembershipScreen,
+    FreezeMembership: FreezeMembershipScreen,
+    AddCredits: AddCreditsScreen,
+    AdjustBatch: AdjustBatchScreen,
+    TimeOff: TimeOffScreen,
+    TimeOffForm: TimeOffFormScreen,
+    Admin: AdminScreen,
+    Employees: EmployeesScreen,
+    Employee: EmployeeScreen,
+    ProviderHours: ProviderHoursScreen,
+    WeeklyHours: WeeklyHoursScreen,
+    GroupWindows: GroupWindowsScreen,
+    GroupWindowForm: GroupWindowFormScreen,
+    GymSettings: GymSettingsScreen,
 };

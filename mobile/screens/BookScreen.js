@@ -1,4 +1,4 @@
-import { isProvider } from '@kettlebook/domain';
+import { canBookWithProvider } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import Card from '../components/ui/Card';
 import IconBadge from '../components/ui/IconBadge';
@@ -25,8 +25,8 @@ const BookScreen = ({ navigation, route }) => {
             subtitle={member && t('book.forMember', { name: member.name })}>
             <QueryList
                 query={providersQuery}
-                items={providersQuery.data?.filter(
-                    provider => !isProvider(user) || provider.id === user.id,
+                items={providersQuery.data?.filter(provider =>
+                    canBookWithProvider(user, provider.id),
                 )}
                 renderItem={provider => (
                     <UserCard user={provider} onPress={() => openTimes(provider)} />

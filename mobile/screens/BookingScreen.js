@@ -1,20 +1,24 @@
+import { isMember } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import CancellationOutcome from '../components/booking/CancellationOutcome';
 import MemberBookingActions from '../components/booking/MemberBookingActions';
 import SessionSummary from '../components/booking/SessionSummary';
+import StaffBookingDetails from '../components/staff/StaffBookingDetails';
 import Card from '../components/ui/Card';
 import QueryContent from '../components/ui/QueryContent';
 import Screen from '../components/ui/Screen';
 import ScrollContent from '../components/ui/ScrollContent';
 import { useBooking } from '../src/hooks/bookings';
+import { useGym } from '../src/hooks/useGym';
 
 const BookingScreen = ({ route }) => {
     const { t } = useTranslation();
+    const { user } = useGym();
     const bookingQuery = useBooking(route.params.id, route.params.booking);
 
     return (
         <Screen title={t('sessions.detailTitle')}>
-            <ScrollContent queries={[bookingQuery]}>
+            <ScrollContent>
                 <QueryContent query={bookingQuery} skeletonRowCount={2}>
                     {booking => (
                         <>
@@ -24,7 +28,11 @@ const BookingScreen = ({ route }) => {
                                     <CancellationOutcome booking={booking} />
                                 )}
                             </Card>
-                            <MemberBookingActions booking={booking} />
+                            {isMember(user) ? (
+                                <MemberBookingActions booking={booking} />
+                            ) : (
+                                <StaffBookingDetails booking={booking} />
+                            )}
                         </>
                     )}
                 </QueryContent>

@@ -1,3 +1,4 @@
+import { isGeneralStaff, isProvider } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import ContactDetails from '../components/profile/ContactDetails';
@@ -9,25 +10,19 @@ import MenuCard from '../components/ui/MenuCard';
 import Screen from '../components/ui/Screen';
 import ScrollContent from '../components/ui/ScrollContent';
 import { useSignOut } from '../src/hooks/auth';
-import { useProfile } from '../src/hooks/profile';
 import { useGym } from '../src/hooks/useGym';
+import { useMenuLink } from '../src/hooks/useMenuLink';
 import { joinDetails } from '../src/utils/formatting';
 
-const ProfileScreen = ({ navigation }) => {
+const ProfileScreen = () => {
     const { t } = useTranslation();
     const { user } = useGym();
-    const profileQuery = useProfile();
     const signOut = useSignOut();
-
-    const createLink = (icon, labelKey, screen) => ({
-        icon,
-        label: t(labelKey),
-        onPress: () => navigation.navigate(screen),
-    });
+    const createLink = useMenuLink();
 
     return (
         <Screen title={t('tabs.Profile')}>
-            <ScrollContent queries={[profileQuery]}>
+            <ScrollContent>
                 <Card>
                     <ProfilePhotoEditor size={80}>
                         <Column gap={0}>
@@ -42,6 +37,14 @@ const ProfileScreen = ({ navigation }) => {
                     <Divider />
                     <ContactDetails user={user} />
                 </Card>
+                {isGeneralStaff(user) && (
+                    <MenuCard
+                        items={[createLink('shield-account-outline', 'admin.title', 'Admin')]}
+                    />
+                )}
+                {isProvider(user) && (
+                    <MenuCard items={[createLink('beach', 'timeOff.title', 'TimeOff')]} />
+                )}
                 <MenuCard
                     items={[
                         createLink('account-edit-outline', 'profile.editDetails', 'EditProfile'),

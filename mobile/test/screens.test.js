@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MEMBER_SCREENS, ONBOARDING_SCREENS } from '../navigation/memberRoutes';
 import { SIGNED_OUT_SCREENS } from '../navigation/sharedRoutes';
 import { STAFF_SCREENS } from '../navigation/staffRoutes';
-import { MEMBER } from './support/records';
+import { MEMBER, STAFF, TRAINER } from './support/records';
 import { fillField, renderApp, tapButton, tapTab } from './support/renderApp';
 
 const openTab = name => () => tapTab(name);
@@ -11,6 +11,8 @@ const enterNewEmail = async () => {
     await fillField('New e-mail', 'new@example.com');
     await fillField('Current password', 'swing clean press');
 };
+const OPEN_MEMBER = [openTab('Clients'), /4 credits/];
+const OPEN_ADMIN = [openTab('Profile'), 'Admin'];
 const NEW_MEMBER = { ...MEMBER, onboarded: false };
 
 /** Screen name, user, steps (a button's name or a function), and text that only the screen shows. */
@@ -39,6 +41,35 @@ const SCREEN_CASES = [
     ['Sessions', MEMBER, [openTab('Sessions')], 'Upcoming'],
     ['Booking', MEMBER, [openTab('Sessions'), /Tentative/], 'Wednesday 3 March 2027'],
     ['Profile', MEMBER, [openTab('Profile')], 'Sign out'],
+    ['Today', TRAINER, [], 'Your day'],
+    ['NeedsAction', STAFF, [/Needs action/], 'Wed 3 Mar, 10:00'],
+    ['Bookings', STAFF, [openTab('Bookings')], 'Cancelled'],
+    ['CancelBooking', STAFF, ['Cancel'], 'Restore the credit'],
+    ['Roster', STAFF, [/Circuits/], '1 of 8 places booked'],
+    ['CancelWindow', STAFF, [/Circuits/, 'Cancel window'], 'Reason'],
+    ['Clients', STAFF, [openTab('Clients')], '4 credits · No. 100001'],
+    ['Member', STAFF, OPEN_MEMBER, 'Health declaration accepted'],
+    ['UserForm', STAFF, [openTab('Clients'), 'New member'], 'E-mail (optional)'],
+    ['NewMembership', STAFF, [...OPEN_MEMBER, 'Renew membership'], '31 Dec 2028'],
+    ['EditMembership', STAFF, [...OPEN_MEMBER, 'Edit membership'], 'Cancelled'],
+    ['FreezeMembership', STAFF, [...OPEN_MEMBER, 'Freeze'], 'Between dates'],
+    ['AddCredits', STAFF, [...OPEN_MEMBER, 'Add credits'], '31 May 2027'],
+    [
+        'AdjustBatch',
+        STAFF,
+        [...OPEN_MEMBER, openTab('Credits'), /4 of 10 left/, 'Adjust or extend'],
+        'Credits to add or remove',
+    ],
+    ['TimeOff', TRAINER, [openTab('Profile'), 'Time off'], 'Fri 5 Mar – Sat 6 Mar'],
+    ['TimeOffForm', TRAINER, [openTab('Profile'), 'Time off', 'Add time off'], 'Last day'],
+    ['Admin', STAFF, OPEN_ADMIN, 'Staff accounts'],
+    ['Employees', STAFF, [...OPEN_ADMIN, 'Staff accounts'], 'New staff account'],
+    ['Employee', STAFF, [...OPEN_ADMIN, 'Staff accounts', /Theo/], 'Edit details and role'],
+    ['ProviderHours', STAFF, [...OPEN_ADMIN, 'Weekly hours'], 'Trainer · Strength'],
+    ['WeeklyHours', STAFF, [...OPEN_ADMIN, 'Weekly hours', /Theo/, /Monday/], 'Slot length'],
+    ['GroupWindows', STAFF, [...OPEN_ADMIN, 'Group windows'], 'New group window'],
+    ['GroupWindowForm', STAFF, [/Circuits/, 'Edit window'], 'Led by'],
+    ['GymSettings', STAFF, [...OPEN_ADMIN, 'Gym settings'], 'Europe/London'],
 ];
 
 test.each(SCREEN_CASES)('%s renders', async (screenName, user, steps, expectedText) => {

@@ -21,7 +21,7 @@ const listTabNames = async () =>
 
 test.each([
     [MEMBER, ['Home', 'Book', 'Sessions', 'Profile']],
-    [STAFF, ['Profile']],
+    [STAFF, ['Today', 'Bookings', 'Clients', 'Profile']],
 ])('sign-in opens the tabs of the role (%#)', async (user, expectedTabNames) => {
     await renderApp(null, createSignInResponses(user));
 

@@ -14,3 +14,8 @@ export const openMemberSession = async (app, title) => {
     await app.tapTab('Sessions');
     await app.tapButton(new RegExp(title));
 };
+
+export const openClient = async (app, name) => {
+    await app.tapTab('Clients');
+    await app.tapButton(new RegExp(`^${name}`));
+};

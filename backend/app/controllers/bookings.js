@@ -1,10 +1,11 @@
 import {
+    employeeCancellationSchema,
     getCancellationError,
     getDateRangeInterval,
     getStatusChangeError,
     isMember,
 } from '@kettlebook/domain';
-import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
+import { ApiError, requireRecord, validateInput } from '../errors.js';
 import { findBooking, findBookingPage } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { cancelOpenBooking } from '../services/bookingCancellation.js';
@@ -37,7 +38,7 @@ export const listBookings = async ({ scope, date, memberId, page, ...columnFilte
     return findBookingPage(db, {
         filter,
         scope,
-        isLatestFirst: scope !== 'upcoming' && !date,
+        isLatestFirst: ['past', 'all'].includes(scope) && !date,
         page,
         now,
     });
@@ -85,8 +86,8 @@ const createTransitionError = (code, booking, nextStatus) =>
 export const cancelBooking = async ({ id, reason, restoreCredit }, context) => {
     const { caller, settings, now } = context;
     const booking = await lockBooking(id, context);
-    if (!isMember(caller) && !reason) {
-        throw createRequiredFieldError('reason');
+    if (!isMember(caller)) {
+        validateInput(employeeCancellationSchema, { id, reason });
     }
     const errorCode = getCancellationError(booking, { user: caller, settings, now });
     if (errorCode) {

@@ -7,7 +7,8 @@ import { authorizeMemberAccess, getProviderScope } from '../services/permissions
 export const listClients = async ({ q, page }, context) => {
     const { db, caller, settings, today } = context;
     const search = parseClientSearch(q, settings.country);
-    const canSearchEveryone = isClinician(caller) && search.words.length > 0;
+    const canSearchEveryone =
+        isClinician(caller) && (search.words.length > 0 || search.digits !== '');
     const providerId = canSearchEveryone ? undefined : getProviderScope(caller);
 
     const { items, hasMore } = await findClientPage(db, { search, providerId, today, page });

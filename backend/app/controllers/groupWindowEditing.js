@@ -8,10 +8,11 @@ import { moveBooking } from '../services/bookingMove.js';
 import { evaluateBookingRules } from '../services/bookingRules.js';
 import {
     checkStartsInFuture,
+    findDisplacedBookings,
     lockGroupWindow,
     requireGroupWindow,
-    reserveWindowIntervals,
 } from '../services/groupWindows.js';
+import { notifyBookingChange } from '../services/notifications.js';
 
 const checkEditedWindow = ({ before, after, isMoved }, context) => {
     if (after.capacity < before.bookedCount) {
@@ -39,30 +40,26 @@ const checkEditedWindow = ({ before, after, isMoved }, context) => {
     }
 };
 
-/** Moves the bookings that pass the booking rules at the new time. The others are affected. */
-const moveWindowBookings = async ({ groupWindow, affected }, context) => {
-    const session = { start: groupWindow.start, end: groupWindow.end, conflict: null };
-    const refusedBookings = [];
+const toMoveRequest = (booking, { start, end }) => ({
+    memberId: booking.memberId,
+    movedBooking: booking,
+    session: { start, end, conflict: null },
+    isMovedByGym: true,
+});
+
+/** The window's bookings that break a booking rule at its new time. */
+const findImmovableBookings = async (groupWindow, context) => {
+    const immovableBookings = [];
     for (const booking of await findOpenBookings(context.db, { groupWindowId: groupWindow.id })) {
         const { refusal } = await evaluateBookingRules(
-            { memberId: booking.memberId, session, movedBooking: booking },
+            toMoveRequest(booking, groupWindow),
             context,
         );
         if (refusal) {
-            refusedBookings.push(booking);
-        } else {
-            await moveBooking({ booking, session }, context);
+            immovableBookings.push(booking);
         }
     }
-    await resolveAffectedBookings(
-        {
-            bookings: refusedBookings,
-            affected,
-            reason: 'The session moved to a time that could not be booked for you.',
-            canKeep: false,
-        },
-        context,
-    );
+    return immovableBookings;
 };
 
 const reassignWindowBookings = async ({ before, after }, context) => {
@@ -85,16 +82,24 @@ export const editGroupWindow = async ({ id, affected, ...changes }, context) => 
         after.end.getTime() !== before.end.getTime();
     checkEditedWindow({ before, after, isMoved }, context);
 
-    if (isMoved || after.providerId !== before.providerId) {
-        await reserveWindowIntervals(
-            { providerId: after.providerId, intervals: [after], windowId: id, affected },
-            context,
-        );
-    }
+    const isRescheduled = isMoved || after.providerId !== before.providerId;
+    const bookings = [
+        ...(isRescheduled ? await findDisplacedBookings(after, context) : []),
+        ...(isMoved ? await findImmovableBookings(after, context) : []),
+    ];
+    await resolveAffectedBookings(
+        { bookings, affected, reason: 'The timetable has changed.', canKeep: false },
+        context,
+    );
+
     await updateGroupWindow(context.db, id, changes);
     await reassignWindowBookings({ before, after }, context);
-    if (isMoved) {
-        await moveWindowBookings({ groupWindow: after, affected }, context);
+    for (const booking of await findOpenBookings(context.db, { groupWindowId: id })) {
+        if (isMoved) {
+            await moveBooking(toMoveRequest(booking, after), context);
+        } else if (isRescheduled) {
+            await notifyBookingChange({ kind: 'bookingMoved', booking }, context);
+        }
     }
     publishScheduleChange(before.providerId, context);
     publishScheduleChange(after.providerId, context);

@@ -20,13 +20,13 @@ import {
     updateGroupWindow,
 } from '../models/groupWindows.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
-import { cancelOpenBooking } from '../services/bookingCancellation.js';
+import { cancelOpenBooking, resolveAffectedBookings } from '../services/bookingCancellation.js';
 import { applyBookingStatus } from '../services/bookingStatus.js';
 import {
     checkStartsInFuture,
+    findDisplacedBookings,
     lockGroupWindow,
     requireGroupWindow,
-    reserveWindowIntervals,
 } from '../services/groupWindows.js';
 import { authorizeScheduleAccess } from '../services/permissions.js';
 
@@ -71,7 +71,26 @@ export const createGroupWindow = async (input, context) => {
     const intervals = listOccurrences(input, settings);
 
     await lockSchedule(db, { wholeGym: true });
-    await reserveWindowIntervals({ providerId, intervals, affected }, context);
+    const bookings = [];
+    for (const [index, interval] of intervals.entries()) {
+        // A holiday in a later week suspends that window instead of refusing the series.
+        bookings.push(
+            ...(await findDisplacedBookings(
+                { ...interval, providerId, allowsTimeOff: index > 0 },
+                context,
+            )),
+        );
+    }
+    await resolveAffectedBookings(
+        {
+            bookings,
+            affected,
+            reason: 'The provider now leads a group at that time.',
+            canKeep: false,
+        },
+        context,
+    );
+
     const seriesId = intervals.length > 1 ? randomUUID() : null;
     const insertedWindows = [];
     for (const interval of intervals) {

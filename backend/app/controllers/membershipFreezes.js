@@ -16,23 +16,22 @@ import {
 import { setBatchExpiry } from '../services/credits.js';
 import { changeMembership } from '../services/memberships.js';
 
-/** Moves the end by `dayCount`, and with it each renewal that follows without a gap or would overlap. */
-const shiftMembershipEnd = async (membership, dayCount, { db }) => {
+/** The renewals that an extension of `dayCount` days would overlap, directly or in a chain. */
+const findDisplacedRenewalIds = async (membership, dayCount, { db }) => {
     const renewalIds = [];
     let previousEndDate = membership.endDate;
     for (const { id, status, startDate, endDate } of await findMemberships(
         db,
         membership.memberId,
     )) {
-        const isAdjacent =
-            startDate > previousEndDate &&
-            startDate <= addDays(previousEndDate, Math.max(dayCount, 1));
-        if (status !== 'cancelled' && isAdjacent) {
+        const isDisplaced =
+            startDate > previousEndDate && startDate <= addDays(previousEndDate, dayCount);
+        if (status !== 'cancelled' && isDisplaced) {
             renewalIds.push(id);
             previousEndDate = endDate;
         }
     }
-    await shiftMembershipDates(db, { id: membership.id, renewalIds, dayCount });
+    return renewalIds;
 };
 
 const shiftBatchExpiries = async ({ batches, dayCount, reason }, context) => {
@@ -46,13 +45,17 @@ const shiftBatchExpiries = async ({ batches, dayCount, reason }, context) => {
 };
 
 const checkFreezeDates = (membership, { startDate, endDate, extendMembership }) => {
+    // Days that an earlier freeze covered cannot be frozen, and extended, again.
+    const earliestDate = membership.freezeEndDate
+        ? addDays(membership.freezeEndDate, 1)
+        : membership.startDate;
     const datesByField = extendMembership ? { startDate } : { startDate, endDate };
     for (const [field, date] of Object.entries(datesByField)) {
-        if (date < membership.startDate || date > membership.endDate) {
+        if (date < earliestDate || date > membership.endDate) {
             throw createFieldError({
                 field,
                 type: 'freeze.outside',
-                message: `must be from ${membership.startDate} to ${membership.endDate}`,
+                message: `must be from ${earliestDate} to ${membership.endDate}`,
             });
         }
     }
@@ -64,8 +67,9 @@ const startDatedFreeze = async (membership, freeze, context) => {
     checkFreezeDates(membership, freeze);
     const dayCount = countDays(startDate, endDate);
 
+    const renewalIds = await findDisplacedRenewalIds(membership, dayCount, context);
     if (extendMembership) {
-        await shiftMembershipEnd(membership, dayCount, context);
+        await shiftMembershipDates(db, { id: membership.id, renewalIds, dayCount });
     }
     const memberBatches = extendCredits ? await findCreditBatches(db, membership.memberId) : [];
     const batches = memberBatches.filter(
@@ -78,6 +82,7 @@ const startDatedFreeze = async (membership, freeze, context) => {
         freezeEndDate: endDate,
         freezeExtensions: {
             isMembershipExtended: extendMembership,
+            renewalIds,
             batchIds: batches.map(batch => batch.id),
         },
     });
@@ -90,11 +95,18 @@ const endDatedFreeze = async (membership, context) => {
         getLaterDate(today, membership.freezeStartDate),
         membership.freezeEndDate,
     );
-    const { isMembershipExtended, batchIds } = await findFreezeExtensions(db, membership.id);
+    const { isMembershipExtended, renewalIds, batchIds } = await findFreezeExtensions(
+        db,
+        membership.id,
+    );
 
     // An edit since the freeze can have left the membership too short to shorten.
     if (isMembershipExtended && addDays(membership.endDate, dayCount) >= membership.startDate) {
-        await shiftMembershipEnd(membership, dayCount, context);
+        await shiftMembershipDates(db, {
+            id: membership.id,
+            renewalIds,
+            dayCount,
+        });
     }
     const memberBatches = await findCreditBatches(db, membership.memberId);
     const batches = memberBatches.filter(batch => batchIds.includes(batch.id));

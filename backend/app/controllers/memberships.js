@@ -1,4 +1,4 @@
-import { membershipDatesSchema } from '@kettlebook/domain';
+import { getMembershipStatus, membershipDatesSchema } from '@kettlebook/domain';
 import { validateInput } from '../errors.js';
 import { publishMemberChange } from '../live/events.js';
 import { findMemberships, insertMembership, updateMembership } from '../models/memberships.js';
@@ -38,7 +38,12 @@ export const editMembership = (input, context) =>
             // The request can carry one date of the pair, so the order is checked after merging.
             const { startDate, endDate } = { ...membership, ...input };
             validateInput(membershipDatesSchema, { startDate, endDate });
-            return updateMembership(context.db, membership.id, input);
+            // Sending back the "frozen" of a dated freeze must not store an open-ended one.
+            const isStatusChanged = input.status !== getMembershipStatus(membership, context.today);
+            return updateMembership(context.db, membership.id, {
+                ...input,
+                status: isStatusChanged ? input.status : undefined,
+            });
         },
         context,
     );

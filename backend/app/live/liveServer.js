@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@kettlebook/domain';
 import { WebSocketServer } from 'ws';
 import { createContext } from '../context.js';
 import { ApiError } from '../errors.js';
@@ -8,6 +9,8 @@ import { CLOSE_UNAUTHENTICATED, createSubscriberRegistry } from './subscribers.j
 const MAX_MESSAGE_BYTES = 4096;
 const AUTHENTICATION_TIMEOUT_MS = 5000;
 const HEARTBEAT_INTERVAL_MS = 30000;
+// A session's expiry publishes no revocation, so a socket must authenticate again from time to time.
+const MAX_SOCKET_LIFETIME_MS = HOUR_MS;
 const CLOSE_TRY_AGAIN_LATER = 1013;
 
 const parseMessage = data => {
@@ -49,9 +52,13 @@ export const startLiveServer = async (httpServer, dependencies) => {
     // Clients refetch when they reconnect, which recovers the events that they missed.
     const disconnectAll = () =>
         socketServer.clients.forEach(socket => socket.close(CLOSE_TRY_AGAIN_LATER));
+    const handleDeliveryError = error => {
+        logger.warn({ err: error }, 'Live event delivery failed');
+        disconnectAll();
+    };
     const listener = await startChannelListener(
         {
-            onEnvelope: envelope => subscribers.deliver(envelope).catch(disconnectAll),
+            onEnvelope: envelope => subscribers.deliver(envelope).catch(handleDeliveryError),
             onInterrupted: disconnectAll,
         },
         dependencies,
@@ -82,7 +89,11 @@ export const startLiveServer = async (httpServer, dependencies) => {
             () => socket.close(CLOSE_UNAUTHENTICATED),
             AUTHENTICATION_TIMEOUT_MS,
         );
-        socket.once('close', () => clearTimeout(authenticationTimer));
+        const lifetimeTimer = setTimeout(
+            () => socket.close(CLOSE_UNAUTHENTICATED),
+            MAX_SOCKET_LIFETIME_MS,
+        );
+        socket.once('close', () => [authenticationTimer, lifetimeTimer].forEach(clearTimeout));
         socket.on('error', error => logger.debug({ err: error }, 'Socket error'));
         socket.once('message', data => {
             clearTimeout(authenticationTimer);

@@ -1,7 +1,7 @@
 import { formatInstant } from '@kettlebook/domain';
 
-const describeSession = ({ title, providerName, start }, timezone) =>
-    `${title ?? `Your session with ${providerName}`} on ${formatInstant(start, timezone, 'dddd D MMMM [at] HH:mm')}`;
+const describeSession = ({ title, providerName, start, end }, timezone) =>
+    `${title ?? `Your session with ${providerName}`} on ${formatInstant(start, timezone, 'dddd D MMMM [at] HH:mm')}–${formatInstant(end, timezone, 'HH:mm')}`;
 
 /** Each returns the subject and the lines after the greeting. A falsy line is left out. */
 const TEMPLATES = {

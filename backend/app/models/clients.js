@@ -36,13 +36,13 @@ export const findClient = (db, { id, today }) =>
         WHERE id = ${id}`);
 
 const matchSearch = ({ words, digits, phonePrefix }) => {
-    if (digits) {
-        return sql`(search_text LIKE ${`%${digits}%`} OR search_text LIKE ${`%${phonePrefix}%`})`;
-    }
     const wordConditions = words.map(
         word => sql`search_text LIKE '%' || normalize_search_text(${word}) || '%'`,
     );
-    return join([sql`true`, ...wordConditions], ' AND ');
+    const digitCondition = digits
+        ? sql`(search_text LIKE ${`%${digits}%`} OR search_text LIKE ${`%${phonePrefix}%`})`
+        : sql`true`;
+    return join([...wordConditions, digitCondition], ' AND ');
 };
 
 /**

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { includeIf } from './fragments.js';
 
 const COLUMNS = sql`
     id, member_id AS "memberId", total, remaining, valid_from AS "validFrom",
@@ -28,18 +29,21 @@ export const insertCreditBatch = (db, { memberId, total, validFrom, validUntil, 
         )
         SELECT ${COLUMNS} FROM batch`);
 
-/**
- * The only statement that changes a batch, so every change has a ledger entry. `total` stays at
- * least 1 when an adjustment empties an unused batch.
- */
+// Summed from the ledger, because `total` stays at 1 when an adjustment empties an unused batch.
+const selectAdjustedTotal = (batchId, delta) => sql`(
+    SELECT greatest(1, sum(delta) + ${delta}) FROM credit_ledger
+    WHERE batch_id = ${batchId} AND kind IN ('grant', 'adjustment'))`;
+
+/** The only statement that changes a batch, so every change has a ledger entry. */
 export const applyCreditChange = (
     db,
-    { batchId, kind, delta, totalDelta = 0, validUntil, bookingId, reason, actorId, now },
+    { batchId, kind, delta, validUntil, bookingId, reason, actorId, now },
 ) =>
     db.execute(sql`
         WITH batch AS (
             UPDATE credit_batches
-            SET remaining = remaining + ${delta}, total = greatest(1, total + ${totalDelta}),
+            SET remaining = remaining + ${delta},
+                ${includeIf(kind === 'adjustment', sql`total = ${selectAdjustedTotal(batchId, delta)},`)}
                 valid_until = coalesce(${validUntil}, valid_until)
             WHERE id = ${batchId}
         )

@@ -42,7 +42,7 @@ export const shiftMembershipDates = (db, { id, renewalIds, dayCount }) =>
             end_date = end_date + ${dayCount}::integer, version = version + 1
         WHERE id = ANY(${[id, ...renewalIds]})`);
 
-/** @returns {Promise<{isMembershipExtended: boolean, batchIds: string[]}>} */
+/** @returns {Promise<{isMembershipExtended: boolean, renewalIds: string[], batchIds: string[]}>} */
 export const findFreezeExtensions = async (db, id) =>
     (await db.queryRow(sql`SELECT freeze_extensions AS value FROM memberships WHERE id = ${id}`))
         .value;

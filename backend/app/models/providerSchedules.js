@@ -7,19 +7,19 @@ import { aggregateRows, matchOverlap } from './fragments.js';
  * @typedef {object} ProviderSchedule
  * @property {boolean} active
  * @property {import('@kettlebook/domain/records.js').AvailabilityRule[]} rules
- * @property {{id: string, start: string, end: string}[]} busyIntervals One-to-one bookings, group
- *   windows, time off and gym closures.
+ * @property {{id: string, start: string, end: string, isTimeOff: boolean}[]} busyIntervals
+ *   One-to-one bookings, group windows, time off and gym closures.
  */
 
 const selectBusyIntervals = (providerId, interval) => sql`
-    SELECT id, starts_at AS start, ends_at AS end FROM bookings
+    SELECT id, starts_at AS start, ends_at AS end, false AS "isTimeOff" FROM bookings
     WHERE provider_id = ${providerId} AND status <> 'cancelled' AND group_window_id IS NULL
         AND ${matchOverlap('bookings', interval)}
     UNION ALL
-    SELECT id, starts_at, ends_at FROM group_windows
+    SELECT id, starts_at, ends_at, false FROM group_windows
     WHERE provider_id = ${providerId} AND NOT cancelled AND ${matchOverlap('group_windows', interval)}
     UNION ALL
-    SELECT id, starts_at, ends_at FROM time_off
+    SELECT id, starts_at, ends_at, true FROM time_off
     WHERE (provider_id = ${providerId} OR provider_id IS NULL)
         AND ${matchOverlap('time_off', interval)}`;
 

@@ -8,14 +8,13 @@ import { notifyBookingChange } from './notifications.js';
 /**
  * Moves an open booking to `session` under the booking rules, and to another batch if its own does
  * not cover the new date. The caller holds the schedule locks.
+ * @param {import('./bookingRules.js').BookingRequest & {status?: string}} request
  */
-export const moveBooking = async ({ booking, session, status = booking.status }, context) => {
+export const moveBooking = async (request, context) => {
+    const { movedBooking: booking, session, status = booking.status } = request;
     const { db, now, today } = context;
-    const batch = await requirePayingBatch(
-        { memberId: booking.memberId, session, movedBooking: booking },
-        context,
-    );
-    const movedBooking = await updateBookingSession(db, {
+    const batch = await requirePayingBatch(request, context);
+    const updatedBooking = await updateBookingSession(db, {
         id: booking.id,
         session,
         status,
@@ -27,11 +26,11 @@ export const moveBooking = async ({ booking, session, status = booking.status },
         if (canRestoreCredit(booking, today)) {
             await refundCredit(booking, context);
         }
-        await chargeCredit(movedBooking, context);
+        await chargeCredit(updatedBooking, context);
     }
-    publishBookingChange(movedBooking, context);
+    publishBookingChange(updatedBooking, context);
     publishAvailabilityChange(booking, context);
-    publishAvailabilityChange(movedBooking, context);
-    await notifyBookingChange({ kind: 'bookingMoved', booking: movedBooking }, context);
-    return movedBooking;
+    publishAvailabilityChange(updatedBooking, context);
+    await notifyBookingChange({ kind: 'bookingMoved', booking: updatedBooking }, context);
+    return updatedBooking;
 };

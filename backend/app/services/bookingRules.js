@@ -13,6 +13,7 @@ import { findMemberEligibility } from '../models/memberEligibility.js';
  * @property {import('./sessions.js').Session} session
  * @property {import('@kettlebook/domain/records.js').Booking} [movedBooking] The booking that is
  *   moving to `session`. It does not overlap itself, and keeps its batch if that covers the date.
+ * @property {boolean} [isMovedByGym] The member is not booking, so need not be active today.
  */
 
 const createRefusal = (code, message) => ({ refusal: new ApiError(code, message) });
@@ -23,7 +24,7 @@ const createRefusal = (code, message) => ({ refusal: new ApiError(code, message)
  * @returns {Promise<{batch?: object, refusal?: ApiError}>} The batch that pays, or the first refusal.
  */
 export const evaluateBookingRules = async (
-    { memberId, session, movedBooking },
+    { memberId, session, movedBooking, isMovedByGym = false },
     { db, settings, today },
 ) => {
     const sessionDate = toGymDate(session.start, settings.timezone);
@@ -34,14 +35,11 @@ export const evaluateBookingRules = async (
         today,
     });
 
-    if (
-        !active ||
-        !hasActiveMembership(memberships, today) ||
-        !hasActiveMembership(memberships, sessionDate)
-    ) {
+    const membershipDates = isMovedByGym ? [sessionDate] : [today, sessionDate];
+    if (!active || !membershipDates.every(date => hasActiveMembership(memberships, date))) {
         return createRefusal(
             'NO_ACTIVE_MEMBERSHIP',
-            `Member ${memberId} needs an active membership on ${today} and on ${sessionDate}`,
+            `Member ${memberId} needs an active membership on ${membershipDates.join(' and ')}`,
         );
     }
     if (busyIntervals.some(({ id }) => id !== movedBooking?.id)) {

@@ -2,26 +2,28 @@ import { AsYouType } from 'libphonenumber-js';
 
 /**
  * @typedef {object} ClientSearch
- * @property {string[]} words Letters and digits only. Each must occur, in any order.
- * @property {string} [digits] Set if the text is part of a phone number or member number.
- * @property {string} [phonePrefix] The same digits read as the start of an E.164 number.
+ * @property {string[]} words The words that contain a letter. Each must occur, in any order.
+ * @property {string} digits The other words joined: part of a phone number or member number.
+ * @property {string} phonePrefix The same digits read as the start of an E.164 number.
  */
 
 const MAX_WORD_COUNT = 6;
 
+const isNumeric = word => /^\d+$/.test(word);
+
+const toPhonePrefix = (phoneText, country) => {
+    const phoneParser = new AsYouType(country);
+    phoneParser.input(phoneText);
+    return phoneParser.getNumber()?.number ?? phoneText;
+};
+
 /** @returns {ClientSearch} */
 export const parseClientSearch = (text, country) => {
     const words = text.normalize('NFKC').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-    const digits = words.join('');
-    if (!/^\d+$/.test(digits)) {
-        return { words: words.slice(0, MAX_WORD_COUNT) };
-    }
-    const phoneParser = new AsYouType(country);
-    phoneParser.input(text.includes('+') ? `+${digits}` : digits);
-    const hasNationalDigits = Boolean(phoneParser.getNumber());
+    const digits = words.filter(isNumeric).join('');
     return {
-        words,
+        words: words.filter(word => !isNumeric(word)).slice(0, MAX_WORD_COUNT),
         digits,
-        phonePrefix: hasNationalDigits ? phoneParser.getNumberValue() : digits,
+        phonePrefix: digits && toPhonePrefix(text.includes('+') ? `+${digits}` : digits, country),
     };
 };

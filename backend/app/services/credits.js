@@ -35,7 +35,7 @@ export const adjustCredits = async ({ batch, delta, reason }, context) => {
         batchId: batch.id,
         kind: 'adjustment',
         delta,
-        totalDelta: delta,
+
         reason,
         actorId: caller.id,
         now,

@@ -5,7 +5,6 @@ import { findGroupWindow } from '../models/groupWindows.js';
 import { findProviderSchedule } from '../models/providerSchedules.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { hasGymClosure } from '../models/timeOff.js';
-import { resolveAffectedBookings } from './bookingCancellation.js';
 import { authorizeScheduleAccess } from './permissions.js';
 
 export const requireGroupWindow = async (id, { db }) =>
@@ -22,66 +21,46 @@ export const lockGroupWindow = async (id, context) => {
     return groupWindow;
 };
 
-const createBusyError = (interval, { settings }) => {
-    const date = toGymDate(interval.start, settings.timezone);
+const createBusyError = (groupWindow, { settings }) => {
+    const date = toGymDate(groupWindow.start, settings.timezone);
     return createFieldError({
         code: 'SLOT_TAKEN',
-        field: 'providerId',
+        field: 'start',
         type: 'provider.busy',
-        message: `is inactive, or a group window, time off or closure overlaps the window on ${date}`,
+        message: `on ${date} overlaps a closure, or the provider is inactive, away or leading another window`,
         date,
     });
 };
 
-/** @returns {Promise<object[]>} The one-to-one bookings in the way. Throws if anything else is. */
-const findDisplacedBookings = async ({ providerId, interval, windowId }, context) => {
+/**
+ * @param {object} groupWindow A window being created, or the new values of one being edited.
+ * @param {boolean} [groupWindow.allowsTimeOff] Lets the window be saved as suspended.
+ * @returns {Promise<object[]>} The one-to-one bookings in the way. Throws if anything else is.
+ */
+export const findDisplacedBookings = async ({ allowsTimeOff = false, ...groupWindow }, context) => {
     const { db } = context;
+    const { providerId } = groupWindow;
     if (!providerId) {
-        if (await hasGymClosure(db, interval)) {
-            throw createBusyError(interval, context);
+        if (!allowsTimeOff && (await hasGymClosure(db, groupWindow))) {
+            throw createBusyError(groupWindow, context);
         }
         return [];
     }
-    const schedule = requireRecord(
-        await findProviderSchedule(db, providerId, interval),
-        'Provider',
-        providerId,
-    );
+    const schedule = await findProviderSchedule(db, providerId, groupWindow);
+    const { active, busyIntervals } = requireRecord(schedule, 'Provider', providerId);
     const bookings = await findOpenBookings(db, {
         providerId,
         type: 'trainer',
-        overlaps: interval,
+        overlaps: groupWindow,
     });
-    const ignoredIds = [windowId, ...bookings.map(booking => booking.id)];
-    if (!schedule.active || schedule.busyIntervals.some(({ id }) => !ignoredIds.includes(id))) {
-        throw createBusyError(interval, context);
+
+    const ignoredIds = [groupWindow.id, ...bookings.map(booking => booking.id)];
+    const isBlocking = ({ id, isTimeOff }) =>
+        !ignoredIds.includes(id) && !(isTimeOff && allowsTimeOff);
+    if (!active || busyIntervals.some(isBlocking)) {
+        throw createBusyError(groupWindow, context);
     }
     return bookings;
-};
-
-/**
- * Frees the provider for windows at `intervals`, or throws. The caller holds the whole-gym lock.
- * @param {{windowId?: string}} request The window being edited, which does not block itself.
- */
-export const reserveWindowIntervals = async (
-    { providerId, intervals, windowId, affected },
-    context,
-) => {
-    const bookings = [];
-    for (const interval of intervals) {
-        bookings.push(
-            ...(await findDisplacedBookings({ providerId, interval, windowId }, context)),
-        );
-    }
-    await resolveAffectedBookings(
-        {
-            bookings,
-            affected,
-            reason: 'The provider now leads a group at that time.',
-            canKeep: false,
-        },
-        context,
-    );
 };
 
 export const checkStartsInFuture = (interval, { now }) => {

@@ -12,6 +12,7 @@ export const notifyMember = async (notification, context) => {
 export const toBookingDetails = booking => ({
     bookingId: booking.id,
     start: booking.start,
+    end: booking.end,
     title: booking.title,
     providerName: booking.provider?.name,
     reason: booking.cancelReason,

@@ -1,4 +1,4 @@
-import { isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
+import { canManageSchedule, isMember, isProvider } from '@kettlebook/domain';
 import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
 import { isClientOfProvider } from '../models/clients.js';
 import { findUser } from '../models/users.js';
@@ -31,9 +31,8 @@ export const authorizeMemberAccess = async (memberId, { db, caller }) => {
     return memberId;
 };
 
-/** General Staff manage every schedule, and a provider only their own. */
 export const authorizeScheduleAccess = (providerId, { caller }) => {
-    if (!isGeneralStaff(caller) && !(isProvider(caller) && providerId === caller.id)) {
+    if (!canManageSchedule(caller, providerId)) {
         throw new ApiError(
             'FORBIDDEN',
             `The caller cannot manage the schedule of providerId ${providerId}`,

@@ -7,7 +7,8 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 -- empty search_path, so a generated column needs this schema-qualified wrapper.
 CREATE FUNCTION normalize_search_text(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
-    SELECT regexp_replace(lower(public.unaccent('public.unaccent', input)), '[[:punct:]]', '', 'g')
+    SELECT regexp_replace(
+        translate(lower(public.unaccent('public.unaccent', input)), 'ς', 'σ'), '[[:punct:]]', '', 'g')
 $$;
 
 ALTER TABLE users ADD search_text text GENERATED ALWAYS AS (

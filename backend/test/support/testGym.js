@@ -26,11 +26,12 @@ const createFakeClock = () => {
     };
 };
 
-const truncateTables = async db => {
-    const { tableNames } = await db.queryRow(sql`
-        SELECT string_agg(tablename, ', ') AS "tableNames" FROM pg_tables
-        WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`);
-    await db.execute(sql`TRUNCATE ${raw(tableNames)}`);
+// Much faster than TRUNCATE on small tables. Foreign keys are checked after the whole statement.
+const deleteAllRows = async db => {
+    const { deletions } = await db.queryRow(sql`
+        SELECT string_agg(format('%1$s_rows AS (DELETE FROM %1$I)', tablename), ', ') AS deletions
+        FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`);
+    await db.execute(sql`WITH ${raw(deletions)} SELECT`);
 };
 
 /**
@@ -70,13 +71,14 @@ export const startTestGym = async ({ logger = createLogger('error') } = {}) => {
         clock,
         anonymous: createApiClient(url),
         waitForJobs,
+        deleteAllRows: () => deleteAllRows(db),
         readMail,
         readLatestCode: async address => (await readMail(address)).at(-1).text.match(/\d{8}/)[0],
 
         /** Leaves only the settings and one general Staff user, `gym.staff`. */
         reset: async ({ timezone = 'Europe/London', country = 'GB', now = DEFAULT_TIME } = {}) => {
             await waitForJobs();
-            await truncateTables(db);
+            await deleteAllRows(db);
             await initializeSettings(db, { timezone, country });
             inbox.messages.length = 0;
             clock.setTime(now);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { closeDialog, useFeedbackStore } from '../../src/store/feedbackStore';
+import AffectedBookingList from '../staff/AffectedBookingList';
 import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
@@ -28,6 +29,7 @@ const DialogHost = () => {
                 </AppText>
                 <ScrollView contentContainerStyle={styles.body}>
                     {dialog.message ? <AppText color="muted">{dialog.message}</AppText> : null}
+                    {dialog.bookings && <AffectedBookingList bookings={dialog.bookings} />}
                 </ScrollView>
                 <Column gap={8}>
                     {dialog.actions.map(({ label, value, isDestructive }) => (

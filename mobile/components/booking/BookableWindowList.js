@@ -1,4 +1,4 @@
-import { getRemainingCapacity, hasStarted, isProvider } from '@kettlebook/domain';
+import { canBookWithProvider, getRemainingCapacity, hasStarted } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useGroupWindows } from '../../src/hooks/groupWindows';
 import { useGym } from '../../src/hooks/useGym';
@@ -17,7 +17,7 @@ const BookableWindowList = ({ date, header, onSelect }) => {
     const isOffered = groupWindow =>
         !groupWindow.suspended &&
         !hasStarted(groupWindow, now) &&
-        (!isProvider(user) || groupWindow.providerId === user.id);
+        canBookWithProvider(user, groupWindow.providerId);
 
     const renderWindow = groupWindow => (
         <GroupWindowCard

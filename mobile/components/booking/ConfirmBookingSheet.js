@@ -1,6 +1,6 @@
 import { isBookingConflict, selectCreditBatch } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
-import { useBookSession } from '../../src/hooks/bookings';
+import { useBookSession } from '../../src/hooks/useBookSession';
 import { useGym } from '../../src/hooks/useGym';
 import { displayToast } from '../../src/store/feedbackStore';
 import { describeError } from '../../src/utils/requestError';

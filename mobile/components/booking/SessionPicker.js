@@ -1,37 +1,38 @@
-import { BOOKING_DAY_COUNT, listDates } from '@kettlebook/domain';
-import { useState } from 'react';
+import { getLastBookableDate, isMember } from '@kettlebook/domain';
 import { useBookingDays } from '../../src/hooks/providers';
-import { useToday } from '../../src/hooks/useGym';
-import { formatLongDate } from '../../src/utils/formatting';
-import SectionTitle from '../ui/SectionTitle';
+import { useDateStrip } from '../../src/hooks/useDateStrip';
+import { useGym, useToday } from '../../src/hooks/useGym';
 import BookableWindowList from './BookableWindowList';
+import DateHeading from './DateHeading';
 import DateStrip from './DateStrip';
 import SlotList from './SlotList';
 
 /** The date strip over the day's slots or, without `provider`, its group windows. */
 const SessionPicker = ({ provider, onSelect }) => {
+    const { user } = useGym();
     const today = useToday();
-    const [chosenDate, setChosenDate] = useState(null);
+    const strip = useDateStrip();
+    const date = strip.selectedDate;
 
-    const dates = listDates(today, BOOKING_DAY_COUNT);
-    const { data: days } = useBookingDays({ providerId: provider?.id, from: dates[0] });
+    const { data: days } = useBookingDays({ providerId: provider?.id, from: strip.dates[0] });
     const datesWithRoom = days?.filter(day => day.freeCount > 0).map(day => day.date);
-
-    // Set once, so that the list does not jump to another day when the last slot is taken.
-    if (!chosenDate && datesWithRoom?.length > 0) {
-        setChosenDate(datesWithRoom[0]);
+    // Selected once, so that the list does not jump to another day when the last slot is taken.
+    if (!strip.hasSelection && datesWithRoom?.length > 0) {
+        strip.onSelect(datesWithRoom[0]);
     }
-    const date = dates.includes(chosenDate) ? chosenDate : dates[0];
-    const header = <SectionTitle title={formatLongDate(date)} />;
+
+    const header = (
+        <DateHeading
+            date={date}
+            minDate={today}
+            maxDate={getLastBookableDate(user, today)}
+            onSelect={isMember(user) ? undefined : strip.onSelect}
+        />
+    );
 
     return (
         <>
-            <DateStrip
-                dates={dates}
-                datesWithRoom={datesWithRoom}
-                selectedDate={date}
-                onSelect={setChosenDate}
-            />
+            <DateStrip {...strip} datesWithRoom={datesWithRoom} />
             {provider ? (
                 <SlotList provider={provider} date={date} header={header} onSelect={onSelect} />
             ) : (

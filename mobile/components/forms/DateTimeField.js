@@ -2,6 +2,7 @@ import { MAX_DATE, MIN_DATE } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { toClockTime, toEndTime } from '../../src/forms/timeOfDay';
 import { useToday } from '../../src/hooks/useGym';
 import { useServices } from '../../src/services';
 import { formatDate } from '../../src/utils/formatting';
@@ -20,6 +21,7 @@ const DEFAULT_TIME = '09:00';
 const DateTimeField = ({
     name,
     mode = 'date',
+    isEndTime = false,
     initialValue,
     minDate = MIN_DATE,
     maxDate = MAX_DATE,
@@ -34,7 +36,7 @@ const DateTimeField = ({
 
     const confirmValue = value => {
         setIsPickerOpen(false);
-        field.onChange(value);
+        field.onChange(isEndTime ? toEndTime(value) : value);
     };
 
     return (
@@ -60,7 +62,7 @@ const DateTimeField = ({
             <DateTimePicker
                 mode={mode}
                 isVisible={isPickerOpen}
-                value={field.value || initialValue || (isDate ? today : DEFAULT_TIME)}
+                value={toClockTime(field.value) || initialValue || (isDate ? today : DEFAULT_TIME)}
                 minDate={minDate}
                 maxDate={maxDate}
                 onConfirm={confirmValue}

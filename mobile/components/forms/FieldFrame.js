@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { describeFieldError } from '../../src/utils/requestError';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 
@@ -19,7 +20,7 @@ const FieldFrame = ({ label, isOptional = false, hint, error, children }) => {
             {children}
             {error && (
                 <AppText variant="bodySmall" color="error" role="alert">
-                    {t([`validation.${error.type}`, 'validation.fallback'], { limit: error.limit })}
+                    {describeFieldError(error, t)}
                 </AppText>
             )}
             {hint && !error ? (

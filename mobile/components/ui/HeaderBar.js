@@ -8,7 +8,7 @@ import Column from './Column';
 import IconAction from './IconAction';
 import Row from './Row';
 
-const HeaderBar = ({ title, subtitle, action }) => {
+const HeaderBar = ({ title, subtitle }) => {
     const { t } = useTranslation();
     const styles = useThemedStyles(createStyles);
     const insets = useSafeAreaInsets();
@@ -28,7 +28,7 @@ const HeaderBar = ({ title, subtitle, action }) => {
                 )}
                 <Column gap={0} fill>
                     <AppText
-                        variant="titleLarge"
+                        variant={subtitle ? 'titleMedium' : 'titleLarge'}
                         role="heading"
                         numberOfLines={1}
                         maxFontSizeMultiplier={1.4}>
@@ -40,7 +40,6 @@ const HeaderBar = ({ title, subtitle, action }) => {
                         </AppText>
                     ) : null}
                 </Column>
-                {action && <IconAction color="primary" {...action} />}
             </Row>
         </View>
     );

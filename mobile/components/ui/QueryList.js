@@ -17,18 +17,11 @@ const ItemGap = () => <Column style={styles.gap} />;
  * A virtualized list of a query's items, with its states, pull to refresh and paging.
  * @param {object} props
  * @param {object[]} [props.items] Defaults to `query.data`.
- * @param {object} props.empty EmptyState props.
+ * @param {object} [props.empty] EmptyState props. Omitted for a list that always has an item.
  */
-const QueryList = ({
-    query,
-    items = query.data,
-    renderItem,
-    header,
-    empty,
-    onRefresh = query.refetch,
-}) => {
+const QueryList = ({ query, items = query.data, renderItem, header, empty }) => {
     const { t } = useTranslation();
-    const refreshProps = usePullToRefresh(onRefresh);
+    const refreshProps = usePullToRefresh();
 
     const loadNextPage = async () => {
         if (query.isRefetching) {

@@ -3,13 +3,12 @@ import { useThemedStyles } from '../../src/theme';
 import HeaderBar from './HeaderBar';
 import OfflineBanner from './OfflineBanner';
 
-/** @param {{action?: {icon: string, label: string, onPress: Function} | false}} props */
-const Screen = ({ title, subtitle, action, children }) => {
+const Screen = ({ title, subtitle, children }) => {
     const styles = useThemedStyles(createStyles);
 
     return (
         <View style={styles.screen}>
-            <HeaderBar title={title} subtitle={subtitle} action={action} />
+            <HeaderBar title={title} subtitle={subtitle} />
             <OfflineBanner />
             {children}
         </View>

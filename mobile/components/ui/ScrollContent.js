@@ -2,14 +2,14 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../../src/hooks/usePullToRefresh';
 import { PAGE_PADDING } from '../../src/theme';
 
-/** A screen's scrolling body. Pull to refresh refetches `queries`. */
-const ScrollContent = ({ queries = [], children }) => {
-    const refreshProps = usePullToRefresh(() => Promise.all(queries.map(query => query.refetch())));
+/** A screen's scrolling body, with pull to refresh. */
+const ScrollContent = ({ children }) => {
+    const refreshProps = usePullToRefresh();
 
     return (
         <ScrollView
             contentContainerStyle={styles.content}
-            refreshControl={queries.length > 0 ? <RefreshControl {...refreshProps} /> : undefined}>
+            refreshControl={<RefreshControl {...refreshProps} />}>
             {children}
         </ScrollView>
     );

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import Row from './Row';
 
@@ -7,13 +7,14 @@ const SectionTitle = ({ title, trailing }) => (
         <AppText variant="titleMedium" role="heading" aria-level={2} style={styles.title}>
             {title}
         </AppText>
-        {trailing}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Row>
 );
 
 const styles = StyleSheet.create({
     row: { marginTop: 8 },
     title: { flex: 1 },
+    trailing: { marginVertical: -10 },
 });
 
 export default SectionTitle;

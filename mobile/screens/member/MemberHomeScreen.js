@@ -3,6 +3,7 @@ import { TouchableOpacity } from 'react-native';
 import BookAgainCard from '../../components/booking/BookAgainCard';
 import NextSession from '../../components/booking/NextSession';
 import CreditSummaryCard from '../../components/membership/CreditSummaryCard';
+import FreezeCallout from '../../components/membership/FreezeCallout';
 import MembershipPass from '../../components/membership/MembershipPass';
 import QueryContent from '../../components/ui/QueryContent';
 import Screen from '../../components/ui/Screen';
@@ -20,7 +21,7 @@ const MemberHomeScreen = ({ navigation }) => {
 
     return (
         <Screen title={t('tabs.Home')}>
-            <ScrollContent queries={[membershipQuery, creditsQuery, upcomingQuery]}>
+            <ScrollContent>
                 <QueryContent query={membershipQuery} skeletonRowCount={2}>
                     {membership => (
                         <TouchableOpacity
@@ -32,6 +33,7 @@ const MemberHomeScreen = ({ navigation }) => {
                         </TouchableOpacity>
                     )}
                 </QueryContent>
+                <FreezeCallout membership={membershipQuery.data} />
                 <QueryContent query={creditsQuery} skeletonRowCount={1}>
                     {batches => (
                         <CreditSummaryCard

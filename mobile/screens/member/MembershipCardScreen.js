@@ -20,7 +20,7 @@ const MembershipCardScreen = () => {
 
     return (
         <Screen title={t('membership.card')}>
-            <ScrollContent queries={[membershipQuery]}>
+            <ScrollContent>
                 <QueryContent query={membershipQuery}>
                     {membership => (
                         <MembershipPass membership={membership}>

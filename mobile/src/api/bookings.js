@@ -7,3 +7,6 @@ export const fetchBooking = ({ id }) => apiClient.get(`/bookings/${id}`);
 export const createBooking = (booking, options) => createRecord('/bookings', booking, options);
 
 export const cancelBooking = ({ id, ...body }) => apiClient.post(`/bookings/${id}/cancel`, body);
+
+export const changeBookingStatus = ({ id, status }) =>
+    apiClient.post(`/bookings/${id}/status`, { status });

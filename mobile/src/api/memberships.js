@@ -1,3 +1,14 @@
-import { apiClient } from './client';
+import { apiClient, createRecord } from './client';
 
 export const fetchCurrentMembership = async () => (await apiClient.get('/membership')).membership;
+
+export const createMembership = (body, options) => createRecord('/memberships', body, options);
+
+export const updateMembership = ({ id, ...changes }) =>
+    apiClient.patch(`/memberships/${id}`, changes);
+
+export const freezeMembership = ({ id, ...body }) =>
+    apiClient.post(`/memberships/${id}/freeze`, body);
+
+export const unfreezeMembership = ({ id, ...body }) =>
+    apiClient.post(`/memberships/${id}/unfreeze`, body);

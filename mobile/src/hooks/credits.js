@@ -1,4 +1,10 @@
-import { fetchCreditBatches, fetchLedger } from '../api/credits';
+import {
+    adjustCreditBatch,
+    createCreditBatch,
+    fetchCreditBatches,
+    fetchLedger,
+} from '../api/credits';
+import { useApiMutation } from './useApiMutation';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 
 /** @param {string} [memberId] Omitted for the signed-in member. */
@@ -16,4 +22,18 @@ export const useLedger = id =>
         request: fetchLedger,
         params: { id },
         persistence: 'recent',
+    });
+
+export const useCreateCreditBatch = () =>
+    useApiMutation({
+        request: createCreditBatch,
+        changes: ['credits'],
+        successKey: 'credits.entry.grant',
+    });
+
+export const useAdjustCreditBatch = () =>
+    useApiMutation({
+        request: adjustCreditBatch,
+        changes: ['credits'],
+        successKey: 'credits.adjusted',
     });

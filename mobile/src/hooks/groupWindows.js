@@ -1,6 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fetchGroupWindows } from '../api/groupWindows';
-import { useApiQuery } from './useApiQuery';
+import {
+    cancelGroupWindow,
+    changeRosterStatus,
+    createGroupWindow,
+    fetchGroupWindow,
+    fetchGroupWindows,
+    updateGroupWindow,
+} from '../api/groupWindows';
+import { SCHEDULE_CHANGES } from '../sync/invalidation';
+import { useApiMutation } from './useApiMutation';
+import { useApiQuery, useRecordQuery } from './useApiQuery';
 
 export const useGroupWindows = date =>
     useApiQuery({
@@ -10,3 +19,22 @@ export const useGroupWindows = date =>
         persistence: 'recent',
         subscribed: useIsFocused(),
     });
+
+export const useGroupWindow = listedWindow =>
+    useRecordQuery({
+        resource: 'groupWindow',
+        request: fetchGroupWindow,
+        id: listedWindow.id,
+        listedRecord: listedWindow,
+    });
+
+const useWindowMutation = (request, successKey) =>
+    useApiMutation({ request, successKey, changes: SCHEDULE_CHANGES });
+
+export const useSaveGroupWindow = ({ isNew }) =>
+    useWindowMutation(isNew ? createGroupWindow : updateGroupWindow, 'windows.saved');
+
+export const useCancelGroupWindow = () => useWindowMutation(cancelGroupWindow, 'windows.cancelled');
+
+export const useChangeRosterStatus = () =>
+    useWindowMutation(changeRosterStatus, 'windows.rosterUpdated');

@@ -1,5 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fetchBookingDays, fetchProviders, fetchSlots } from '../api/providers';
+import {
+    fetchAvailability,
+    fetchBookingDays,
+    fetchProviders,
+    fetchSlots,
+    saveAvailability,
+} from '../api/providers';
+import { SCHEDULE_CHANGES } from '../sync/invalidation';
+import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
 export const useProviders = () =>
@@ -23,4 +31,19 @@ export const useBookingDays = ({ providerId, from }) =>
         params: { providerId, from },
         persistence: 'recent',
         subscribed: useIsFocused(),
+    });
+
+export const useAvailability = providerId =>
+    useApiQuery({
+        resource: 'availability',
+        request: fetchAvailability,
+        params: { providerId },
+        persistence: 'recent',
+    });
+
+export const useSaveAvailability = () =>
+    useApiMutation({
+        request: saveAvailability,
+        changes: SCHEDULE_CHANGES,
+        successKey: 'hours.saved',
     });

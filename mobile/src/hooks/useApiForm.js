@@ -30,16 +30,20 @@ export const useSchemaForm = ({ schema, defaultValues }) => {
  * failure is returned as `submitError`, and the values are kept in both cases.
  * @param {object} options
  * @param {import('./useApiMutation').ApiMutation} options.mutation
- * @param {(values: object) => object | Promise<object | null>} [options.toVariables] Null cancels.
+ * @param {(allValues: object, changedValues: object) => ?object | Promise<?object>} [options.toVariables]
+ *   Null cancels. An edit sends `changedValues`, so that it does not undo someone else's changes.
+ * @param {Record<string, string>} [options.formFieldsByApiField] For fields whose names differ.
  */
 export const useApiForm = ({
     schema,
     defaultValues,
     mutation,
     toVariables = values => values,
+    formFieldsByApiField = {},
     onSuccess,
 }) => {
     const form = useSchemaForm({ schema, defaultValues });
+    const { dirtyFields } = form.formState;
     const [submitError, setSubmitError] = useState(null);
     const isSavedRef = useRef(false);
 
@@ -49,9 +53,9 @@ export const useApiForm = ({
     };
 
     const handleError = error => {
-        const fieldErrors = Object.entries(error.details?.fields ?? {}).filter(
-            ([name]) => form.getValues(name) !== undefined,
-        );
+        const fieldErrors = Object.entries(error.details?.fields ?? {})
+            .map(([name, fieldError]) => [formFieldsByApiField[name] ?? name, fieldError])
+            .filter(([name]) => form.getValues(name) !== undefined);
         fieldErrors.forEach(([name, fieldError]) =>
             form.setError(name, fieldError, { shouldFocus: true }),
         );
@@ -62,7 +66,10 @@ export const useApiForm = ({
 
     const submit = form.handleSubmit(async values => {
         setSubmitError(null);
-        const variables = await toVariables(values);
+        const changedValues = Object.fromEntries(
+            Object.entries(values).filter(([name]) => dirtyFields[name]),
+        );
+        const variables = await toVariables(values, changedValues);
         if (variables) {
             await mutation.submit(variables, { onSuccess: handleSuccess, onError: handleError });
         }

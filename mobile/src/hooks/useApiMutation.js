@@ -6,6 +6,7 @@ import { useIsOffline } from '../store/connectionStore';
 import { displayToast } from '../store/feedbackStore';
 import { invalidateChanges } from '../sync/invalidation';
 import { describeError } from '../utils/requestError';
+import { useAffectedBookingsPrompt } from './useAffectedBookingsPrompt';
 
 /**
  * @typedef {object} ApiMutation
@@ -51,7 +52,7 @@ export const useApiMutation = ({ request, changes = [], successKey, updateCache 
     const isSubmittingRef = useRef(false);
 
     const { mutateAsync, isPending, data, error } = useMutation({
-        mutationFn: useIdempotentRequest(request),
+        mutationFn: useIdempotentRequest(useAffectedBookingsPrompt(request)),
         onSuccess: result => {
             updateCache?.(queryClient, result);
             if (successKey) {

@@ -36,3 +36,13 @@ export const usePagedQuery = ({ resource, request, params = {}, persistence, ...
         meta: { persistence },
         ...options,
     });
+
+/** One record by id. `listedRecord`, the row that was tapped, is shown at once and offline. */
+export const useRecordQuery = ({ id, listedRecord, ...options }) =>
+    useApiQuery({
+        params: { id },
+        initialData: listedRecord,
+        initialDataUpdatedAt: 0,
+        gcTime: 0,
+        ...options,
+    });

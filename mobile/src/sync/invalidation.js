@@ -1,21 +1,33 @@
 const SLOT_RESOURCES = ['slots', 'bookingDays'];
-const WINDOW_RESOURCES = ['groupWindows', 'windowDays'];
+const WINDOW_RESOURCES = ['groupWindows', 'groupWindow', 'windowDays'];
+const CLIENT_RESOURCES = ['clients', 'client', 'setupProgress'];
 
 /**
  * The query resources that each kind of change outdates. A mutation names its changes, and the live
  * event `<change>.changed` reports one from another device.
  */
 const RESOURCES_BY_CHANGE = {
-    booking: ['bookings', 'booking'],
+    booking: ['bookings', 'booking', 'dashboard'],
     slots: SLOT_RESOURCES,
     windows: WINDOW_RESOURCES,
-    schedule: [...WINDOW_RESOURCES],
-    credits: ['credits', 'ledger'],
-    membership: ['membership'],
-    member: ['profile', 'bookings'],
-    employees: ['profile', 'providers', 'bookings', ...SLOT_RESOURCES, ...WINDOW_RESOURCES],
-    settings: ['settings', ...SLOT_RESOURCES, ...WINDOW_RESOURCES],
+    schedule: ['availability', 'timeOff', 'dashboard', 'setupProgress', ...WINDOW_RESOURCES],
+    credits: ['credits', 'ledger', ...CLIENT_RESOURCES],
+    membership: ['membership', ...CLIENT_RESOURCES],
+    member: ['profile', 'bookings', 'booking', ...CLIENT_RESOURCES],
+    employees: [
+        'profile',
+        'employees',
+        'providers',
+        'bookings',
+        'setupProgress',
+        ...SLOT_RESOURCES,
+        ...WINDOW_RESOURCES,
+    ],
+    settings: ['settings', 'bookings', 'dashboard', ...SLOT_RESOURCES, ...WINDOW_RESOURCES],
 };
+
+export const BOOKING_CHANGES = ['booking', 'slots', 'windows', 'credits'];
+export const SCHEDULE_CHANGES = ['schedule', ...BOOKING_CHANGES];
 
 /**
  * Refetches the outdated queries that are in use, and marks the others stale.

@@ -1,4 +1,4 @@
-import { DATE_FORMAT, formatInstant } from '@kettlebook/domain';
+import { DATE_FORMAT, addMilliseconds, formatInstant } from '@kettlebook/domain';
 import moment from 'moment-timezone';
 
 const SHORT_DATE_FORMAT = 'ddd D MMM';
@@ -17,15 +17,30 @@ export const formatLongDate = date => formatDate(date, LONG_DATE_FORMAT);
 export const formatDateRange = (firstDate, lastDate) =>
     `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
 
+export const formatWeekday = weekday => moment.weekdays(weekday);
+
 /** Formats instants in the gym's timezone, whatever the phone's is. */
 export const createGymTimeFormatter = timezone => {
     const format = (instant, pattern) => formatInstant(instant, timezone, pattern);
     const formatTime = instant => format(instant, TIME_FORMAT);
 
+    const formatDateTime = instant => format(instant, `${SHORT_DATE_FORMAT}, ${TIME_FORMAT}`);
+
+    const formatInterval = ({ start, end }) => {
+        const isWholeDays = formatTime(start) === '00:00' && formatTime(end) === '00:00';
+        const firstDay = format(start, SHORT_DATE_FORMAT);
+        const lastDay = format(addMilliseconds(end, -1), SHORT_DATE_FORMAT);
+        if (isWholeDays) {
+            return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
+        }
+        return `${formatDateTime(start)} – ${firstDay === lastDay ? formatTime(end) : formatDateTime(end)}`;
+    };
+
     return {
         formatTime,
+        formatDateTime,
+        formatInterval,
         formatTimeRange: ({ start, end }) => `${formatTime(start)}–${formatTime(end)}`,
-        formatDateTime: instant => format(instant, `${SHORT_DATE_FORMAT}, ${TIME_FORMAT}`),
         formatFullDateTime: instant => format(instant, `${FULL_DATE_FORMAT}, ${TIME_FORMAT}`),
         toDate: instant => format(instant, DATE_FORMAT),
     };

@@ -1,3 +1,5 @@
+import { formatShortDate } from './formatting';
+
 /**
  * A failed request. It holds no request data, so it is safe to cache and to report.
  *
@@ -15,10 +17,19 @@ export class RequestError extends Error {
     }
 }
 
-export const describeError = (error, t) =>
-    error instanceof RequestError
-        ? t([`errors.${error.code}`, 'errors.INTERNAL'])
-        : t('errors.INTERNAL');
+/** @param {import('@kettlebook/domain').FieldError} fieldError */
+export const describeFieldError = ({ type, limit, date }, t, fallbackKey = 'validation.fallback') =>
+    t([`validation.${type}`, fallbackKey], { limit, date: date && formatShortDate(date) });
+
+export const describeError = (error, t) => {
+    if (!(error instanceof RequestError)) {
+        return t('errors.INTERNAL');
+    }
+    const [fieldError] = Object.values(error.details.fields ?? {});
+    return fieldError
+        ? describeFieldError(fieldError, t, `errors.${error.code}`)
+        : t([`errors.${error.code}`, 'errors.INTERNAL']);
+};
 
 /** Synced data stays on screen offline. After any other failure it may be wrong, so it does not. */
 export const hasDisplayableData = ({ data, error }) =>

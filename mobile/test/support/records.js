@@ -86,6 +86,7 @@ export const MEMBERSHIP = {
     startDate: '2027-01-01',
     endDate: '2027-12-31',
     status: 'active',
+    version: 1,
 };
 
 export const LEDGER_ENTRY = {
@@ -96,4 +97,31 @@ export const LEDGER_ENTRY = {
     createdAt: NOW,
     sessionStart: null,
     sessionTitle: null,
+};
+
+export const CLIENT = {
+    ...MEMBER,
+    declarationAcceptedAt: NOW,
+    membership: MEMBERSHIP,
+    memberships: [MEMBERSHIP],
+    usableCredits: 4,
+};
+
+export const DASHBOARD = {
+    date: '2027-03-01',
+    sessionCount: 2,
+    clientCount: 1,
+    needsActionCount: 1,
+    week: { sessions: 2, attended: 0, noShows: 0 },
+    days: [{ date: '2027-03-01', sessions: 2 }],
+};
+
+export const RULE = { weekday: 1, startTime: '09:00', endTime: '12:00', slotMinutes: 60 };
+
+export const CLOSURE = {
+    id: createId(50),
+    providerId: null,
+    providerName: null,
+    start: '2027-03-05T00:00:00.000Z',
+    end: '2027-03-07T00:00:00.000Z',
 };

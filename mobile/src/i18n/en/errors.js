@@ -46,12 +46,36 @@ export const validation = {
         min: 'Enter {{limit}} or more.',
         max: 'Enter {{limit}} or less.',
     },
+    photo: { undecodable: 'We couldn’t read a photo. Please try another.' },
     code: { format: 'Enter the 8 digits from the e-mail.' },
     password: {
         common: 'That password is too easy to guess. Choose another.',
         wrong: 'That isn’t your current password.',
     },
-    email: { taken: 'Someone already uses this e-mail.' },
+    email: {
+        taken: 'Someone already uses this e-mail.',
+        locked: 'They have set a password, so only they can change their e-mail.',
+    },
+    time: {
+        order: 'End after the start. Split hours that pass midnight over two days.',
+        past: 'Choose a time in the future.',
+        started: 'It has started, so its time can’t change.',
+    },
+    rules: { overlap: 'These hours overlap. Change or remove one of them.' },
+    role: {
+        own: 'You can’t change your own role.',
+        lastStaff: 'The gym needs at least one active Staff account.',
+    },
+    membership: { overlap: 'These dates overlap another of this member’s memberships.' },
+    freeze: { outside: 'Choose a date within the membership.' },
+    adjustment: { empty: 'Change the credits or the date.' },
+    provider: { busy: 'That time is taken on {{date}}, by another group, time off or a closure.' },
+    capacity: { belowBooked: 'Enter {{limit}} or more: that many are already booked.' },
+    series: { length: 'A series can run for up to {{limit}} weeks.' },
     phone: { invalid: 'Enter a whole phone number. Start with + for another country.' },
-    date: { future: 'Choose a date in the past.', order: 'Choose a date on or after the start.' },
+    date: {
+        future: 'Choose a date in the past.',
+        order: 'Choose a date on or after the start.',
+        range: 'Choose a period of at most {{limit}} days.',
+    },
 };

@@ -24,6 +24,31 @@ export const membership = {
     showCode: 'Shows your QR code',
     qrCode: 'QR code of member number {{memberNo}}',
     scanHint: 'Hold this up to the scanner at the desk.',
+    plan: 'Plan',
+    notes: 'Notes',
+    notesHint: 'Only staff see notes.',
+    add: 'Add membership',
+    renew: 'Renew membership',
+    edit: 'Edit membership',
+    saved: 'Membership saved',
+};
+
+export const freeze = {
+    title: 'Freeze membership',
+    start: 'Freeze',
+    mode: { dated: 'Between dates', indefinite: 'From now' },
+    hint: {
+        dated: 'The freeze starts and ends by itself. The member can’t book while it lasts.',
+        indefinite: 'The member can’t book until you end the freeze. No dates are extended.',
+    },
+    extendMembership: 'Extend the membership by its length',
+    extendCredits: 'Extend the credits by its length',
+    period: 'Frozen {{dates}}',
+    saved: 'Freeze saved',
+    end: 'End freeze',
+    endTitle: 'End the freeze?',
+    endMessage: 'Any extension for the days that are left is taken back.',
+    ended: 'Freeze ended',
 };
 
 export const credits = {
@@ -42,8 +67,16 @@ export const credits = {
     notStarted: 'Not started',
     history: 'Batch history',
     recordedOn: 'Recorded {{date}}',
-    noHistory: 'No changes yet',
-    noHistoryHint: 'Bookings and refunds appear here.',
+    changes: 'Changes',
+    add: 'Add credits',
+    noneForMember: 'This member needs credits before they can book.',
+    total: 'Number of credits',
+    validFrom: 'Valid from',
+    validUntil: 'Valid until',
+    adjust: 'Adjust or extend',
+    delta: 'Credits to add or remove',
+    reasonHint: 'The member sees this in the batch’s history.',
+    adjusted: 'Batch updated',
     entry: {
         grant: 'Credits added',
         booking: 'Session booked',

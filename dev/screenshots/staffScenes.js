@@ -1,0 +1,48 @@
+import { fillFields, tapTab, waitForText } from './steps.js';
+
+const OPEN_MEMBER = [tapTab('Clients'), /Amara Cole/];
+const OPEN_ADMIN = [tapTab('Profile'), 'Admin'];
+const OPEN_ROSTER = [...OPEN_ADMIN, 'Group windows', /places left/];
+const OPEN_HOURS = [...OPEN_ADMIN, 'Weekly hours', /Marcus Bell/, /Monday/];
+const OPEN_TIME_OFF = [...OPEN_ADMIN, 'Time off and closures'];
+
+const STEPS_BY_NAME = {
+    today: [],
+    'needs-action': [/Needs action/],
+    bookings: [tapTab('Bookings')],
+    booking: [/Needs action/, /Tentative/],
+    'booking-cancel': [/Needs action/, 'Cancel'],
+    clients: [tapTab('Clients')],
+    'clients-empty': [tapTab('Clients'), fillFields({ 'Name, phone or number': 'zzz' })],
+    'new-member': [tapTab('Clients'), 'New member'],
+    member: OPEN_MEMBER,
+    'member-credits': [...OPEN_MEMBER, tapTab('Credits')],
+    'member-history': [...OPEN_MEMBER, tapTab('History')],
+    'membership-edit': [...OPEN_MEMBER, 'Edit membership'],
+    'membership-renew': [...OPEN_MEMBER, 'Renew membership'],
+    'membership-freeze': [...OPEN_MEMBER, 'Freeze'],
+    'affected-bookings': [...OPEN_MEMBER, 'Freeze', waitForText('First day'), 'Freeze'],
+    'credits-add': [...OPEN_MEMBER, 'Add credits'],
+    'credits-adjust': [...OPEN_MEMBER, tapTab('Credits'), /of 12 left/, 'Adjust or extend'],
+    admin: OPEN_ADMIN,
+    employees: [...OPEN_ADMIN, 'Staff accounts'],
+    employee: [...OPEN_ADMIN, 'Staff accounts', /Marcus Bell/],
+    'employee-new': [...OPEN_ADMIN, 'Staff accounts', 'New staff account'],
+    hours: OPEN_HOURS,
+    'hours-copy': [...OPEN_HOURS, 'Copy to other days'],
+    'time-off': OPEN_TIME_OFF,
+    'time-off-add': [...OPEN_TIME_OFF, 'Add time off'],
+    windows: [...OPEN_ADMIN, 'Group windows'],
+    'window-new': [...OPEN_ADMIN, 'Group windows', 'New group window'],
+    roster: OPEN_ROSTER,
+    'window-cancel': [...OPEN_ROSTER, 'Cancel window'],
+    settings: [...OPEN_ADMIN, 'Gym settings'],
+    'settings-country': [...OPEN_ADMIN, 'Gym settings', /^Country/],
+};
+
+/** @type {import('./capture.js').Scene[]} */
+export const STAFF_SCENES = Object.entries(STEPS_BY_NAME).map(([name, steps]) => ({
+    name: `staff-${name}`,
+    login: 'staff',
+    steps,
+}));

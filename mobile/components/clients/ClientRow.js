@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../src/utils/formatting';
+import MembershipStatusPill from '../membership/MembershipStatusPill';
+import AccountStatusPill from '../staff/AccountStatusPill';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import ItemSummary from '../ui/ItemSummary';
+import Row from '../ui/Row';
+import UserAvatar from '../ui/UserAvatar';
+
+const ClientRow = ({ client }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+
+    return (
+        <Card onPress={() => navigation.navigate('Member', { member: client })}>
+            <ItemSummary
+                leading={<UserAvatar user={client} />}
+                title={client.name}
+                isMuted={!client.active}
+                hasChevron>
+                <Row gap={8} wrap>
+                    {client.active ? (
+                        <MembershipStatusPill membership={client.membership} />
+                    ) : (
+                        <AccountStatusPill user={client} />
+                    )}
+                    <AppText variant="bodySmall" color="muted">
+                        {joinDetails(
+                            t('credits.count', { count: client.usableCredits }),
+                            t('clients.memberNo', { memberNo: client.memberNo }),
+                        )}
+                    </AppText>
+                </Row>
+            </ItemSummary>
+        </Card>
+    );
+};
+
+export default memo(ClientRow);

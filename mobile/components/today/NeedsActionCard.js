@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Card from '../ui/Card';
+import ItemSummary from '../ui/ItemSummary';
+import Pill from '../ui/Pill';
+
+const MAX_EXACT_COUNT = 99;
+
+const NeedsActionCard = ({ count }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+
+    return (
+        <Card onPress={() => navigation.navigate('NeedsAction')}>
+            <ItemSummary
+                title={t('today.needsAction')}
+                subtitle={t('today.needsActionHint')}
+                trailing={
+                    <Pill
+                        tone="warning"
+                        label={count > MAX_EXACT_COUNT ? t('today.manyPending') : count}
+                    />
+                }
+                hasChevron
+            />
+        </Card>
+    );
+};
+
+export default NeedsActionCard;

@@ -1,0 +1,15 @@
+import AppText from './AppText';
+import Column from './Column';
+
+const Figure = ({ value, label, color = 'text', labelColor = 'muted' }) => (
+    <Column gap={0} fill accessible role="group" aria-label={`${label}: ${value}`}>
+        <AppText variant="headlineMedium" color={color}>
+            {value}
+        </AppText>
+        <AppText variant="labelMedium" color={labelColor}>
+            {label}
+        </AppText>
+    </Column>
+);
+
+export default Figure;

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import ProviderField from '../../components/admin/ProviderField';
+import DateTimeField from '../../components/forms/DateTimeField';
+import FormScreen from '../../components/forms/FormScreen';
+import TextField from '../../components/forms/TextField';
+import TimeRangeFields from '../../components/forms/TimeRangeFields';
+import Callout from '../../components/ui/Callout';
+import {
+    createBlankWindowValues,
+    groupWindowFormSchema,
+    toWindowValues,
+    toWindowVariables,
+} from '../../src/forms/groupWindowForm';
+import { useSaveGroupWindow } from '../../src/hooks/groupWindows';
+import { useApiForm } from '../../src/hooks/useApiForm';
+import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { useGym } from '../../src/hooks/useGym';
+
+/** Edits `groupWindow`, or creates a window on `date`. */
+const GroupWindowFormScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { settings, gymTime } = useGym();
+    const { groupWindow, date } = route.params;
+    const isNew = !groupWindow;
+    const form = useApiForm({
+        schema: groupWindowFormSchema,
+        defaultValues: isNew ? createBlankWindowValues(date) : toWindowValues(groupWindow, gymTime),
+        mutation: useSaveGroupWindow({ isNew }),
+        toVariables: values => ({
+            id: groupWindow?.id,
+            ...toWindowVariables(values, settings.timezone),
+        }),
+        formFieldsByApiField: { start: 'startTime', end: 'endTime' },
+        onSuccess: useCloseScreen(),
+    });
+
+    return (
+        <FormScreen form={form} title={t(isNew ? 'windows.add' : 'windows.edit')}>
+            <TextField name="title" label={t('windows.title')} />
+            <DateTimeField name="date" label={t('windows.date')} />
+            <TimeRangeFields />
+            {isNew && (
+                <DateTimeField
+                    name="repeatUntil"
+                    label={t('windows.repeatUntil')}
+                    initialValue={date}
+                    isOptional
+                />
+            )}
+            {groupWindow?.bookedCount > 0 && <Callout message={t('windows.moveHint')} />}
+            <TextField name="capacity" label={t('windows.capacity')} inputMode="numeric" />
+            <ProviderField label={t('windows.provider')} nullLabel={t('windows.noProvider')} />
+        </FormScreen>
+    );
+};
+
+export default GroupWindowFormScreen;

@@ -1,0 +1,49 @@
+import { canRestoreCredit, employeeCancellationSchema } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import CheckField from '../../components/forms/CheckField';
+import FormScreen from '../../components/forms/FormScreen';
+import TextField from '../../components/forms/TextField';
+import BookingSummaryRow from '../../components/staff/BookingSummaryRow';
+import Callout from '../../components/ui/Callout';
+import Card from '../../components/ui/Card';
+import { useCancelBooking } from '../../src/hooks/bookings';
+import { useApiForm } from '../../src/hooks/useApiForm';
+import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { useToday } from '../../src/hooks/useGym';
+
+const CancelBookingScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { booking } = route.params;
+    const today = useToday();
+    const form = useApiForm({
+        schema: employeeCancellationSchema,
+        defaultValues: { id: booking.id, reason: '', restoreCredit: true },
+        mutation: useCancelBooking(),
+        onSuccess: useCloseScreen(),
+    });
+
+    return (
+        <FormScreen
+            form={form}
+            title={t('bookings.cancelBooking')}
+            submitLabel={t('bookings.cancelBooking')}
+            isDestructive>
+            <Card>
+                <BookingSummaryRow booking={booking} />
+            </Card>
+            <TextField
+                name="reason"
+                label={t('bookings.reason')}
+                hint={t('bookings.reasonHint')}
+                multiline
+            />
+            {canRestoreCredit(booking, today) ? (
+                <CheckField name="restoreCredit" label={t('bookings.restoreCredit')} />
+            ) : (
+                <Callout tone="warning" message={t('sessions.creditWillNotReturn')} />
+            )}
+        </FormScreen>
+    );
+};
+
+export default CancelBookingScreen;

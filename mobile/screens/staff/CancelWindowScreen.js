@@ -1,0 +1,46 @@
+import { cancelGroupWindowSchema } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import SessionSummary from '../../components/booking/SessionSummary';
+import CheckField from '../../components/forms/CheckField';
+import FormScreen from '../../components/forms/FormScreen';
+import TextField from '../../components/forms/TextField';
+import Callout from '../../components/ui/Callout';
+import Card from '../../components/ui/Card';
+import { useCancelGroupWindow } from '../../src/hooks/groupWindows';
+import { useApiForm } from '../../src/hooks/useApiForm';
+import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+
+const CancelWindowScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { groupWindow } = route.params;
+    const form = useApiForm({
+        schema: cancelGroupWindowSchema,
+        defaultValues: { id: groupWindow.id, reason: '', includeFollowing: false },
+        mutation: useCancelGroupWindow(),
+        onSuccess: useCloseScreen(),
+    });
+
+    return (
+        <FormScreen
+            form={form}
+            title={t('windows.cancel')}
+            submitLabel={t('windows.cancel')}
+            isDestructive>
+            <Card>
+                <SessionSummary session={groupWindow} />
+            </Card>
+            <TextField
+                name="reason"
+                label={t('bookings.reason')}
+                hint={t('bookings.reasonHint')}
+                multiline
+            />
+            {groupWindow.seriesId ? (
+                <CheckField name="includeFollowing" label={t('windows.includeFollowing')} />
+            ) : null}
+            <Callout tone="warning" message={t('windows.cancelHint')} />
+        </FormScreen>
+    );
+};
+
+export default CancelWindowScreen;

@@ -1,0 +1,61 @@
+import { editMembershipSchema } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import MembershipFields from '../../components/clients/MembershipFields';
+import MembershipSummary from '../../components/clients/MembershipSummary';
+import ChoiceField from '../../components/forms/ChoiceField';
+import FormScreen from '../../components/forms/FormScreen';
+import AppText from '../../components/ui/AppText';
+import Card from '../../components/ui/Card';
+import { useUpdateMembership } from '../../src/hooks/memberships';
+import { useApiForm } from '../../src/hooks/useApiForm';
+import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { useEditVersion } from '../../src/hooks/useEditVersion';
+
+const EDITABLE_STATUSES = ['active', 'cancelled'];
+
+const EditMembershipScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { member, membership } = route.params;
+    const { id, planName, startDate, endDate, notes, status } = membership;
+    const updateMembership = useUpdateMembership();
+    const { version, newerRecord } = useEditVersion(membership, updateMembership);
+    const form = useApiForm({
+        schema: editMembershipSchema,
+        defaultValues: {
+            id,
+            version,
+            planName,
+            startDate,
+            endDate,
+            notes: notes ?? '',
+            status: status === 'cancelled' ? status : 'active',
+        },
+        mutation: updateMembership,
+        toVariables: (allValues, changedValues) => ({ ...changedValues, id, version }),
+        onSuccess: useCloseScreen(),
+    });
+
+    return (
+        <FormScreen form={form} title={t('membership.edit')} subtitle={member.name}>
+            <MembershipFields />
+            <ChoiceField
+                name="status"
+                label={t('bookings.status')}
+                options={EDITABLE_STATUSES.map(value => ({
+                    value,
+                    label: t(`membership.status.${value}`),
+                }))}
+            />
+            {newerRecord && (
+                <Card>
+                    <AppText variant="labelMedium" color="warning">
+                        {t('common.newerVersion')}
+                    </AppText>
+                    <MembershipSummary membership={newerRecord} />
+                </Card>
+            )}
+        </FormScreen>
+    );
+};
+
+export default EditMembershipScreen;

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CreditsSection from '../../components/clients/CreditsSection';
+import HistorySection from '../../components/clients/HistorySection';
+import OverviewSection from '../../components/clients/OverviewSection';
+import Screen from '../../components/ui/Screen';
+import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import { useClient } from '../../src/hooks/users';
+
+const SECTIONS = { overview: OverviewSection, credits: CreditsSection, history: HistorySection };
+
+const MemberScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const [sectionName, setSectionName] = useState('overview');
+    const { data: client } = useClient(route.params.member.id);
+    const member = client ?? route.params.member;
+
+    const Section = SECTIONS[sectionName];
+    const tabs = (
+        <SegmentedTabs
+            values={Object.keys(SECTIONS)}
+            selectedValue={sectionName}
+            getLabel={name => t(`clients.section.${name}`)}
+            onSelect={setSectionName}
+        />
+    );
+
+    return (
+        <Screen
+            title={member.name}
+            subtitle={client && t('credits.count', { count: client.usableCredits })}>
+            <Section member={member} tabs={tabs} />
+        </Screen>
+    );
+};
+
+export default MemberScreen;

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import SessionSummary from '../../components/booking/SessionSummary';
+import RosterActions from '../../components/staff/RosterActions';
+import StaffBookingCard from '../../components/staff/StaffBookingCard';
+import Callout from '../../components/ui/Callout';
+import Card from '../../components/ui/Card';
+import DetailRow from '../../components/ui/DetailRow';
+import QueryList from '../../components/ui/QueryList';
+import Screen from '../../components/ui/Screen';
+import { useBookings } from '../../src/hooks/bookings';
+import { useGroupWindow } from '../../src/hooks/groupWindows';
+
+const RosterScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { data: groupWindow } = useGroupWindow(route.params.groupWindow);
+    const { id, bookedCount, capacity, cancelled, suspended } = groupWindow;
+    const bookingsQuery = useBookings({ groupWindowId: id });
+
+    const header = (
+        <Card>
+            <SessionSummary session={groupWindow} />
+            <DetailRow
+                icon="account-multiple-outline"
+                text={t('windows.booked', { bookedCount, capacity })}
+            />
+            {suspended && <Callout tone="warning" message={t('windows.suspendedHint')} />}
+            {cancelled ? (
+                <Callout tone="warning" message={t('windows.isCancelled')} />
+            ) : (
+                <RosterActions groupWindow={groupWindow} bookingsQuery={bookingsQuery} />
+            )}
+        </Card>
+    );
+
+    return (
+        <Screen title={t('windows.roster')}>
+            <QueryList
+                query={bookingsQuery}
+                renderItem={booking => <StaffBookingCard booking={booking} />}
+                header={header}
+                empty={{
+                    icon: 'account-group-outline',
+                    title: t('windows.emptyRoster'),
+                    message: t('windows.emptyRosterHint'),
+                }}
+            />
+        </Screen>
+    );
+};
+
+export default RosterScreen;

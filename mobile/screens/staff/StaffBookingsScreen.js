@@ -1,0 +1,65 @@
+import { BOOKING_STATUSES } from '@kettlebook/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import DateHeading from '../../components/booking/DateHeading';
+import DateStrip from '../../components/booking/DateStrip';
+import StaffBookingCard from '../../components/staff/StaffBookingCard';
+import ChoiceChips from '../../components/ui/ChoiceChips';
+import QueryList from '../../components/ui/QueryList';
+import Screen from '../../components/ui/Screen';
+import { useBookings } from '../../src/hooks/bookings';
+import { useDateStrip } from '../../src/hooks/useDateStrip';
+import { PAGE_PADDING } from '../../src/theme';
+
+const StaffBookingsScreen = () => {
+    const { t } = useTranslation();
+    const strip = useDateStrip();
+    const [status, setStatus] = useState(undefined);
+    const bookingsQuery = useBookings({ date: strip.selectedDate, status });
+
+    const statusOptions = [
+        { value: undefined, label: t('bookings.anyStatus') },
+        ...BOOKING_STATUSES.map(value => ({ value, label: t(`sessions.status.${value}`) })),
+    ];
+
+    return (
+        <Screen title={t('tabs.Bookings')}>
+            <DateStrip {...strip} />
+            <QueryList
+                query={bookingsQuery}
+                renderItem={booking => <StaffBookingCard booking={booking} />}
+                header={
+                    <>
+                        <DateHeading date={strip.selectedDate} onSelect={strip.onSelect} />
+                        <ScrollView
+                            horizontal
+                            showsHorizontalScrollIndicator={false}
+                            style={styles.filters}
+                            contentContainerStyle={styles.filtersContent}>
+                            <ChoiceChips
+                                label={t('bookings.status')}
+                                options={statusOptions}
+                                selectedValue={status}
+                                onSelect={setStatus}
+                                wrap={false}
+                            />
+                        </ScrollView>
+                    </>
+                }
+                empty={{
+                    icon: 'calendar-blank-outline',
+                    title: t('bookings.empty'),
+                    message: t('bookings.emptyHint'),
+                }}
+            />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    filters: { marginHorizontal: -PAGE_PADDING },
+    filtersContent: { paddingHorizontal: PAGE_PADDING },
+});
+
+export default StaffBookingsScreen;

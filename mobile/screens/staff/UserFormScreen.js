@@ -1,0 +1,73 @@
+import { EMPLOYEE_ROLES, createUserSchema, updateUserSchema } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '../../components/forms/ChoiceField';
+import EmailField from '../../components/forms/EmailField';
+import FormScreen from '../../components/forms/FormScreen';
+import TextField from '../../components/forms/TextField';
+import PersonalFields, { toPersonalValues } from '../../components/profile/PersonalFields';
+import { useApiForm } from '../../src/hooks/useApiForm';
+import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { useGym } from '../../src/hooks/useGym';
+import { useCreateUser, useUpdateUser } from '../../src/hooks/users';
+
+/** Edits `user`, or adds a person whose role starts as `role`. */
+const UserFormScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const { user: currentUser } = useGym();
+    const { user, role = user.role } = route.params;
+    const isEmployee = role !== 'member';
+    const closeScreen = useCloseScreen();
+    const createUser = useCreateUser();
+    const updateUser = useUpdateUser();
+
+    const openCreatedUser = createdUser =>
+        isEmployee
+            ? navigation.replace('Employee', { employee: createdUser })
+            : navigation.replace('Member', { member: createdUser });
+
+    const values = {
+        ...toPersonalValues(user),
+        role,
+        email: user?.email ?? '',
+        speciality: user?.speciality ?? '',
+    };
+    const form = useApiForm(
+        user
+            ? {
+                  schema: updateUserSchema,
+                  defaultValues: { id: user.id, ...values },
+                  mutation: updateUser,
+                  toVariables: (allValues, changedValues) => ({ id: user.id, ...changedValues }),
+                  onSuccess: closeScreen,
+              }
+            : {
+                  schema: createUserSchema,
+                  defaultValues: values,
+                  mutation: createUser,
+                  onSuccess: openCreatedUser,
+              },
+    );
+    const newUserTitle = t(isEmployee ? 'admin.newEmployee' : 'clients.newMember');
+
+    return (
+        <FormScreen
+            form={form}
+            title={user ? t('profile.editDetails') : newUserTitle}
+            subtitle={user?.name}>
+            {isEmployee && user?.id !== currentUser.id && (
+                <ChoiceField
+                    name="role"
+                    label={t('users.role')}
+                    options={EMPLOYEE_ROLES.map(value => ({ value, label: t(`roles.${value}`) }))}
+                />
+            )}
+            <PersonalFields isDobOptional isOwnProfile={false} />
+            {!user?.hasPassword && (
+                <EmailField isOptional hint={t('users.emailHint')} autoComplete="off" />
+            )}
+            {isEmployee && <TextField name="speciality" label={t('users.speciality')} isOptional />}
+        </FormScreen>
+    );
+};
+
+export default UserFormScreen;

@@ -1,0 +1,55 @@
+import { MINUTE_MS, canBeInvited } from '@kettlebook/domain';
+import { keepPreviousData } from '@tanstack/react-query';
+import {
+    createUser,
+    fetchClient,
+    fetchClients,
+    fetchEmployees,
+    resendInvitation,
+    updateUser,
+} from '../api/users';
+import { useIsOffline } from '../store/connectionStore';
+import { useApiMutation } from './useApiMutation';
+import { useApiQuery, usePagedQuery } from './useApiQuery';
+import { useDebouncedValue } from './useDebouncedValue';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+export const useClients = searchText => {
+    const isOffline = useIsOffline();
+    const q = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+    return usePagedQuery({
+        resource: 'clients',
+        request: fetchClients,
+        params: { q },
+        // Offline, the previous results would stay on screen as if they matched.
+        placeholderData: isOffline ? undefined : keepPreviousData,
+        ...(q ? { gcTime: MINUTE_MS } : { persistence: 'always' }),
+    });
+};
+
+export const useClient = id =>
+    useApiQuery({
+        resource: 'client',
+        request: fetchClient,
+        params: { id },
+        persistence: 'recent',
+    });
+
+export const useEmployees = () =>
+    useApiQuery({ resource: 'employees', request: fetchEmployees, persistence: 'recent' });
+
+const USER_CHANGES = ['member', 'employees'];
+
+export const useCreateUser = () =>
+    useApiMutation({
+        request: createUser,
+        changes: USER_CHANGES,
+        successKey: user => (canBeInvited(user) ? 'users.addedAndInvited' : 'users.added'),
+    });
+
+export const useUpdateUser = (successKey = 'profile.detailsSaved') =>
+    useApiMutation({ request: updateUser, changes: USER_CHANGES, successKey });
+
+export const useResendInvitation = () =>
+    useApiMutation({ request: resendInvitation, successKey: 'users.invitationSent' });
