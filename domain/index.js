@@ -12,6 +12,7 @@ export * from './schemas/credits.js';
 export * from './schemas/fieldErrors.js';
 export * from './schemas/fields.js';
 export * from './schemas/groupWindows.js';
+export * from './schemas/medical.js';
 export * from './schemas/memberships.js';
 export * from './schemas/photos.js';
 export * from './schemas/schedule.js';

@@ -121,3 +121,18 @@
  * @property {?string} cancelReason
  * @property {Instant} updatedAt
  */
+
+/**
+ * @typedef {object} MedicalRecord
+ * @property {string} id
+ * @property {string} memberId
+ * @property {string} authorId
+ * @property {string} authorName
+ * @property {CalendarDate} date
+ * @property {string} note
+ * @property {?number} weightKg
+ * @property {string[]} photoUrls Paths that need the bearer token.
+ * @property {number} version Sent back with an edit, which is refused if it is not current.
+ * @property {string} editorName Who saved this version.
+ * @property {Instant} editedAt
+ */

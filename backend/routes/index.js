@@ -2,6 +2,7 @@ import { authRoutes } from './auth.js';
 import { bookingRoutes } from './bookings.js';
 import { groupWindowRoutes } from './groupWindows.js';
 import { gymRoutes } from './gym.js';
+import { medicalRoutes } from './medical.js';
 import { membershipRoutes } from './memberships.js';
 import { profileRoutes } from './profile.js';
 import { scheduleRoutes } from './schedule.js';
@@ -36,6 +37,7 @@ export const routes = [
     // Before userRoutes, whose /users/:id would match /users/me.
     ...profileRoutes,
     ...userRoutes,
+    ...medicalRoutes,
     ...authRoutes,
     ...gymRoutes,
 ];

@@ -12,6 +12,7 @@ import {
     editUser,
     getUser,
     listEmployees,
+    listRoleGrants,
     resendInvitation,
 } from '../app/controllers/users.js';
 
@@ -65,5 +66,12 @@ export const userRoutes = [
         roles: EMPLOYEE_ROLES,
         schema: idSchema,
         controller: getClient,
+    },
+    {
+        method: 'GET',
+        path: '/users/:id/role-grants',
+        roles: ['staff'],
+        schema: idSchema,
+        controller: listRoleGrants,
     },
 ];

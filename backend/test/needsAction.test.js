@@ -72,6 +72,7 @@ test('bookings that need action are listed earliest first', async () => {
     const response = gym.staff.get('/bookings', { scope: 'needsAction' });
     assert.deepEqual(await readItemValues(response, 'start'), [
         '2027-03-01T10:00:00.000Z',
+        '2027-03-03T10:00:00.000Z',
         '2027-03-14T10:00:00.000Z',
     ]);
 });

@@ -7,6 +7,8 @@ import { startTestGym } from './support/testGym.js';
 const MEMBER = ['member'];
 const STAFF = ['staff'];
 const EMPLOYEES = ['trainer', 'doctor', 'physio', 'staff'];
+const CLINICIANS = ['doctor', 'physio'];
+const MEDICAL_READERS = [...MEMBER, ...CLINICIANS];
 const SIGNED_IN = [...MEMBER, ...EMPLOYEES];
 const PUBLIC = ['anonymous', ...SIGNED_IN];
 
@@ -65,6 +67,16 @@ const EXPECTED_CALLERS_BY_ROUTE = {
     'GET /clients/:id': EMPLOYEES,
     'GET /dashboard': EMPLOYEES,
     'GET /setup-progress': STAFF,
+    'GET /users/:id/role-grants': STAFF,
+    'GET /medical': MEDICAL_READERS,
+    'GET /medical/weights': MEDICAL_READERS,
+    'GET /medical/access-log': MEDICAL_READERS,
+    'GET /medical/:id': MEDICAL_READERS,
+    'GET /medical/:id/photos/:photoId': MEDICAL_READERS,
+    'GET /medical/:id/versions': CLINICIANS,
+    'POST /medical': CLINICIANS,
+    'POST /medical/:id/versions': CLINICIANS,
+    'POST /medical/:id/retract': CLINICIANS,
 };
 
 // No request reaches a controller, so the tests share one set of users.

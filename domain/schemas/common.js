@@ -11,3 +11,5 @@ export const memberScopeSchema = Joi.object({ memberId: idField });
 export const pageSchema = Joi.object({ page: pageField });
 
 export const idPageSchema = idSchema.keys({ page: pageField });
+
+export const memberPageSchema = memberScopeSchema.keys({ page: pageField });

@@ -76,6 +76,12 @@ export const dateField = addRule(Joi.string().trim(), {
     isValid: isValidDate,
 });
 
+export const pastDateField = addRule(dateField, {
+    type: 'date.future',
+    message: 'must not be in the future',
+    isValid: (value, { context }) => value <= context.today,
+});
+
 /** The inclusive end of a date range that starts at the sibling field `startKey`. */
 export const createEndDateField = (startKey, maxDayCount = Infinity) =>
     dateField

@@ -2,38 +2,32 @@ import Joi from 'joi';
 import { ALL_ROLES } from '../roles.js';
 import { idSchema, pageSchema } from './common.js';
 import {
-    addRule,
     affectedField,
     allowBlank,
     createTextField,
-    dateField,
     emailField,
+    pastDateField,
     phoneField,
 } from './fields.js';
 
 export const nameField = createTextField(100);
 const roleField = Joi.string().valid(...ALL_ROLES);
-const dobField = addRule(dateField, {
-    type: 'date.future',
-    message: 'must not be in the future',
-    isValid: (value, { context }) => value <= context.today,
-});
 
 const optionalUserFields = {
     email: allowBlank(emailField),
-    dob: allowBlank(dobField),
+    dob: allowBlank(pastDateField),
     speciality: allowBlank(createTextField(100)),
 };
 
 export const profileSchema = Joi.object({
     name: nameField,
     phone: phoneField,
-    dob: allowBlank(dobField),
+    dob: allowBlank(pastDateField),
 });
 
 export const memberDetailsSchema = Joi.object({
     name: nameField.required(),
-    dob: dobField.required(),
+    dob: pastDateField.required(),
     phone: phoneField.required(),
 });
 

@@ -1,3 +1,4 @@
+import MedicalRecordsScreen from '../screens/medical/MedicalRecordsScreen';
 import CreditsScreen from '../screens/member/CreditsScreen';
 import MemberHomeScreen from '../screens/member/MemberHomeScreen';
 import MembershipCardScreen from '../screens/member/MembershipCardScreen';
@@ -19,6 +20,7 @@ export const MEMBER_SCREENS = {
     Home: MemberHomeScreen,
     MembershipCard: MembershipCardScreen,
     Credits: CreditsScreen,
+    MedicalRecords: MedicalRecordsScreen,
     Sessions: MySessionsScreen,
 };
 

@@ -6,6 +6,7 @@ import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import ChooseTimeScreen from '../screens/ChooseTimeScreen';
 import ConfirmEmailScreen from '../screens/ConfirmEmailScreen';
 import EditProfileScreen from '../screens/EditProfileScreen';
+import AccessLogScreen from '../screens/medical/AccessLogScreen';
 import ProfileScreen from '../screens/ProfileScreen';
 import RequestCodeScreen from '../screens/RequestCodeScreen';
 import SetPasswordScreen from '../screens/SetPasswordScreen';
@@ -22,6 +23,7 @@ export const SHARED_SCREENS = {
     ChooseTime: ChooseTimeScreen,
     Booking: BookingScreen,
     BatchHistory: BatchHistoryScreen,
+    AccessLog: AccessLogScreen,
     Profile: ProfileScreen,
     EditProfile: EditProfileScreen,
     ChangePassword: ChangePasswordScreen,

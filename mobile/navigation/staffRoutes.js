@@ -6,6 +6,9 @@ import GroupWindowsScreen from '../screens/admin/GroupWindowsScreen';
 import GymSettingsScreen from '../screens/admin/GymSettingsScreen';
 import ProviderHoursScreen from '../screens/admin/ProviderHoursScreen';
 import WeeklyHoursScreen from '../screens/admin/WeeklyHoursScreen';
+import MedicalRecordFormScreen from '../screens/medical/MedicalRecordFormScreen';
+import RecordVersionsScreen from '../screens/medical/RecordVersionsScreen';
+import RetractRecordScreen from '../screens/medical/RetractRecordScreen';
 import AddCreditsScreen from '../screens/staff/AddCreditsScreen';
 import AdjustBatchScreen from '../screens/staff/AdjustBatchScreen';
 import CancelBookingScreen from '../screens/staff/CancelBookingScreen';
@@ -47,6 +50,9 @@ export const STAFF_SCREENS = {
     FreezeMembership: FreezeMembershipScreen,
     AddCredits: AddCreditsScreen,
     AdjustBatch: AdjustBatchScreen,
+    MedicalRecordForm: MedicalRecordFormScreen,
+    RecordVersions: RecordVersionsScreen,
+    RetractRecord: RetractRecordScreen,
     TimeOff: TimeOffScreen,
     TimeOffForm: TimeOffFormScreen,
     Admin: AdminScreen,

@@ -1,6 +1,7 @@
-import { isGeneralStaff, isProvider } from '@kettlebook/domain';
+import { isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import OwnMedicalSummary from '../components/medical/OwnMedicalSummary';
 import ContactDetails from '../components/profile/ContactDetails';
 import ProfilePhotoEditor from '../components/profile/ProfilePhotoEditor';
 import AppText from '../components/ui/AppText';
@@ -37,6 +38,7 @@ const ProfileScreen = () => {
                     <Divider />
                     <ContactDetails user={user} />
                 </Card>
+                {isMember(user) && <OwnMedicalSummary />}
                 {isGeneralStaff(user) && (
                     <MenuCard
                         items={[createLink('shield-account-outline', 'admin.title', 'Admin')]}

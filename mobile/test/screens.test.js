@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MEMBER_SCREENS, ONBOARDING_SCREENS } from '../navigation/memberRoutes';
 import { SIGNED_OUT_SCREENS } from '../navigation/sharedRoutes';
 import { STAFF_SCREENS } from '../navigation/staffRoutes';
-import { MEMBER, STAFF, TRAINER } from './support/records';
+import { MEMBER, PHYSIO, STAFF, TRAINER } from './support/records';
 import { fillField, renderApp, tapButton, tapTab } from './support/renderApp';
 
 const openTab = name => () => tapTab(name);
@@ -12,6 +12,7 @@ const enterNewEmail = async () => {
     await fillField('Current password', 'swing clean press');
 };
 const OPEN_MEMBER = [openTab('Clients'), /4 credits/];
+const OPEN_MEDICAL = [...OPEN_MEMBER, openTab('Medical')];
 const OPEN_ADMIN = [openTab('Profile'), 'Admin'];
 const NEW_MEMBER = { ...MEMBER, onboarded: false };
 
@@ -62,6 +63,11 @@ const SCREEN_CASES = [
     ],
     ['TimeOff', TRAINER, [openTab('Profile'), 'Time off'], 'Fri 5 Mar – Sat 6 Mar'],
     ['TimeOffForm', TRAINER, [openTab('Profile'), 'Time off', 'Add time off'], 'Last day'],
+    ['MedicalRecords', MEMBER, [openTab('Profile'), 'Medical records'], 'Knee pain'],
+    ['AccessLog', PHYSIO, [...OPEN_MEDICAL, 'Access log'], 'Viewed the records'],
+    ['MedicalRecordForm', PHYSIO, [...OPEN_MEDICAL, 'Edit'], /Mia Member can read this record/],
+    ['RecordVersions', PHYSIO, [...OPEN_MEDICAL, 'Versions'], 'Version 2'],
+    ['RetractRecord', PHYSIO, [...OPEN_MEDICAL, 'Retract'], /put on the wrong member/],
     ['Admin', STAFF, OPEN_ADMIN, 'Staff accounts'],
     ['Employees', STAFF, [...OPEN_ADMIN, 'Staff accounts'], 'New staff account'],
     ['Employee', STAFF, [...OPEN_ADMIN, 'Staff accounts', /Theo/], 'Edit details and role'],

@@ -1,8 +1,15 @@
-import { canBeInvited, isGeneralStaff, isMember, isProvider } from '@kettlebook/domain';
+import {
+    canBeInvited,
+    isClinician,
+    isGeneralStaff,
+    isMember,
+    isProvider,
+} from '@kettlebook/domain';
 import { ApiError, createFieldError, requireRecord } from '../errors.js';
 import { publishUserChange, revokeSockets } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
 import { enqueueJob } from '../models/jobs.js';
+import { findRoleGrants, insertRoleGrant } from '../models/roleGrants.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import {
     findEmployees,
@@ -29,13 +36,23 @@ export const resendInvitation = async ({ id }, context) => {
     await enqueueJob(context.db, 'sendInvitation', { userId: id });
 };
 
+export const listRoleGrants = async ({ id }, { db }) => ({ items: await findRoleGrants(db, id) });
+
+const recordRoleGrant = async (user, { db, caller, now }) => {
+    if (isClinician(user)) {
+        await insertRoleGrant(db, { userId: user.id, role: user.role, actorId: caller.id, now });
+    }
+};
+
 export const createUser = async ({ email, ...profile }, context) => {
     const { id } = await insertUser(context.db, { ...profile, now: context.now });
     if (email) {
         await assignUserEmail({ userId: id, email }, context);
     }
-    publishUserChange({ id, role: profile.role }, context);
-    return getUser({ id }, context);
+    const user = await getUser({ id }, context);
+    await recordRoleGrant(user, context);
+    publishUserChange(user, context);
+    return user;
 };
 
 /** True if the user is active and satisfies `hasRole` before the change, but not after it. */
@@ -99,6 +116,7 @@ export const editUser = async ({ id, email, affected, ...changes }, context) => 
     }
     publishUserChange(before, context);
     if (change.after.role !== before.role) {
+        await recordRoleGrant(change.after, context);
         publishUserChange(change.after, context);
         revokeSockets({ userId: id }, context);
     }

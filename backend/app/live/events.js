@@ -29,6 +29,12 @@ export const publishMemberChange = (type, memberId, context) =>
         },
     });
 
+export const publishMedicalChange = (memberId, context) =>
+    context.publish({
+        event: { type: 'medical.changed', memberId },
+        audience: { userIds: [memberId], roles: CLINICAL_ROLES },
+    });
+
 export const publishUserChange = (user, context) =>
     isMember(user)
         ? publishMemberChange('member.changed', user.id, context)

@@ -24,3 +24,27 @@ CREATE TABLE medical_record_versions (
     edited_at timestamptz NOT NULL,
     PRIMARY KEY (record_id, version)
 );
+
+CREATE TABLE medical_access_log (
+    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    member_id uuid NOT NULL REFERENCES users,
+    actor_id uuid NOT NULL REFERENCES users,
+    actor_role text NOT NULL,
+    action text NOT NULL CHECK (action IN ('read', 'create', 'edit', 'retract')),
+    record_id uuid REFERENCES medical_records,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON medical_access_log (member_id, id);
+-- One screen makes several requests, so an actor's reads are logged once a minute.
+CREATE UNIQUE INDEX ON medical_access_log (
+    member_id, actor_id, date_trunc('minute', created_at AT TIME ZONE 'UTC')
+) WHERE action = 'read';
+
+CREATE TABLE clinical_role_grants (
+    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    user_id uuid NOT NULL REFERENCES users,
+    role text NOT NULL,
+    granted_by uuid NOT NULL REFERENCES users,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX ON clinical_role_grants (user_id);

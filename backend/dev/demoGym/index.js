@@ -2,6 +2,7 @@ import { initializeSettings, updateSettings } from '../../app/models/settings.js
 import { connectDatabase } from '../../database/connection.js';
 import { migrateDatabase } from '../../database/migrate.js';
 import { seedFrontDeskChanges } from './frontDesk.js';
+import { seedMedicalRecords } from './medical.js';
 import { seedSchedule } from './schedule.js';
 import { createSeeder } from './seeder.js';
 import { seedUsers } from './users.js';
@@ -17,6 +18,7 @@ export const seedDemoGym = async ({ config, clock, logger }) => {
         const seeder = await createSeeder({ db, config, clock });
         const users = await seedUsers(seeder);
         await seedSchedule(seeder, users);
+        await seedMedicalRecords(seeder, users);
         await seedFrontDeskChanges(seeder, users);
     } finally {
         await db.close();

@@ -5,17 +5,21 @@ import ContactDetails from '../../components/profile/ContactDetails';
 import AccountActions from '../../components/staff/AccountActions';
 import AccountStatusPill from '../../components/staff/AccountStatusPill';
 import Card from '../../components/ui/Card';
+import DetailRow from '../../components/ui/DetailRow';
 import ItemSummary from '../../components/ui/ItemSummary';
 import MenuCard from '../../components/ui/MenuCard';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
 import UserAvatar from '../../components/ui/UserAvatar';
+import { useGym } from '../../src/hooks/useGym';
 import { useMenuLink } from '../../src/hooks/useMenuLink';
-import { useEmployees } from '../../src/hooks/users';
+import { useEmployees, useRoleGrants } from '../../src/hooks/users';
 
 const EmployeeScreen = ({ route }) => {
     const { t } = useTranslation();
     const createLink = useMenuLink();
+    const { gymTime } = useGym();
+    const { data: roleGrants = [] } = useRoleGrants(route.params.employee.id);
     const employeesQuery = useEmployees();
     const employee =
         employeesQuery.data?.find(({ id }) => id === route.params.employee.id) ??
@@ -33,6 +37,17 @@ const EmployeeScreen = ({ route }) => {
                     />
                     <Divider />
                     <ContactDetails user={employee} />
+                    {roleGrants.map(({ id, role, grantedByName, createdAt }) => (
+                        <DetailRow
+                            key={id}
+                            icon="shield-key-outline"
+                            text={t('accessLog.roleGranted', {
+                                role: t(`roles.${role}`),
+                                name: grantedByName,
+                            })}
+                            caption={gymTime.formatFullDateTime(createdAt)}
+                        />
+                    ))}
                 </Card>
                 <MenuCard
                     items={[

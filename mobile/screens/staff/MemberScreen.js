@@ -1,13 +1,17 @@
+import { isClinician } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CreditsSection from '../../components/clients/CreditsSection';
 import HistorySection from '../../components/clients/HistorySection';
 import OverviewSection from '../../components/clients/OverviewSection';
+import MedicalSection from '../../components/medical/MedicalSection';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import { useGym } from '../../src/hooks/useGym';
 import { useClient } from '../../src/hooks/users';
 
 const SECTIONS = { overview: OverviewSection, credits: CreditsSection, history: HistorySection };
+const CLINICIAN_SECTIONS = { ...SECTIONS, medical: MedicalSection };
 
 const MemberScreen = ({ route }) => {
     const { t } = useTranslation();
@@ -15,10 +19,11 @@ const MemberScreen = ({ route }) => {
     const { data: client } = useClient(route.params.member.id);
     const member = client ?? route.params.member;
 
-    const Section = SECTIONS[sectionName];
+    const sections = isClinician(useGym().user) ? CLINICIAN_SECTIONS : SECTIONS;
+    const Section = sections[sectionName];
     const tabs = (
         <SegmentedTabs
-            values={Object.keys(SECTIONS)}
+            values={Object.keys(sections)}
             selectedValue={sectionName}
             getLabel={name => t(`clients.section.${name}`)}
             onSelect={setSectionName}

@@ -11,3 +11,5 @@ export const createUser = (user, options) => createRecord('/users', user, option
 export const updateUser = ({ id, ...changes }) => apiClient.patch(`/users/${id}`, changes);
 
 export const resendInvitation = ({ id }) => apiClient.post(`/users/${id}/invitation`, {});
+
+export const fetchRoleGrants = ({ id }) => fetchItems(`/users/${id}/role-grants`);

@@ -5,6 +5,7 @@ import {
     fetchClient,
     fetchClients,
     fetchEmployees,
+    fetchRoleGrants,
     resendInvitation,
     updateUser,
 } from '../api/users';
@@ -38,6 +39,9 @@ export const useClient = id =>
 
 export const useEmployees = () =>
     useApiQuery({ resource: 'employees', request: fetchEmployees, persistence: 'recent' });
+
+export const useRoleGrants = id =>
+    useApiQuery({ resource: 'roleGrants', request: fetchRoleGrants, params: { id } });
 
 const USER_CHANGES = ['member', 'employees'];
 

@@ -6,6 +6,8 @@ import { createContext, useContext } from 'react';
  * @property {import('./credentialStore').CredentialStore} credentialStore
  * @property {import('./photoPicker').PhotoPicker} photoPicker
  * @property {import('./dateTimePicker').DateTimePicker} DateTimePicker
+ * @property {import('./crashReporter').CrashReporter} crashReporter
+ * @property {import('./pushService').PushService} [pushService] The app is complete without one.
  */
 
 export const ServicesContext = createContext(null);

@@ -17,12 +17,14 @@ const RESOURCES_BY_CHANGE = {
     employees: [
         'profile',
         'employees',
+        'roleGrants',
         'providers',
         'bookings',
         'setupProgress',
         ...SLOT_RESOURCES,
         ...WINDOW_RESOURCES,
     ],
+    medical: ['medicalRecords', 'weights', 'recordVersions', 'accessLog'],
     settings: ['settings', 'bookings', 'dashboard', ...SLOT_RESOURCES, ...WINDOW_RESOURCES],
 };
 

@@ -125,3 +125,16 @@ export const CLOSURE = {
     start: '2027-03-05T00:00:00.000Z',
     end: '2027-03-07T00:00:00.000Z',
 };
+
+export const MEDICAL_RECORD = {
+    id: createId(60),
+    memberId: MEMBER.id,
+    authorName: PHYSIO.name,
+    date: '2027-02-01',
+    note: 'Knee pain',
+    weightKg: 82.5,
+    photoUrls: [],
+    version: 2,
+    editorName: PHYSIO.name,
+    editedAt: NOW,
+};

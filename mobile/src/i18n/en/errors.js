@@ -47,6 +47,8 @@ export const validation = {
         max: 'Enter {{limit}} or less.',
     },
     photo: { undecodable: 'We couldn’t read a photo. Please try another.' },
+    weight: { invalid: 'Enter a weight between 20 and 300 kg, such as 82.5.' },
+    array: { max: 'Use at most {{limit}}.' },
     code: { format: 'Enter the 8 digits from the e-mail.' },
     password: {
         common: 'That password is too easy to guess. Choose another.',

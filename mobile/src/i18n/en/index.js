@@ -3,6 +3,7 @@ export * from './auth';
 export * from './booking';
 export * from './common';
 export * from './errors';
+export * from './medical';
 export * from './membership';
 export * from './profile';
 export * from './staff';

@@ -22,7 +22,7 @@ export const photos = {
     add: 'Add a photo',
     change: 'Change photo',
     remove: 'Remove photo',
-    removeTitle: 'Remove your photo?',
+    removeTitle: 'Remove this photo?',
     useCamera: 'Take a photo',
     useLibrary: 'Choose from library',
     saved: 'Photo saved',

@@ -72,7 +72,7 @@ export const clients = {
     noMatchHint: 'Check the spelling, or try part of the phone number.',
     memberNo: 'No. {{memberNo}}',
     newMember: 'New member',
-    section: { overview: 'Overview', credits: 'Credits', history: 'History' },
+    section: { overview: 'Overview', credits: 'Credits', history: 'History', medical: 'Medical' },
     noHistoryHint: 'This member’s sessions appear here.',
     declarationAccepted: 'Health declaration accepted',
     notOnboarded: 'Has not finished onboarding',

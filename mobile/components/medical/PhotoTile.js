@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { CONTROL_RADIUS, useTintStyle } from '../../src/theme';
+
+const PhotoTile = ({ label, onPress, children }) => (
+    <TouchableRipple
+        borderless
+        role="button"
+        aria-label={label}
+        onPress={onPress}
+        style={[styles.tile, useTintStyle('muted')]}>
+        <View style={styles.content}>{children}</View>
+    </TouchableRipple>
+);
+
+const styles = StyleSheet.create({
+    tile: { borderRadius: CONTROL_RADIUS },
+    content: { alignItems: 'center', height: 72, justifyContent: 'center', width: 72 },
+});
+
+export default PhotoTile;

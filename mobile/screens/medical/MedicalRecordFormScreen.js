@@ -1,0 +1,84 @@
+import { medicalFormSchema } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import DateTimeField from '../../components/forms/DateTimeField';
+import FieldRow from '../../components/forms/FieldRow';
+import FormScreen from '../../components/forms/FormScreen';
+import TextField from '../../components/forms/TextField';
+import PhotosField from '../../components/medical/PhotosField';
+import RecordContent from '../../components/medical/RecordContent';
+import AppText from '../../components/ui/AppText';
+import Callout from '../../components/ui/Callout';
+import Card from '../../components/ui/Card';
+import Column from '../../components/ui/Column';
+import Meter from '../../components/ui/Meter';
+import { useSaveMedicalRecord } from '../../src/hooks/medical';
+import { useApiForm } from '../../src/hooks/useApiForm';
+import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { useEditVersion } from '../../src/hooks/useEditVersion';
+import { useToday } from '../../src/hooks/useGym';
+
+const toFormValues = ({ note, date, weightKg, photoUrls }) => ({
+    note,
+    date,
+    weightKg: String(weightKg ?? ''),
+    photos: photoUrls.map(url => ({ id: url, url })),
+});
+
+/** Edits `record`, or adds one for `member`. */
+const MedicalRecordFormScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const { member, record = { note: '', date: today, photoUrls: [] } } = route.params;
+    const saveRecord = useSaveMedicalRecord();
+    const { version, newerRecord } = useEditVersion(record, saveRecord);
+    const form = useApiForm({
+        schema: medicalFormSchema,
+        defaultValues: toFormValues(record),
+        mutation: saveRecord,
+        toVariables: (allValues, changedValues) =>
+            record.id
+                ? { id: record.id, version, ...changedValues }
+                : { memberId: member.id, ...allValues },
+        onSuccess: useCloseScreen(),
+    });
+
+    return (
+        <FormScreen
+            form={form}
+            title={t(record.id ? 'medical.editRecord' : 'medical.newRecord')}
+            subtitle={member.name}>
+            <Callout message={t('medical.memberCanRead', { name: member.name })} />
+            <TextField name="note" label={t('medical.note')} multiline />
+            <FieldRow>
+                <DateTimeField name="date" label={t('medical.date')} maxDate={today} />
+                <TextField
+                    name="weightKg"
+                    label={t('medical.weightKg')}
+                    inputMode="decimal"
+                    isOptional
+                />
+            </FieldRow>
+            <PhotosField />
+            {newerRecord && (
+                <Card>
+                    <AppText variant="labelMedium" color="warning">
+                        {t('common.newerVersion')}
+                    </AppText>
+                    <RecordContent content={newerRecord} subtitle={newerRecord.editorName} />
+                </Card>
+            )}
+            {saveRecord.isPending && (
+                <Column gap={4}>
+                    <AppText variant="bodySmall" color="muted">
+                        {t('medical.uploading', {
+                            percent: Math.round(saveRecord.uploadRatio * 100),
+                        })}
+                    </AppText>
+                    <Meter ratio={saveRecord.uploadRatio} />
+                </Column>
+            )}
+        </FormScreen>
+    );
+};
+
+export default MedicalRecordFormScreen;

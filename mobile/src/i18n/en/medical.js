@@ -1,0 +1,56 @@
+export const medical = {
+    title: 'Medical records',
+    empty: 'No records yet',
+    emptyHint: 'Notes from a doctor or physio appear here.',
+    newRecord: 'New record',
+    editRecord: 'Edit record',
+    edit: 'Edit',
+    memberCanRead: '{{name}} can read this record. Trainers and general Staff can’t.',
+    note: 'Note',
+    date: 'Date',
+    weightKg: 'Weight in kg',
+    photos: 'Photos',
+    photosHint: 'Up to {{limit}} photos.',
+    photo: 'Photo {{number}} of {{total}}',
+    removePhoto: 'Remove photo {{number}}',
+    previousPhoto: 'Previous photo',
+    nextPhoto: 'Next photo',
+    uploading: 'Uploading… {{percent}}%',
+    saved: 'Record saved',
+    editedBy: 'Edited by {{name}}, {{time}}',
+    savedBy: 'Saved by {{name}}, {{time}}',
+    versions: 'Versions',
+    version: 'Version {{version}}',
+    retract: 'Retract',
+    retractRecord: 'Retract record',
+    retractHint:
+        'Use this for a record that was put on the wrong member. It leaves their records and chart, photos too. This can’t be undone.',
+    retractReasonHint: 'Only doctors and physios see the reason.',
+    retracted: 'Record retracted',
+};
+
+export const weight = {
+    title: 'Weight',
+    value: '{{weightKg}} kg',
+    change: '{{change}} kg since {{date}}',
+    noChange: 'No change since {{date}}',
+    recordedOn: 'Recorded on {{date}}',
+    chart_one: 'Weight chart with 1 point, {{weightKg}} kg',
+    chart_other: 'Weight chart with {{count}} points, most recently {{weightKg}} kg',
+    empty: 'The chart appears once a record has a weight.',
+    offline: 'Weights and medical records need a connection.',
+};
+
+export const accessLog = {
+    title: 'Access log',
+    intro: 'Everyone who has opened or changed these records, other than the member.',
+    empty: 'No access yet',
+    emptyHint: 'Each look and each change is listed here.',
+    action: {
+        read: 'Viewed the records',
+        create: 'Added a record',
+        edit: 'Edited a record',
+        retract: 'Retracted a record',
+    },
+    roleGranted: '{{role}} role granted by {{name}}',
+};
