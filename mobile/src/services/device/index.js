@@ -1,4 +1,5 @@
 import { API_URL } from '../../config';
+import { createCrashlyticsReporter } from './crashlyticsReporter';
 import DeviceDateTimePicker from './DeviceDateTimePicker';
 import { devicePhotoPicker } from './devicePhotoPicker';
 import { keychainCredentialStore } from './keychainCredentialStore';
@@ -9,4 +10,5 @@ export const deviceServices = {
     credentialStore: keychainCredentialStore,
     photoPicker: devicePhotoPicker,
     DateTimePicker: DeviceDateTimePicker,
+    crashReporter: createCrashlyticsReporter(),
 };
