@@ -14,6 +14,7 @@ export * from './schemas/fields.js';
 export * from './schemas/groupWindows.js';
 export * from './schemas/medical.js';
 export * from './schemas/memberships.js';
+export * from './schemas/notifications.js';
 export * from './schemas/photos.js';
 export * from './schemas/schedule.js';
 export * from './schemas/settings.js';

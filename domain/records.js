@@ -20,6 +20,7 @@
  * @property {boolean} onboarded
  * @property {boolean} active
  * @property {boolean} hasPassword
+ * @property {boolean} receivesOptionalMail
  * @property {Instant} createdAt
  */
 

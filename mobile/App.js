@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from './components/app/ErrorBoundary';
 import Icon from './components/ui/Icon';
 import AppNavigator from './navigation/AppNavigator';
 import './src/i18n';
@@ -22,7 +23,9 @@ const App = ({ services }) => {
                     <KeyboardProvider>
                         <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
                             <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-                            <AppNavigator />
+                            <ErrorBoundary onError={services.crashReporter.recordError}>
+                                <AppNavigator />
+                            </ErrorBoundary>
                         </PaperProvider>
                     </KeyboardProvider>
                 </SafeAreaProvider>

@@ -4,6 +4,7 @@ import { groupWindowRoutes } from './groupWindows.js';
 import { gymRoutes } from './gym.js';
 import { medicalRoutes } from './medical.js';
 import { membershipRoutes } from './memberships.js';
+import { notificationRoutes } from './notifications.js';
 import { profileRoutes } from './profile.js';
 import { scheduleRoutes } from './schedule.js';
 import { userRoutes } from './users.js';
@@ -38,6 +39,7 @@ export const routes = [
     ...profileRoutes,
     ...userRoutes,
     ...medicalRoutes,
+    ...notificationRoutes,
     ...authRoutes,
     ...gymRoutes,
 ];

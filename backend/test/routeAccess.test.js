@@ -9,6 +9,7 @@ const STAFF = ['staff'];
 const EMPLOYEES = ['trainer', 'doctor', 'physio', 'staff'];
 const CLINICIANS = ['doctor', 'physio'];
 const MEDICAL_READERS = [...MEMBER, ...CLINICIANS];
+const FEED_OWNERS = [...MEMBER, 'trainer', ...CLINICIANS];
 const SIGNED_IN = [...MEMBER, ...EMPLOYEES];
 const PUBLIC = ['anonymous', ...SIGNED_IN];
 
@@ -67,6 +68,13 @@ const EXPECTED_CALLERS_BY_ROUTE = {
     'GET /clients/:id': EMPLOYEES,
     'GET /dashboard': EMPLOYEES,
     'GET /setup-progress': STAFF,
+    'GET /notifications': SIGNED_IN,
+    'GET /notifications/unread-count': SIGNED_IN,
+    'POST /notifications/read': SIGNED_IN,
+    'GET /calendar-feed': FEED_OWNERS,
+    'PUT /calendar-feed': FEED_OWNERS,
+    'DELETE /calendar-feed': FEED_OWNERS,
+    'GET /calendars/:token/sessions.ics': PUBLIC,
     'GET /users/:id/role-grants': STAFF,
     'GET /medical': MEDICAL_READERS,
     'GET /medical/weights': MEDICAL_READERS,

@@ -32,6 +32,12 @@ export const MEMBER_SCENES = [
         login: 'member',
         steps: [...OPEN_SLOTS, waitForText('Morning'), goOffline],
     },
+    { name: 'notifications', login: 'member', steps: [/^Notifications/] },
+    {
+        name: 'calendar-feed',
+        login: 'member',
+        steps: [tapTab('Profile'), 'Calendar feed', 'Turn on'],
+    },
     { name: 'book', login: 'member', steps: [tapTab('Book')] },
     { name: 'book-slots', login: 'member', steps: OPEN_SLOTS },
     { name: 'book-confirm', login: 'member', steps: [...OPEN_SLOTS, /^\d\d:\d\d$/] },

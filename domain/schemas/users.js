@@ -20,6 +20,7 @@ const optionalUserFields = {
 };
 
 export const profileSchema = Joi.object({
+    receivesOptionalMail: Joi.boolean(),
     name: nameField,
     phone: phoneField,
     dob: allowBlank(pastDateField),

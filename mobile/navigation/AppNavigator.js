@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import GymProvider from '../components/app/GymProvider';
+import PushIntegration from '../components/app/PushIntegration';
 import QueryProvider from '../components/app/QueryProvider';
 import { useRestoredAuth } from '../src/hooks/auth';
 import { useConnectivity } from '../src/hooks/useConnectivity';
+import { useUserChangeEffects } from '../src/hooks/useUserChangeEffects';
+import { useServices } from '../src/services';
 import { startClock } from '../src/store/clockStore';
 import { useThemedStyles } from '../src/theme';
 import NavigationFrame from './NavigationFrame';
@@ -14,6 +17,8 @@ import { SIGNED_OUT_SCREENS } from './sharedRoutes';
 const AppNavigator = () => {
     const styles = useThemedStyles(createStyles);
     const { isRestoring, userId, role } = useRestoredAuth();
+    const { pushService } = useServices();
+    useUserChangeEffects({ isRestoring, userId });
     useConnectivity();
     useEffect(startClock, []);
 
@@ -27,6 +32,7 @@ const AppNavigator = () => {
                     <GymProvider>
                         <NavigationFrame>
                             <RoleNavigator />
+                            {pushService && <PushIntegration />}
                         </NavigationFrame>
                     </GymProvider>
                 ) : (

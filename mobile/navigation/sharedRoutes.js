@@ -1,12 +1,14 @@
 import BatchHistoryScreen from '../screens/BatchHistoryScreen';
 import BookingScreen from '../screens/BookingScreen';
 import BookScreen from '../screens/BookScreen';
+import CalendarFeedScreen from '../screens/CalendarFeedScreen';
 import ChangeEmailScreen from '../screens/ChangeEmailScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import ChooseTimeScreen from '../screens/ChooseTimeScreen';
 import ConfirmEmailScreen from '../screens/ConfirmEmailScreen';
 import EditProfileScreen from '../screens/EditProfileScreen';
 import AccessLogScreen from '../screens/medical/AccessLogScreen';
+import NotificationListScreen from '../screens/NotificationListScreen';
 import ProfileScreen from '../screens/ProfileScreen';
 import RequestCodeScreen from '../screens/RequestCodeScreen';
 import SetPasswordScreen from '../screens/SetPasswordScreen';
@@ -24,6 +26,8 @@ export const SHARED_SCREENS = {
     Booking: BookingScreen,
     BatchHistory: BatchHistoryScreen,
     AccessLog: AccessLogScreen,
+    Notifications: NotificationListScreen,
+    CalendarFeed: CalendarFeedScreen,
     Profile: ProfileScreen,
     EditProfile: EditProfileScreen,
     ChangePassword: ChangePasswordScreen,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import OwnMedicalSummary from '../components/medical/OwnMedicalSummary';
 import ContactDetails from '../components/profile/ContactDetails';
+import MailPreferenceCard from '../components/profile/MailPreferenceCard';
 import ProfilePhotoEditor from '../components/profile/ProfilePhotoEditor';
 import AppText from '../components/ui/AppText';
 import Card from '../components/ui/Card';
@@ -52,8 +53,11 @@ const ProfileScreen = () => {
                         createLink('account-edit-outline', 'profile.editDetails', 'EditProfile'),
                         createLink('lock-outline', 'profile.changePassword', 'ChangePassword'),
                         createLink('at', 'profile.changeEmail', 'ChangeEmail'),
+                        !isGeneralStaff(user) &&
+                            createLink('calendar-sync-outline', 'calendar.title', 'CalendarFeed'),
                     ]}
                 />
+                {isMember(user) && <MailPreferenceCard />}
                 <MenuCard
                     items={[{ icon: 'logout', label: t('auth.signOut'), onPress: signOut }]}
                 />

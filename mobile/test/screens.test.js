@@ -68,6 +68,8 @@ const SCREEN_CASES = [
     ['MedicalRecordForm', PHYSIO, [...OPEN_MEDICAL, 'Edit'], /Mia Member can read this record/],
     ['RecordVersions', PHYSIO, [...OPEN_MEDICAL, 'Versions'], 'Version 2'],
     ['RetractRecord', PHYSIO, [...OPEN_MEDICAL, 'Retract'], /put on the wrong member/],
+    ['Notifications', MEMBER, [/^Notifications/], 'Session confirmed'],
+    ['CalendarFeed', MEMBER, [openTab('Profile'), 'Calendar feed'], 'Your private link'],
     ['Admin', STAFF, OPEN_ADMIN, 'Staff accounts'],
     ['Employees', STAFF, [...OPEN_ADMIN, 'Staff accounts'], 'New staff account'],
     ['Employee', STAFF, [...OPEN_ADMIN, 'Staff accounts', /Theo/], 'Edit details and role'],

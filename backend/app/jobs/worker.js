@@ -5,6 +5,7 @@ import { renderMail } from '../mail/layout.js';
 import { sendEmailChangeCode, sendInvitation, sendResetCode } from './accountMail.js';
 import { deleteExpiredRecords } from './cleanup.js';
 import { sendNotificationMail } from './notificationMail.js';
+import { createScheduledNotifications } from './scheduledNotifications.js';
 
 /** Each job takes its payload and a Context with `sendMail(to, content)`. It is retried if it throws. */
 const JOBS = {
@@ -12,10 +13,13 @@ const JOBS = {
     sendResetCode,
     sendEmailChangeCode,
     sendNotificationMail,
+    createScheduledNotifications,
     deleteExpiredRecords,
 };
 
-const CRONTAB = '0 3 * * * deleteExpiredRecords';
+const CRONTAB = `
+*/15 * * * * createScheduledNotifications
+0 3 * * * deleteExpiredRecords`;
 const CONCURRENCY = 4;
 const DEFAULT_GYM_NAME = 'Kettlebook';
 const PINO_LEVEL_BY_QUEUE_LEVEL = {

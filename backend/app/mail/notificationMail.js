@@ -1,10 +1,37 @@
 import { formatInstant } from '@kettlebook/domain';
 
-const describeSession = ({ title, providerName, start, end }, timezone) =>
-    `${title ?? `Your session with ${providerName}`} on ${formatInstant(start, timezone, 'dddd D MMMM [at] HH:mm')}–${formatInstant(end, timezone, 'HH:mm')}`;
+const DAY_FORMAT = 'dddd D MMMM';
+const OPT_OUT_ADVICE = 'You can turn these messages off under Profile in the Kettlebook app.';
+
+const describeSession = ({ title, providerName, start, end }, timezone) => {
+    const name = [title ?? 'Your session', providerName].filter(Boolean).join(' with ');
+    const [startTime, endTime] = [start, end].map(instant =>
+        formatInstant(instant, timezone, 'HH:mm'),
+    );
+    return `${name} on ${formatInstant(start, timezone, DAY_FORMAT)} at ${startTime}–${endTime}`;
+};
 
 /** Each returns the subject and the lines after the greeting. A falsy line is left out. */
 const TEMPLATES = {
+    bookingCreated: ({ session }) => ({
+        subject: 'A session was booked for you',
+        lines: [`${session} is booked. It used 1 credit.`],
+    }),
+    bookingConfirmed: ({ session }) => ({
+        subject: 'Your session is confirmed',
+        lines: [`${session} is confirmed.`],
+    }),
+    bookingReminder: ({ session }) => ({
+        subject: 'A reminder of your session',
+        lines: [`${session} is coming up. See you there.`],
+    }),
+    creditsExpiring: ({ count, validUntil }) => ({
+        subject: 'Your credits expire soon',
+        lines: [
+            `${count === 1 ? '1 credit expires' : `${count} credits expire`} on ${formatInstant(validUntil, 'UTC', DAY_FORMAT)}.`,
+            'Book in the Kettlebook app before then.',
+        ],
+    }),
     bookingCancelled: ({ session, reason, creditRestored }) => ({
         subject: 'Your session was cancelled',
         lines: [
@@ -20,8 +47,13 @@ const TEMPLATES = {
 };
 
 /** @returns {import('./layout.js').MailContent} */
-export const composeNotificationMail = ({ kind, details }, { user, timezone }) => {
+export const composeNotificationMail = ({ kind, details }, { user, timezone, isMandatory }) => {
     const session = details.start && describeSession(details, timezone);
     const { subject, lines } = TEMPLATES[kind]({ ...details, session });
-    return { subject, paragraphs: [`Hello ${user.name},`, ...lines.filter(Boolean)] };
+    return {
+        subject,
+        paragraphs: [`Hello ${user.name},`, ...lines, !isMandatory && OPT_OUT_ADVICE].filter(
+            Boolean,
+        ),
+    };
 };

@@ -83,6 +83,8 @@ export const findBookingPage = (db, { filter, scope, isLatestFirst, page, now })
 export const findOpenBookings = (db, filter) =>
     db.queryRows(sql`${SELECT_BOOKINGS} WHERE ${IS_OPEN} ${matchFilter(filter)} ${EARLIEST_FIRST}`);
 
+const recordRevision = now => sql`updated_at = ${now}, revision = revision + 1`;
+
 /** Runs an INSERT or UPDATE of one booking and returns the resulting Booking record. */
 const writeBooking = (db, statement) =>
     db.queryRow(
@@ -102,7 +104,7 @@ export const insertBooking = (db, { memberId, session, status, creditBatchId, no
 export const updateBookingStatus = (db, { id, status, now }) =>
     writeBooking(
         db,
-        sql`UPDATE bookings SET status = ${status}, updated_at = ${now} WHERE id = ${id}`,
+        sql`UPDATE bookings SET status = ${status}, ${recordRevision(now)} WHERE id = ${id}`,
     );
 
 export const markBookingCancelled = (db, { id, reason, creditRestored, actorId, now }) =>
@@ -111,7 +113,7 @@ export const markBookingCancelled = (db, { id, reason, creditRestored, actorId, 
         sql`
         UPDATE bookings
         SET status = 'cancelled', cancel_reason = ${reason}, cancelled_by = ${actorId},
-            credit_restored = ${creditRestored}, updated_at = ${now}
+            credit_restored = ${creditRestored}, ${recordRevision(now)}
         WHERE id = ${id}`,
     );
 
@@ -121,13 +123,13 @@ export const updateBookingSession = (db, { id, session, status, creditBatchId, n
         sql`
         UPDATE bookings
         SET starts_at = ${session.start}, ends_at = ${session.end}, status = ${status},
-            credit_batch_id = ${creditBatchId}, updated_at = ${now}
+            credit_batch_id = ${creditBatchId}, ${recordRevision(now)}
         WHERE id = ${id}`,
     );
 
 /** Applies an edit of a group window to its non-cancelled bookings. */
 export const updateWindowBookings = (db, { groupWindowId, providerId, now }) =>
     db.queryRows(sql`
-        UPDATE bookings SET provider_id = ${providerId}, updated_at = ${now}
+        UPDATE bookings SET provider_id = ${providerId}, ${recordRevision(now)}
         WHERE group_window_id = ${groupWindowId} AND status <> 'cancelled'
         RETURNING id, member_id AS "memberId"`);

@@ -13,6 +13,13 @@ export const findCreditBatches = (db, memberId) =>
         SELECT ${COLUMNS} FROM credit_batches WHERE member_id = ${memberId}
         ORDER BY valid_until, valid_from, created_at, id`);
 
+/** Batches with credits left. A member who has not onboarded could not turn the e-mail off. */
+export const findExpiringBatches = (db, { firstDate, lastDate }) =>
+    db.queryRows(sql`
+        SELECT ${COLUMNS} FROM credit_batches
+        WHERE remaining > 0 AND valid_until BETWEEN ${firstDate} AND ${lastDate}
+            AND member_id IN (SELECT id FROM users WHERE role = 'member' AND active AND onboarded)`);
+
 export const findCreditBatch = (db, id) =>
     db.queryRow(sql`SELECT ${COLUMNS} FROM credit_batches WHERE id = ${id}`);
 

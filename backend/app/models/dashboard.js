@@ -1,10 +1,8 @@
 import { PROVIDER_ROLES } from '@kettlebook/domain';
 import sql from 'sql-template-tag';
 import { matchScope } from './bookings.js';
-import { includeIf, matchStartWithin } from './fragments.js';
+import { countUpToLimit, includeIf, matchStartWithin } from './fragments.js';
 import { IS_SUSPENDED } from './groupWindows.js';
-
-const MAX_NEEDS_ACTION_COUNT = 100;
 
 const matchProvider = providerId => includeIf(providerId, sql`AND provider_id = ${providerId}`);
 
@@ -39,15 +37,15 @@ export const countSessionsByDay = (db, { dayStarts, ...scope }) =>
         FROM (${selectCountedWindows(scope)}) AS counted_windows
         GROUP BY 1`);
 
+const selectPendingBookings = ({ now, providerId }) =>
+    sql`SELECT FROM bookings WHERE ${matchScope('needsAction', now)} ${matchProvider(providerId)}`;
+
 export const countClientsAndPendingActions = (db, { now, ...scope }) =>
     db.queryRow(sql`
         SELECT
             (SELECT count(DISTINCT member_id)::integer
              FROM (${selectCountedBookings(scope)}) AS counted_bookings) AS "clientCount",
-            (SELECT count(*)::integer FROM (
-                SELECT FROM bookings WHERE ${matchScope('needsAction', now)}
-                    ${matchProvider(scope.providerId)}
-                LIMIT ${MAX_NEEDS_ACTION_COUNT}) AS pending) AS "needsActionCount"`);
+            ${countUpToLimit(selectPendingBookings({ now, ...scope }))} AS "needsActionCount"`);
 
 export const findSetupProgress = db =>
     db.queryRow(sql`

@@ -16,6 +16,10 @@ export const matchStartWithin = (table, interval) =>
 export const aggregateRows = subquery =>
     sql`(SELECT coalesce(json_agg(item), '[]') FROM (${subquery}) AS item)`;
 
+/** For a badge, which shows "99+" for any larger count. */
+export const countUpToLimit = subquery =>
+    sql`(SELECT count(*)::integer FROM (${subquery} LIMIT 100) AS item)`;
+
 /** `column = value` for every column; one whose value is undefined keeps its current value. */
 export const assignDefinedColumns = valuesByColumn =>
     join(

@@ -47,7 +47,7 @@ export const adjustBookedCount = (db, id, delta) =>
 
 export const updateGroupWindow = (db, id, { title, providerId, start, end, capacity, cancelled }) =>
     db.execute(sql`
-        UPDATE group_windows SET ${assignDefinedColumns({
+        UPDATE group_windows SET revision = revision + 1, ${assignDefinedColumns({
             title,
             provider_id: providerId,
             starts_at: start,

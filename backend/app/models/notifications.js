@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { countUpToLimit, queryPage } from './fragments.js';
 
 const COLUMNS = sql`id, kind, details, is_read AS "isRead", created_at AS "createdAt"`;
 
@@ -12,3 +13,21 @@ export const insertNotification = (db, { userId, kind, details, deduplicationKey
 
 export const findNotification = (db, id) =>
     db.queryRow(sql`SELECT ${COLUMNS}, user_id AS "userId" FROM notifications WHERE id = ${id}`);
+
+// The member's name is joined rather than stored, so that deleting their account removes it.
+export const selectNotifications = userId => sql`
+    SELECT ${COLUMNS},
+        (SELECT name FROM users WHERE id = (details->>'memberId')::uuid) AS "memberName"
+    FROM notifications WHERE user_id = ${userId} ORDER BY id DESC`;
+
+export const findNotificationPage = (db, { userId, page }) =>
+    queryPage(db, selectNotifications(userId), page);
+
+export const countUnreadNotifications = (db, userId) =>
+    db.queryRow(sql`
+        SELECT ${countUpToLimit(sql`SELECT FROM notifications WHERE user_id = ${userId} AND NOT is_read`)} AS "unreadCount"`);
+
+export const markNotificationsRead = (db, { userId, lastId }) =>
+    db.execute(sql`
+        UPDATE notifications SET is_read = true
+        WHERE user_id = ${userId} AND NOT is_read AND id <= ${lastId}`);

@@ -14,6 +14,7 @@ export const PROVIDER_JSON = sql`
 export const USER_COLUMNS = sql`
     users.id, role, name, email, phone, dob, ${selectPhotoUrl('users')} AS "photoUrl",
     member_no AS "memberNo", speciality, onboarded, active,
+    receives_optional_mail AS "receivesOptionalMail",
     password_hash IS NOT NULL AS "hasPassword", users.created_at AS "createdAt"`;
 
 const SELECT_USERS = sql`SELECT ${USER_COLUMNS} FROM users LEFT JOIN accounts USING (id)`;
@@ -43,12 +44,21 @@ export const insertUser = (db, { role, name, phone, dob, speciality, now }) =>
             CASE WHEN ${role === 'member'} THEN generate_member_no() END, ${now})
         RETURNING id`);
 
-export const updateUser = (db, id, { role, name, phone, dob, speciality, onboarded, active }) =>
+export const updateUser = (db, id, changes) =>
     db.execute(sql`
         UPDATE users
-        SET ${assignDefinedColumns({ role, name, phone, dob, speciality, onboarded, active })},
+        SET ${assignDefinedColumns({
+            role: changes.role,
+            name: changes.name,
+            phone: changes.phone,
+            dob: changes.dob,
+            speciality: changes.speciality,
+            onboarded: changes.onboarded,
+            active: changes.active,
+            receives_optional_mail: changes.receivesOptionalMail,
+        })},
             member_no = coalesce(
-                member_no, CASE WHEN ${role === 'member'} THEN generate_member_no() END)
+                member_no, CASE WHEN ${changes.role === 'member'} THEN generate_member_no() END)
         WHERE id = ${id}`);
 
 /** Keeps the first acceptance, so that a retried request does not change its time or text. */

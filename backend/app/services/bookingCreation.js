@@ -4,6 +4,7 @@ import { insertBooking } from '../models/bookings.js';
 import { adjustBookedCount } from '../models/groupWindows.js';
 import { requirePayingBatch } from './bookingRules.js';
 import { chargeCredit } from './credits.js';
+import { notifyBookingChange, notifyBookingConfirmed } from './notifications.js';
 
 /**
  * Checks the rules, inserts the booking and charges one credit. The caller holds the schedule locks.
@@ -26,5 +27,9 @@ export const bookSession = async ({ memberId, session }, context) => {
     }
     publishBookingChange(booking, context);
     publishAvailabilityChange(booking, context);
+    await notifyBookingChange({ kind: 'bookingCreated', booking }, context);
+    if (booking.status === 'confirmed' && context.caller?.id === memberId) {
+        await notifyBookingConfirmed(booking, context);
+    }
     return booking;
 };

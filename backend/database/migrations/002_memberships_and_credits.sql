@@ -34,3 +34,4 @@ CREATE TABLE credit_batches (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON credit_batches (member_id, valid_until);
+CREATE INDEX ON credit_batches (valid_until, id);

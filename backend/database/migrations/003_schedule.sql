@@ -29,6 +29,7 @@ CREATE TABLE group_windows (
     booked_count integer NOT NULL DEFAULT 0,
     cancelled boolean NOT NULL DEFAULT false,
     series_id uuid,
+    revision integer NOT NULL DEFAULT 0,
     CONSTRAINT group_windows_within_capacity CHECK (booked_count BETWEEN 0 AND capacity),
     CONSTRAINT group_windows_provider_no_overlap EXCLUDE USING gist (
         provider_id WITH =, tstzrange(starts_at, ends_at) WITH &&
@@ -53,6 +54,8 @@ CREATE TABLE bookings (
     cancelled_by uuid REFERENCES users,
     cancel_reason text,
     updated_at timestamptz NOT NULL,
+    -- Incremented by every change; the SEQUENCE of a calendar event.
+    revision integer NOT NULL DEFAULT 0,
     CHECK (provider_id IS NOT NULL OR group_window_id IS NOT NULL),
     CHECK (status = 'cancelled' OR NOT credit_restored),
     CONSTRAINT bookings_member_no_overlap EXCLUDE USING gist (

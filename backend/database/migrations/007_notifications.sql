@@ -13,3 +13,11 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (user_id, id);
 CREATE UNIQUE INDEX ON notifications (deduplication_key) WHERE deduplication_key IS NOT NULL;
+CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT is_read;
+
+ALTER TABLE users ADD receives_optional_mail boolean NOT NULL DEFAULT true;
+
+CREATE TABLE calendar_feeds (
+    user_id uuid PRIMARY KEY REFERENCES users,
+    token uuid NOT NULL UNIQUE DEFAULT gen_random_uuid()
+);

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { initializeSettings, updateSettings } from '../../app/models/settings.js';
 import { connectDatabase } from '../../database/connection.js';
 import { migrateDatabase } from '../../database/migrate.js';
@@ -20,6 +21,9 @@ export const seedDemoGym = async ({ config, clock, logger }) => {
         await seedSchedule(seeder, users);
         await seedMedicalRecords(seeder, users);
         await seedFrontDeskChanges(seeder, users);
+        await db.execute(
+            sql`UPDATE notifications SET is_read = created_at < ${seeder.getDaysAgo(2)}`,
+        );
     } finally {
         await db.close();
     }

@@ -1,20 +1,18 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useServices } from '../../src/services';
 import { invalidateEverything } from '../../src/sync/invalidation';
-import { createPersistOptions, removeOtherUsersCaches } from '../../src/sync/offlineCache';
+import { createPersistOptions } from '../../src/sync/offlineCache';
 import { createQueryClient } from '../../src/sync/queryClient';
 
 const RestoredContent = ({ children }) => (useIsRestoring() ? null : children);
 
 /** One cache per mount. Give it a `key`, so that no data passes from one user or role to the next. */
 const QueryProvider = ({ userId, role, children }) => {
-    const [queryClient] = useState(createQueryClient);
+    const { crashReporter } = useServices();
+    const [queryClient] = useState(() => createQueryClient(crashReporter));
     const [persistOptions] = useState(() => createPersistOptions({ userId, role }));
-
-    useEffect(() => {
-        removeOtherUsersCaches(userId);
-    }, [userId]);
 
     return (
         <PersistQueryClientProvider

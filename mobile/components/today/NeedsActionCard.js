@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { formatBadgeCount } from '../../src/utils/formatting';
 import Card from '../ui/Card';
 import ItemSummary from '../ui/ItemSummary';
 import Pill from '../ui/Pill';
-
-const MAX_EXACT_COUNT = 99;
 
 const NeedsActionCard = ({ count }) => {
     const { t } = useTranslation();
@@ -15,12 +14,7 @@ const NeedsActionCard = ({ count }) => {
             <ItemSummary
                 title={t('today.needsAction')}
                 subtitle={t('today.needsActionHint')}
-                trailing={
-                    <Pill
-                        tone="warning"
-                        label={count > MAX_EXACT_COUNT ? t('today.manyPending') : count}
-                    />
-                }
+                trailing={<Pill tone="warning" label={formatBadgeCount(count)} />}
                 hasChevron
             />
         </Card>

@@ -6,6 +6,7 @@ import { PAGE_PADDING, useThemedStyles } from '../../src/theme';
 import AppText from './AppText';
 import Column from './Column';
 import IconAction from './IconAction';
+import NotificationBell from './NotificationBell';
 import Row from './Row';
 
 const HeaderBar = ({ title, subtitle }) => {
@@ -15,6 +16,9 @@ const HeaderBar = ({ title, subtitle }) => {
     const navigation = useNavigation();
     const route = useRoute();
     const isStackRoot = useNavigationState(state => state.routes[0].key === route.key);
+    const hasNotifications = useNavigationState(state =>
+        state.routeNames.includes('Notifications'),
+    );
 
     return (
         <View style={[styles.bar, { paddingTop: insets.top }]}>
@@ -40,6 +44,7 @@ const HeaderBar = ({ title, subtitle }) => {
                         </AppText>
                     ) : null}
                 </Column>
+                {isStackRoot && hasNotifications && <NotificationBell />}
             </Row>
         </View>
     );

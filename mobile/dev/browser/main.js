@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { browserPushService } from './browserPushService';
 import { fileInputPhotoPicker } from './fileInputPhotoPicker';
 import { localStorageCredentialStore } from './localStorageCredentialStore';
 
@@ -11,6 +12,8 @@ const browserServices = {
     credentialStore: localStorageCredentialStore,
     photoPicker: fileInputPhotoPicker,
     DateTimePicker: BrowserDateTimePicker,
+    crashReporter: { setUserId: () => {}, recordError: error => console.error(error) },
+    pushService: browserPushService,
 };
 
 const Root = () => <App services={browserServices} />;

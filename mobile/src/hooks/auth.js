@@ -5,23 +5,18 @@ import { restoreAuthSession } from '../api/authSession';
 import { setBaseUrl } from '../api/http';
 import { useServices } from '../services';
 import { useAuthStore } from '../store/authStore';
-import { closeDialog, dismissToast, requestConfirmation } from '../store/feedbackStore';
+import { requestConfirmation } from '../store/feedbackStore';
 import { useApiMutation } from './useApiMutation';
 
 /** Restores the stored sign-in on mount, and returns who is signed in. */
 export const useRestoredAuth = () => {
-    const { apiUrl, credentialStore } = useServices();
+    const { apiUrl, credentialStore, crashReporter } = useServices();
     const auth = useAuthStore();
 
     useEffect(() => {
         setBaseUrl(apiUrl);
-        restoreAuthSession(credentialStore);
-    }, [apiUrl, credentialStore]);
-
-    useEffect(() => {
-        closeDialog();
-        dismissToast();
-    }, [auth.userId]);
+        restoreAuthSession(credentialStore).catch(crashReporter.recordError);
+    }, [apiUrl, credentialStore, crashReporter]);
 
     return auth;
 };

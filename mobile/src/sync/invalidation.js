@@ -25,6 +25,8 @@ const RESOURCES_BY_CHANGE = {
         ...WINDOW_RESOURCES,
     ],
     medical: ['medicalRecords', 'weights', 'recordVersions', 'accessLog'],
+    notifications: ['notifications', 'unreadCount'],
+    calendarFeed: ['calendarFeed'],
     settings: ['settings', 'bookings', 'dashboard', ...SLOT_RESOURCES, ...WINDOW_RESOURCES],
 };
 

@@ -1,10 +1,19 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { RequestError } from '../utils/requestError';
 
 // Live events mark data stale sooner. This bounds what only the passing of time changes.
 const STALE_TIME_MS = 60000;
 
-export const createQueryClient = () =>
-    new QueryClient({
+export const createQueryClient = crashReporter => {
+    const onError = error => {
+        if (!(error instanceof RequestError) || error.code === 'INTERNAL') {
+            crashReporter.recordError(error);
+        }
+    };
+
+    return new QueryClient({
+        queryCache: new QueryCache({ onError }),
+        mutationCache: new MutationCache({ onError }),
         defaultOptions: {
             queries: {
                 staleTime: STALE_TIME_MS,
@@ -18,3 +27,4 @@ export const createQueryClient = () =>
             mutations: { networkMode: 'always', gcTime: 0 },
         },
     });
+};

@@ -1,4 +1,4 @@
-import { DATE_FORMAT, addMilliseconds, formatInstant } from '@kettlebook/domain';
+import { DATE_FORMAT, addMilliseconds, formatInstant, toEpochMs } from '@kettlebook/domain';
 import moment from 'moment-timezone';
 
 const SHORT_DATE_FORMAT = 'ddd D MMM';
@@ -55,3 +55,8 @@ export const getInitials = name => {
 };
 
 export const formatSignedNumber = number => `${number < 0 ? '−' : '+'}${Math.abs(number)}`;
+
+export const formatBadgeCount = count => (count > 99 ? '99+' : String(count));
+
+// `now` advances in ticks, so a new instant can be slightly ahead of it.
+export const formatAge = (instant, now) => moment(Math.min(toEpochMs(instant), now)).from(now);

@@ -8,6 +8,7 @@ import {
     LEDGER_ENTRY,
     MEDICAL_RECORD,
     MEMBERSHIP,
+    NOTIFICATION,
     NOW,
     RULE,
     SETTINGS,
@@ -54,5 +55,9 @@ export const DEFAULT_RESPONSES = {
         actorRole: 'physio',
         createdAt: NOW,
     }),
+    'GET /notifications': toList(NOTIFICATION),
+    'GET /notifications/unread-count': { unreadCount: 1 },
+    'POST /notifications/read': {},
+    'GET /calendar-feed': { url: 'https://gym.example.com/calendars/token/sessions.ics' },
     'GET /time-off': toList(CLOSURE),
 };

@@ -21,4 +21,5 @@ export const createFakeServices = user => ({
     credentialStore: createFakeCredentialStore(user),
     photoPicker: { pickPhotos: jest.fn(), openSettings: jest.fn() },
     DateTimePicker: DeviceDateTimePicker,
+    crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
 });

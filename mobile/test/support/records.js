@@ -15,6 +15,7 @@ const createUser = (number, role, name, fields) => ({
     onboarded: true,
     active: true,
     hasPassword: true,
+    receivesOptionalMail: true,
     createdAt: NOW,
     ...fields,
 });
@@ -137,4 +138,12 @@ export const MEDICAL_RECORD = {
     version: 2,
     editorName: PHYSIO.name,
     editedAt: NOW,
+};
+
+export const NOTIFICATION = {
+    id: '1',
+    kind: 'bookingConfirmed',
+    details: { bookingId: BOOKING.id, start: BOOKING.start, providerName: TRAINER.name },
+    isRead: false,
+    createdAt: NOW,
 };

@@ -5,5 +5,6 @@ export * from './common';
 export * from './errors';
 export * from './medical';
 export * from './membership';
+export * from './notifications';
 export * from './profile';
 export * from './staff';

@@ -16,7 +16,6 @@ export const today = {
     noSessionsHint: 'Open Bookings to see other days.',
     needsAction: 'Needs action',
     needsActionHint: 'Bookings to confirm or mark',
-    manyPending: '99+',
     allDone: 'All caught up',
     allDoneHint: 'Bookings appear here when they need confirming or marking.',
 };

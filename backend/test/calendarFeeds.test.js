@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import ICAL from 'ical.js';
+import { expectError, expectSuccess } from './support/apiClient.js';
+import { expectFields } from './support/responses.js';
+import { gym } from './support/sharedGym.js';
+
+const enableCalendar = async user =>
+    new URL((await expectSuccess(user.put('/calendar-feed'))).url).pathname;
+
+const fetchFeedText = async feedPath =>
+    (await expectSuccess(gym.anonymous.get(feedPath))).toString();
+
+const fetchEvents = async feedPath =>
+    ICAL.Component.fromString(await fetchFeedText(feedPath))
+        .getAllSubcomponents('vevent')
+        .map(component => {
+            const { uid, sequence, summary, startDate } = new ICAL.Event(component);
+            return {
+                uid,
+                sequence,
+                summary,
+                start: startDate.toString(),
+                status: component.getFirstPropertyValue('status'),
+            };
+        });
+
+test('the feed is off until it is turned on', async () => {
+    await expectFields((await gym.createMember()).get('/calendar-feed'), { url: null });
+});
+
+for (const reader of ['member', 'trainer']) {
+    test(`in the ${reader}'s feed, a moved and cancelled window keeps one UID`, async () => {
+        const title = 'Core, stretch; level 2';
+        const users = { member: await gym.createMember(), trainer: await gym.createProvider() };
+        const groupWindow = await gym.createWindow({ title, providerId: users.trainer.id });
+        await gym.setBookingStatus(await gym.bookWindow(users.member, groupWindow), 'confirmed');
+        const feedPath = await enableCalendar(users[reader]);
+
+        const events = await fetchEvents(feedPath);
+        await gym.staff.patch(`/group-windows/${groupWindow.id}`, {
+            start: '2027-03-04T18:00:00Z',
+            end: '2027-03-04T19:00:00Z',
+        });
+        events.push(...(await fetchEvents(feedPath)));
+        await gym.staff.post(`/group-windows/${groupWindow.id}/cancel`, { reason: 'Flood' });
+        events.push(...(await fetchEvents(feedPath)));
+
+        const [{ uid }] = events;
+        assert.deepEqual(
+            events.map(event => [event.uid, event.summary, event.start, event.status]),
+            [
+                [uid, title, '2027-03-03T18:00:00Z', 'CONFIRMED'],
+                [uid, title, '2027-03-04T18:00:00Z', 'CONFIRMED'],
+                [uid, title, '2027-03-04T18:00:00Z', 'CANCELLED'],
+            ],
+        );
+        assert.ok(
+            events[0].sequence < events[1].sequence && events[1].sequence < events[2].sequence,
+        );
+    });
+}
+
+test('a clinical booking reads "Appointment" and names nobody, in both feeds', async () => {
+    const [member, physio] = [
+        await gym.createMember(),
+        await gym.createProvider({ role: 'physio' }),
+    ];
+    await gym.bookSlot(member, physio);
+
+    for (const user of [member, physio]) {
+        const feedPath = await enableCalendar(user);
+        assert.equal((await fetchEvents(feedPath))[0].summary, 'Appointment');
+        assert.doesNotMatch(await fetchFeedText(feedPath), /member|physio/i);
+    }
+});
+
+test("a trainer's feed names no member", async () => {
+    const trainer = await gym.createProvider();
+    await gym.bookSlot(await gym.createMember(), trainer);
+
+    const [event] = await fetchEvents(await enableCalendar(trainer));
+
+    assert.equal(event.summary, 'One-to-one session');
+});
+
+test('a revoked link stays invalid after the feed is turned on again', async () => {
+    const member = await gym.createMember();
+    const revokedPath = await enableCalendar(member);
+
+    await expectSuccess(member.delete('/calendar-feed'));
+    await enableCalendar(member);
+
+    await expectError(gym.anonymous.get(revokedPath), 404, 'NOT_FOUND');
+});

@@ -1,0 +1,103 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { toList } from './support/defaultResponses';
+import { BOOKING, MEMBER, NOTIFICATION } from './support/records';
+import { advanceTime, launchApp, renderApp, tapButton, tapTab } from './support/renderApp';
+
+const REMINDER_ID = `reminder-${BOOKING.id}`;
+
+const createFakePushService = () => {
+    const notificationsById = new Map();
+    return {
+        notificationsById,
+        register: async () => {},
+        onMessage: jest.fn(),
+        show: async notification => notificationsById.set(notification.id, notification),
+        cancel: async id => notificationsById.delete(id),
+    };
+};
+
+const renderWithPush = async responses => {
+    const pushService = createFakePushService();
+    const app = await renderApp(MEMBER, responses, { pushService });
+    await screen.findByText('Annual');
+    await advanceTime(0);
+
+    const emitMessage = async message => {
+        await act(async () => pushService.onMessage.mock.lastCall[0](message));
+        await advanceTime(0);
+    };
+    return { ...app, emitMessage, notificationsById: pushService.notificationsById };
+};
+
+test('a reminder is scheduled two hours before an upcoming session', async () => {
+    const { notificationsById } = await renderWithPush();
+
+    expect(notificationsById.get(REMINDER_ID).showAt).toBe(Date.parse('2027-03-03T08:00:00Z'));
+});
+
+test('the reminder of a booking cancelled while the app was closed is withdrawn at the next sync', async () => {
+    const { backend, services, notificationsById } = await renderWithPush();
+    await screen.unmountAsync();
+    expect(notificationsById.has(REMINDER_ID)).toBe(true);
+
+    backend.setResponse('GET /bookings', toList());
+    await launchApp(services);
+
+    await waitFor(() => expect(notificationsById.has(REMINDER_ID)).toBe(false));
+});
+
+test('signing out withdraws every reminder', async () => {
+    const { notificationsById } = await renderWithPush();
+
+    await tapTab('Profile');
+    await tapButton('Sign out');
+    await tapButton('Sign out');
+
+    expect(notificationsById.size).toBe(0);
+});
+
+test('a new confirmation is shown through the push service, and an earlier one is not', async () => {
+    const { backend, emitMessage, notificationsById } = await renderWithPush({
+        'GET /bookings': toList(),
+    });
+
+    backend.setResponse('GET /notifications', toList({ ...NOTIFICATION, id: '2' }, NOTIFICATION));
+    await emitMessage({ isOpened: false });
+
+    expect([...notificationsById.values()]).toEqual([
+        {
+            id: 'notification-2',
+            title: 'Session confirmed',
+            body: 'Theo Trainer · Wed 3 Mar, 10:00',
+            bookingId: BOOKING.id,
+        },
+    ]);
+});
+
+test('a tapped push notification opens its booking', async () => {
+    const { emitMessage } = await renderWithPush();
+
+    await emitMessage({ isOpened: true, bookingId: BOOKING.id });
+
+    expect(await screen.findByText('Wednesday 3 March 2027')).toBeOnTheScreen();
+});
+
+test('opening the list marks its notifications as read', async () => {
+    const { backend } = await renderApp(MEMBER);
+
+    await tapButton('Notifications, 1 unread');
+
+    await screen.findByText('Session confirmed');
+    expect(backend.getRequests('POST /notifications/read')).toMatchObject([
+        { body: { lastId: '1' } },
+    ]);
+});
+
+test('a row opens the booking that it is about', async () => {
+    await renderApp(MEMBER);
+
+    await tapButton(/^Notifications/);
+    await tapButton(/Session confirmed/);
+
+    expect(await screen.findByText('Wednesday 3 March 2027')).toBeOnTheScreen();
+});
