@@ -1,2 +1,2 @@
-/** The backend's base URL. Babel inlines it at build time; see babel.config.js. */
-export const API_URL = process.env.KETTLEBOOK_API_URL;
+/** The backend's base URL, with no trailing slash. Babel inlines it; see babel.config.js. */
+export const API_URL = process.env.KETTLEBOOK_API_URL?.replace(/\/+$/, '');

@@ -9,6 +9,13 @@ const toLocalDate = (mode, value) =>
 
 const toValue = (mode, date) => moment(date).format(mode === 'date' ? DATE_FORMAT : 'HH:mm');
 
+const clampDate = (date, minDate, maxDate) => {
+    if (date < minDate) {
+        return minDate;
+    }
+    return date > maxDate ? maxDate : date;
+};
+
 /** @type {import('../dateTimePicker').DateTimePicker} */
 const DeviceDateTimePicker = ({
     mode,
@@ -20,6 +27,8 @@ const DeviceDateTimePicker = ({
     onCancel,
 }) => {
     const { t } = useTranslation();
+    // iOS shows the nearest allowed date, but confirms the initial one unless a wheel moves.
+    const initialValue = mode === 'date' ? clampDate(value, minDate, maxDate) : value;
     // Without minimumDate, Android's picker stops at 1970.
     const dateLimits = mode === 'date' && {
         minimumDate: moment(minDate).toDate(),
@@ -30,9 +39,11 @@ const DeviceDateTimePicker = ({
         <DateTimePickerModal
             mode={mode}
             isVisible={isVisible}
-            date={toLocalDate(mode, value)}
+            date={toLocalDate(mode, initialValue)}
             {...dateLimits}
             is24Hour
+            // iOS ignores is24Hour, and takes the clock and the date order from the locale.
+            locale="en_GB"
             cancelTextIOS={t('common.notNow')}
             confirmTextIOS={t('common.done')}
             onConfirm={date => onConfirm(toValue(mode, date))}

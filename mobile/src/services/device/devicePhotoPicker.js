@@ -1,21 +1,53 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { MAX_PHOTO_SIZE_PX } from '@kettlebook/domain';
-import { Linking } from 'react-native';
-import { FileSystem } from 'react-native-file-access';
+import { Linking, Platform } from 'react-native';
+import { Dirs, FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
 import uuid from 'react-native-uuid';
 
 const JPEG_QUALITY = 85;
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 const ERROR_CODES = {
     permission: 'permissionDenied',
     camera_unavailable: 'cameraUnavailable',
     others: 'unreadable',
 };
 
-const toFilePath = uri => decodeURI(uri.replace(/^file:\/\//, ''));
+const openCamera = async () => {
+    // On iOS the picker ignores a denial and shows a black preview. Android needs no permission.
+    if (Platform.OS === 'ios') {
+        const status = await request(PERMISSIONS.IOS.CAMERA);
+        if (status !== RESULTS.GRANTED) {
+            return {
+                errorCode: status === RESULTS.UNAVAILABLE ? 'camera_unavailable' : 'permission',
+            };
+        }
+    }
+    return launchCamera({ mediaType: 'photo', saveToPhotos: false });
+};
 
-// Both libraries write to the app's cache directory. A photo can be medical, so no file is left there.
+const openLibrary = maxCount =>
+    launchImageLibrary({
+        mediaType: 'photo',
+        selectionLimit: maxCount,
+        // Android's HEIC conversion deletes its input, which is the original if that is a file: URI.
+        assetRepresentationMode: Platform.OS === 'android' ? 'current' : 'auto',
+    });
+
 const deleteFiles = paths => Promise.allSettled(paths.map(path => FileSystem.unlink(path)));
+
+const listPickerCopies = async assets => {
+    if (Platform.OS === 'ios') {
+        // Each asset is a new file in the app's temporary directory.
+        return assets.map(asset => decodeURI(asset.uri.replace(/^file:\/\//, '')));
+    }
+    // On Android asset.uri can be the original, and the picker also makes copies that it never returns.
+    const fileNames = await FileSystem.ls(Dirs.CacheDir).catch(() => []);
+    return fileNames
+        .filter(fileName => fileName.startsWith(ANDROID_COPY_PREFIX))
+        .map(fileName => `${Dirs.CacheDir}/${fileName}`);
+};
 
 const resizeIntoMemory = async asset => {
     const { path } = await ImageResizer.createResizedImage(
@@ -24,9 +56,9 @@ const resizeIntoMemory = async asset => {
         MAX_PHOTO_SIZE_PX,
         'JPEG',
         JPEG_QUALITY,
-        0,
-        null,
-        false,
+        0, // rotation
+        undefined, // outputPath: a new file in the cache directory
+        false, // keepMeta
         { mode: 'contain', onlyScaleDown: true },
     );
     try {
@@ -41,23 +73,19 @@ const resizeIntoMemory = async asset => {
 export const devicePhotoPicker = {
     pickPhotos: async ({ source, maxCount }) => {
         const { assets = [], errorCode } =
-            source === 'camera'
-                ? await launchCamera({ mediaType: 'photo', saveToPhotos: false })
-                : await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxCount });
-        if (errorCode) {
-            return { photos: [], errorCode: ERROR_CODES[errorCode] };
-        }
+            source === 'camera' ? await openCamera() : await openLibrary(maxCount);
         try {
             const photos = [];
-            // Android before 13 ignores selectionLimit. Sequential, because each decode takes much memory.
+            // Android before 13 can ignore selectionLimit. Sequential, to limit peak memory.
             for (const asset of assets.slice(0, maxCount)) {
                 photos.push(await resizeIntoMemory(asset));
             }
-            return { photos };
+            return { photos, errorCode: ERROR_CODES[errorCode] };
         } catch {
             return { photos: [], errorCode: 'unreadable' };
         } finally {
-            await deleteFiles(assets.map(asset => toFilePath(asset.uri)));
+            // A photo can be medical, so no copy stays on disk.
+            await deleteFiles(await listPickerCopies(assets));
         }
     },
     openSettings: () => Linking.openSettings(),

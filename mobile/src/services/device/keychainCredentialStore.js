@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
     ACCESSIBLE,
     STORAGE_TYPE,
@@ -8,19 +9,32 @@ import {
 
 const service = 'app.kettlebook.credentials';
 
+// The iOS keychain outlives an uninstall and AsyncStorage does not, so an entry without this key
+// belongs to an earlier installation.
+const INSTALLATION_KEY = 'hasSavedCredentials';
+
 /** @type {import('../credentialStore').CredentialStore} */
 export const keychainCredentialStore = {
     load: async () => {
+        if (!(await AsyncStorage.getItem(INSTALLATION_KEY))) {
+            await resetGenericPassword({ service });
+            return null;
+        }
         const entry = await getGenericPassword({ service });
         return entry ? JSON.parse(entry.password) : null;
     },
-    save: credentials =>
-        setGenericPassword(credentials.userId, JSON.stringify(credentials), {
+    save: async credentials => {
+        const result = await setGenericPassword(credentials.userId, JSON.stringify(credentials), {
             service,
-            // Excluded from iOS backups, and writable if the phone locks during a token refresh.
+            // Never restored to another phone, and writable if the phone locks during a token refresh.
             accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
             // Encrypted with an Android Keystore key that needs no biometric prompt.
             storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-        }),
+        });
+        if (!result) {
+            throw new Error(`setGenericPassword returned false for service "${service}".`);
+        }
+        await AsyncStorage.setItem(INSTALLATION_KEY, 'true');
+    },
     clear: () => resetGenericPassword({ service }),
 };
