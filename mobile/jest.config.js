@@ -1,5 +1,11 @@
 // Name prefixes of the packages that are published as ES modules, JSX or TypeScript.
-const untranspiledPackages = ['react-native', '@react-native', '@react-navigation', '@gorhom'];
+const untranspiledPackages = [
+    'react-native',
+    '@react-native',
+    '@react-navigation',
+    '@gorhom',
+    '@notifee',
+];
 
 module.exports = {
     preset: '@react-native/jest-preset',
