@@ -46,3 +46,7 @@ export const getCancellationError = (booking, { user, settings, now }) => {
     }
     return null;
 };
+
+/** A one-to-one booking can be moved by whoever could cancel it. */
+export const getRescheduleError = (booking, options) =>
+    booking.type === 'trainer' ? getCancellationError(booking, options) : 'INVALID_TRANSITION';

@@ -50,6 +50,16 @@ export const listDates = (firstDate, dayCount) =>
 export const countDays = (firstDate, lastDate) =>
     parseDate(lastDate).diff(parseDate(firstDate), 'days') + 1;
 
+/** @returns {number[]} How often each weekday, Sunday first, occurs from `firstDate` to `lastDate`. */
+export const countWeekdays = (firstDate, lastDate) => {
+    const dayCount = countDays(firstDate, lastDate);
+    const firstWeekday = getWeekday(firstDate);
+    return Array.from({ length: DAYS_PER_WEEK }, (_, weekday) => {
+        const daysUntilFirst = (weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+        return Math.max(0, Math.ceil((dayCount - daysUntilFirst) / DAYS_PER_WEEK));
+    });
+};
+
 /** The last date of a term of `monthCount` months: one month from 8 January ends on 7 February. */
 export const getTermEndDate = (startDate, monthCount) =>
     parseDate(startDate).add(monthCount, 'months').subtract(1, 'day').format(DATE_FORMAT);

@@ -21,6 +21,8 @@
  * @property {boolean} active
  * @property {boolean} hasPassword
  * @property {boolean} receivesOptionalMail
+ * @property {?Instant} deletionRequestedAt
+ * @property {?Instant} deletedAt
  * @property {Instant} createdAt
  */
 

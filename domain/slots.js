@@ -28,7 +28,7 @@ export const isWithinHorizon = (session, horizon) =>
     toEpochMs(session.start) < toEpochMs(horizon.end);
 
 /** The rules of `date`'s weekday as instants, in start order. */
-const listShifts = (rules, date, timezone) => {
+export const listShifts = (rules, date, timezone) => {
     const weekday = getWeekday(date);
     const shifts = rules
         .filter(rule => rule.weekday === weekday)

@@ -1,19 +1,25 @@
 import {
     ALL_ROLES,
     EMPLOYEE_ROLES,
+    bookingSeriesSchema,
     bookingStatusSchema,
     bookingsQuerySchema,
     cancelBookingSchema,
     createBookingSchema,
     idSchema,
+    rescheduleBookingSchema,
 } from '@kettlebook/domain';
 import {
     cancelBooking,
     changeBookingStatus,
-    createBooking,
-    getBooking,
-    listBookings,
-} from '../app/controllers/bookings.js';
+    rescheduleBooking,
+} from '../app/controllers/bookingChanges.js';
+import {
+    createBookingSeries,
+    getBookingSeries,
+    previewBookingSeries,
+} from '../app/controllers/bookingSeries.js';
+import { createBooking, getBooking, listBookings } from '../app/controllers/bookings.js';
 
 export const bookingRoutes = [
     {
@@ -51,5 +57,28 @@ export const bookingRoutes = [
         roles: EMPLOYEE_ROLES,
         schema: bookingStatusSchema,
         controller: changeBookingStatus,
+    },
+    {
+        method: 'POST',
+        path: '/bookings/:id/reschedule',
+        roles: ALL_ROLES,
+        schema: rescheduleBookingSchema,
+        controller: rescheduleBooking,
+    },
+    {
+        method: 'GET',
+        path: '/booking-series/preview',
+        roles: EMPLOYEE_ROLES,
+        schema: bookingSeriesSchema,
+        controller: previewBookingSeries,
+        isTransactional: true,
+    },
+    {
+        method: 'POST',
+        path: '/booking-series',
+        roles: EMPLOYEE_ROLES,
+        schema: bookingSeriesSchema,
+        controller: createBookingSeries,
+        readCreated: getBookingSeries,
     },
 ];

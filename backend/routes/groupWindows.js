@@ -4,9 +4,11 @@ import {
     cancelGroupWindowSchema,
     createGroupWindowSchema,
     editGroupWindowSchema,
+    emptySchema,
     groupWindowsQuerySchema,
     idSchema,
     rosterStatusSchema,
+    waitlistEntrySchema,
 } from '@kettlebook/domain';
 import { editGroupWindow } from '../app/controllers/groupWindowEditing.js';
 import {
@@ -16,6 +18,12 @@ import {
     getGroupWindow,
     listGroupWindows,
 } from '../app/controllers/groupWindows.js';
+import {
+    joinWaitlist,
+    leaveWaitlist,
+    listOwnWaitlistEntries,
+    listWindowWaitlist,
+} from '../app/controllers/waitlist.js';
 
 export const groupWindowRoutes = [
     {
@@ -60,5 +68,33 @@ export const groupWindowRoutes = [
         roles: EMPLOYEE_ROLES,
         schema: rosterStatusSchema,
         controller: changeRosterStatus,
+    },
+    {
+        method: 'GET',
+        path: '/waitlist',
+        roles: ['member'],
+        schema: emptySchema,
+        controller: listOwnWaitlistEntries,
+    },
+    {
+        method: 'GET',
+        path: '/group-windows/:id/waitlist',
+        roles: EMPLOYEE_ROLES,
+        schema: idSchema,
+        controller: listWindowWaitlist,
+    },
+    {
+        method: 'POST',
+        path: '/group-windows/:id/waitlist',
+        roles: ALL_ROLES,
+        schema: waitlistEntrySchema,
+        controller: joinWaitlist,
+    },
+    {
+        method: 'DELETE',
+        path: '/group-windows/:id/waitlist',
+        roles: ALL_ROLES,
+        schema: waitlistEntrySchema,
+        controller: leaveWaitlist,
     },
 ];

@@ -1,6 +1,18 @@
-import { ALL_ROLES, EMPLOYEE_ROLES, emptySchema, settingsSchema } from '@kettlebook/domain';
+import {
+    ALL_ROLES,
+    EMPLOYEE_ROLES,
+    emptySchema,
+    reportPageSchema,
+    reportRangeSchema,
+    settingsSchema,
+} from '@kettlebook/domain';
 import { getDashboard, getSetupProgress } from '../app/controllers/dashboard.js';
 import { checkHealth } from '../app/controllers/health.js';
+import {
+    getProviderReport,
+    listExpiringCredits,
+    listExpiringMemberships,
+} from '../app/controllers/reports.js';
 import { editSettings, getSettings } from '../app/controllers/settings.js';
 
 export const gymRoutes = [
@@ -38,5 +50,26 @@ export const gymRoutes = [
         roles: ['staff'],
         schema: emptySchema,
         controller: getSetupProgress,
+    },
+    {
+        method: 'GET',
+        path: '/reports/providers',
+        roles: ['staff'],
+        schema: reportRangeSchema,
+        controller: getProviderReport,
+    },
+    {
+        method: 'GET',
+        path: '/reports/expiring-memberships',
+        roles: ['staff'],
+        schema: reportPageSchema,
+        controller: listExpiringMemberships,
+    },
+    {
+        method: 'GET',
+        path: '/reports/expiring-credits',
+        roles: ['staff'],
+        schema: reportPageSchema,
+        controller: listExpiringCredits,
     },
 ];

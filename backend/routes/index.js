@@ -5,6 +5,7 @@ import { gymRoutes } from './gym.js';
 import { medicalRoutes } from './medical.js';
 import { membershipRoutes } from './memberships.js';
 import { notificationRoutes } from './notifications.js';
+import { personalDataRoutes } from './personalData.js';
 import { profileRoutes } from './profile.js';
 import { scheduleRoutes } from './schedule.js';
 import { userRoutes } from './users.js';
@@ -40,6 +41,7 @@ export const routes = [
     ...userRoutes,
     ...medicalRoutes,
     ...notificationRoutes,
+    ...personalDataRoutes,
     ...authRoutes,
     ...gymRoutes,
 ];

@@ -40,3 +40,11 @@ export const EMAIL_CHANGE_LIMIT = {
     name: 'email-change',
     getKey: getCallerKey,
 };
+
+// The response embeds every photo, so it is expensive to build.
+export const PERSONAL_DATA_LIMIT = {
+    name: 'personal-data',
+    maxAttempts: 10,
+    windowSeconds: 60 * MINUTE_SECONDS,
+    getKey: getCallerKey,
+};

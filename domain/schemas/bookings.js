@@ -41,3 +41,14 @@ export const employeeCancellationSchema = cancelBookingSchema.keys({
 export const bookingStatusSchema = idSchema.keys({
     status: statusField.invalid('cancelled').required(),
 });
+
+export const rescheduleBookingSchema = idSchema.keys({ start: instantField.required() });
+
+export const MAX_BOOKING_SERIES_WEEKS = 26;
+
+export const bookingSeriesSchema = Joi.object({
+    memberId: idField.required(),
+    providerId: idField.required(),
+    start: instantField.required(),
+    weekCount: Joi.number().integer().min(1).max(MAX_BOOKING_SERIES_WEEKS).required(),
+});

@@ -44,3 +44,5 @@ export const cancelGroupWindowSchema = idSchema.keys({
 export const rosterStatusSchema = idSchema.keys({
     status: Joi.string().valid('confirmed', 'attended').required(),
 });
+
+export const waitlistEntrySchema = idSchema.keys({ memberId: idField });

@@ -56,3 +56,5 @@ export const updateUserSchema = idSchema.keys({
 export const clientsQuerySchema = pageSchema.keys({
     q: createTextField(100).allow('').default(''),
 });
+
+export const deleteMemberSchema = idSchema.keys({ affected: affectedField });

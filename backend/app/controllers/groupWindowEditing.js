@@ -3,7 +3,7 @@ import { createFieldError, validateInput } from '../errors.js';
 import { publishBookingChange, publishScheduleChange } from '../live/events.js';
 import { findOpenBookings, updateWindowBookings } from '../models/bookings.js';
 import { updateGroupWindow } from '../models/groupWindows.js';
-import { resolveAffectedBookings } from '../services/bookingCancellation.js';
+import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { moveBooking } from '../services/bookingMove.js';
 import { evaluateBookingRules } from '../services/bookingRules.js';
 import {
@@ -13,6 +13,8 @@ import {
     requireGroupWindow,
 } from '../services/groupWindows.js';
 import { notifyBookingChange } from '../services/notifications.js';
+import { toWindowSession } from '../services/sessions.js';
+import { offerCapacityToWaitlist } from '../services/waitlistPromotion.js';
 
 const checkEditedWindow = ({ before, after, isMoved }, context) => {
     if (after.capacity < before.bookedCount) {
@@ -87,20 +89,26 @@ export const editGroupWindow = async ({ id, affected, ...changes }, context) => 
         ...(isRescheduled ? await findDisplacedBookings(after, context) : []),
         ...(isMoved ? await findImmovableBookings(after, context) : []),
     ];
-    await resolveAffectedBookings(
-        { bookings, affected, reason: 'The timetable has changed.', canKeep: false },
-        context,
-    );
 
     await updateGroupWindow(context.db, id, changes);
     await reassignWindowBookings({ before, after }, context);
-    for (const booking of await findOpenBookings(context.db, { groupWindowId: id })) {
+    const roster = await findOpenBookings(context.db, { groupWindowId: id });
+    const affectedIds = bookings.map(booking => booking.id);
+    for (const booking of roster.filter(({ id: bookingId }) => !affectedIds.includes(bookingId))) {
         if (isMoved) {
             await moveBooking(toMoveRequest(booking, after), context);
         } else if (isRescheduled) {
             await notifyBookingChange({ kind: 'bookingMoved', booking }, context);
         }
     }
+    await resolveAffectedBookings(
+        { bookings, affected, reason: 'The timetable has changed.', canKeep: false },
+        context,
+    );
+    if (toWindowSession(before).conflict) {
+        await offerCapacityToWaitlist(id, context);
+    }
+
     publishScheduleChange(before.providerId, context);
     publishScheduleChange(after.providerId, context);
     return requireGroupWindow(id, context);

@@ -20,7 +20,8 @@ import {
     updateGroupWindow,
 } from '../models/groupWindows.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
-import { cancelOpenBooking, resolveAffectedBookings } from '../services/bookingCancellation.js';
+import { resolveAffectedBookings } from '../services/affectedBookings.js';
+import { cancelOpenBooking } from '../services/bookingCancellation.js';
 import { applyBookingStatus } from '../services/bookingStatus.js';
 import {
     checkStartsInFuture,

@@ -4,7 +4,7 @@ import { findAvailabilityRules, replaceAvailabilityRules } from '../models/avail
 import { findOpenBookings } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { findActiveProviders } from '../models/users.js';
-import { resolveAffectedBookings } from '../services/bookingCancellation.js';
+import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { requireProvider } from '../services/providers.js';
 
 export const listProviders = async (input, { db }) => ({ items: await findActiveProviders(db) });

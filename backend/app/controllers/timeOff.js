@@ -1,6 +1,7 @@
 import { requireRecord } from '../errors.js';
 import { publishScheduleChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
+import { findGroupWindows } from '../models/groupWindows.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import {
     deleteTimeOff,
@@ -8,9 +9,10 @@ import {
     findUnfinishedTimeOff,
     insertTimeOff,
 } from '../models/timeOff.js';
-import { resolveAffectedBookings } from '../services/bookingCancellation.js';
+import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { authorizeScheduleAccess, getProviderScope } from '../services/permissions.js';
 import { requireProvider } from '../services/providers.js';
+import { offerCapacityToWaitlist } from '../services/waitlistPromotion.js';
 
 export const getTimeOff = async ({ id }, context) => {
     const timeOff = requireRecord(await findTimeOff(context.db, id), 'Time off', id);
@@ -47,6 +49,12 @@ export const listTimeOff = ({ page }, { db, caller, now }) =>
 export const removeTimeOff = async ({ id }, context) => {
     await lockSchedule(context.db, { wholeGym: true });
     const timeOff = await getTimeOff({ id }, context);
+    const suspendedWindows = (await findGroupWindows(context.db, timeOff)).filter(
+        ({ suspended }) => suspended,
+    );
     await deleteTimeOff(context.db, id);
+    for (const groupWindow of suspendedWindows) {
+        await offerCapacityToWaitlist(groupWindow.id, context);
+    }
     publishScheduleChange(timeOff.providerId, context);
 };

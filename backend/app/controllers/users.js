@@ -19,8 +19,8 @@ import {
     updateUser,
 } from '../models/users.js';
 import { assignUserEmail } from '../services/accounts.js';
+import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { endUserAuthSessions } from '../services/authSessions.js';
-import { resolveAffectedBookings } from '../services/bookingCancellation.js';
 
 export const getUser = async ({ id }, { db }) => requireRecord(await findUser(db, id), 'User', id);
 
@@ -94,6 +94,9 @@ export const editUser = async ({ id, email, affected, ...changes }, context) => 
     const { db } = context;
     await lockSchedule(db, { wholeGym: true });
     const before = await getUser({ id }, context);
+    if (before.deletedAt) {
+        throw new ApiError('INVALID_TRANSITION', `User ${id} has been deleted`);
+    }
     const change = { before, after: { ...before, ...changes } };
 
     await checkRoleRules(change, context);

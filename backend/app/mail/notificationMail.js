@@ -17,6 +17,24 @@ const TEMPLATES = {
         subject: 'A session was booked for you',
         lines: [`${session} is booked. It used 1 credit.`],
     }),
+    seriesBooked: ({ session, count }) => ({
+        subject: 'Weekly sessions were booked for you',
+        lines: [
+            `${session} is the first of ${count} at that time. Each used 1 credit.`,
+            'The dates are under Sessions in the Kettlebook app.',
+        ],
+    }),
+    waitlistBooked: ({ session }) => ({
+        subject: 'You got a place',
+        lines: [`A place came free in ${session}, and it is now yours. It used 1 credit.`],
+    }),
+    waitlistOpened: ({ session }) => ({
+        subject: 'A place is open',
+        lines: [
+            `A place came free in ${session}.`,
+            'You have not been booked or charged. If you want it, book it in the Kettlebook app.',
+        ],
+    }),
     bookingConfirmed: ({ session }) => ({
         subject: 'Your session is confirmed',
         lines: [`${session} is confirmed.`],

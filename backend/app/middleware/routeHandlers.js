@@ -38,10 +38,10 @@ const createAuthorizer = (route, dependencies) => async (request, response, next
 
 const readInput = (request, schema) => {
     const { settings, today } = request.context;
-    const fields = request.method === 'GET' ? request.query : request.body;
+    const query = ['GET', 'DELETE'].includes(request.method) ? request.query : {};
     return validateInput(
         schema,
-        { ...fields, ...request.params },
+        { ...query, ...request.body, ...request.params },
         { country: settings?.country, today },
     );
 };

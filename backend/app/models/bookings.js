@@ -1,12 +1,13 @@
 import sql from 'sql-template-tag';
 import { includeIf, matchOverlap, matchStartWithin, queryPage } from './fragments.js';
-import { PROVIDER_JSON, selectPhotoUrl } from './users.js';
+import { MEMBER_JSON, PROVIDER_JSON } from './users.js';
 
 /**
  * @typedef {object} BookingFilter Every property is optional, and they combine with AND.
  * @property {string} [memberId]
  * @property {string} [providerId]
  * @property {string} [groupWindowId]
+ * @property {string} [seriesId]
  * @property {'trainer' | 'group'} [type]
  * @property {string} [status]
  * @property {import('@kettlebook/domain').Interval} [startsWithin]
@@ -18,10 +19,7 @@ const IS_OPEN = sql`status IN ('tentative', 'confirmed')`;
 const selectBookingsFrom = source => sql`
     SELECT bookings.id, type, status, bookings.starts_at AS start, bookings.ends_at AS end,
         bookings.member_id AS "memberId",
-        json_build_object(
-            'id', member.id, 'name', member.name, 'memberNo', member.member_no,
-            'photoUrl', ${selectPhotoUrl('member')}
-        ) AS member,
+        ${MEMBER_JSON} AS member,
         bookings.provider_id AS "providerId", ${PROVIDER_JSON} AS provider,
         group_window_id AS "groupWindowId", group_windows.title,
         credit_batch_id AS "creditBatchId", credit_batches.valid_until AS "creditValidUntil",
@@ -39,6 +37,7 @@ const matchFilter = ({
     memberId,
     providerId,
     groupWindowId,
+    seriesId,
     type,
     status,
     startsWithin,
@@ -47,6 +46,7 @@ const matchFilter = ({
     ${includeIf(memberId, sql`AND bookings.member_id = ${memberId}`)}
     ${includeIf(providerId, sql`AND bookings.provider_id = ${providerId}`)}
     ${includeIf(groupWindowId, sql`AND group_window_id = ${groupWindowId}`)}
+    ${includeIf(seriesId, sql`AND bookings.series_id = ${seriesId}`)}
     ${includeIf(type, sql`AND type = ${type}`)}
     ${includeIf(status, sql`AND status = ${status}`)}
     AND ${startsWithin ? matchStartWithin('bookings', startsWithin) : sql`true`}
@@ -66,6 +66,10 @@ const LATEST_FIRST = sql`ORDER BY bookings.starts_at DESC, bookings.id DESC`;
 
 export const findBooking = (db, id) =>
     db.queryRow(sql`${SELECT_BOOKINGS} WHERE bookings.id = ${id}`);
+
+/** @param {BookingFilter} filter */
+export const findBookings = (db, filter) =>
+    db.queryRows(sql`${SELECT_BOOKINGS} WHERE true ${matchFilter(filter)} ${EARLIEST_FIRST}`);
 
 export const findBookingPage = (db, { filter, scope, isLatestFirst, page, now }) =>
     queryPage(
@@ -91,14 +95,14 @@ const writeBooking = (db, statement) =>
         sql`WITH written AS (${statement} RETURNING *) ${selectBookingsFrom(sql`written`)}`,
     );
 
-export const insertBooking = (db, { memberId, session, status, creditBatchId, now }) =>
+export const insertBooking = (db, { memberId, session, seriesId, status, creditBatchId, now }) =>
     writeBooking(
         db,
         sql`
         INSERT INTO bookings (member_id, provider_id, group_window_id, starts_at, ends_at,
-            status, credit_batch_id, updated_at)
+            series_id, status, credit_batch_id, updated_at)
         VALUES (${memberId}, ${session.providerId}, ${session.groupWindowId}, ${session.start},
-            ${session.end}, ${status}, ${creditBatchId}, ${now})`,
+            ${session.end}, ${seriesId}, ${status}, ${creditBatchId}, ${now})`,
     );
 
 export const updateBookingStatus = (db, { id, status, now }) =>

@@ -46,7 +46,8 @@ const matchSearch = ({ words, digits, phonePrefix }) => {
 };
 
 /**
- * Members in name order, each with their memberships and unexpired batches.
+ * Members in name order, each with their memberships and unexpired batches. A deleted member is
+ * found only by their whole member number.
  * @param {{search: import('../services/clientSearch.js').ClientSearch, providerId?: string}} query
  */
 export const findClientPage = (db, { search, providerId, today, page }) =>
@@ -56,6 +57,7 @@ export const findClientPage = (db, { search, providerId, today, page }) =>
                 ${selectPhotoUrl('users')} AS "photoUrl", ${selectMembershipsAndBatches(today)}
             FROM users
             WHERE role = 'member' AND ${matchSearch(search)}
+                AND (deleted_at IS NULL OR member_no = ${search.text})
                 ${includeIf(providerId, sql`AND users.id IN (${selectClientIds(providerId)})`)}
             ORDER BY search_text, id`,
         page,

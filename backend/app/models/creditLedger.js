@@ -20,3 +20,11 @@ export const findLedgerPage = (db, { batchId, providerScope, page }) =>
             ORDER BY credit_ledger.id DESC`,
         page,
     );
+
+export const findMemberLedger = (db, memberId) =>
+    db.queryRows(sql`
+        SELECT batch_id AS "batchId", booking_id AS "bookingId", kind, delta, reason,
+            created_at AS "createdAt"
+        FROM credit_ledger
+        WHERE batch_id IN (SELECT id FROM credit_batches WHERE member_id = ${memberId})
+        ORDER BY id`);

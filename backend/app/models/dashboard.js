@@ -1,8 +1,8 @@
-import { PROVIDER_ROLES } from '@kettlebook/domain';
 import sql from 'sql-template-tag';
 import { matchScope } from './bookings.js';
 import { countUpToLimit, includeIf, matchStartWithin } from './fragments.js';
 import { IS_SUSPENDED } from './groupWindows.js';
+import { IS_PROVIDER } from './users.js';
 
 const matchProvider = providerId => includeIf(providerId, sql`AND provider_id = ${providerId}`);
 
@@ -49,9 +49,7 @@ export const countClientsAndPendingActions = (db, { now, ...scope }) =>
 
 export const findSetupProgress = db =>
     db.queryRow(sql`
-        SELECT EXISTS (
-                SELECT FROM users WHERE role <> 'member' AND role = ANY(${PROVIDER_ROLES})
-            ) AS provider,
+        SELECT EXISTS (SELECT FROM users WHERE ${IS_PROVIDER}) AS provider,
             EXISTS (SELECT FROM availability_rules) AS hours,
             EXISTS (SELECT FROM users WHERE role = 'member') AS member,
             EXISTS (SELECT FROM memberships) AS membership,

@@ -8,7 +8,7 @@ export const insertAccessLogEntry = (db, { memberId, actor, action, recordId, no
         ON CONFLICT DO NOTHING`);
 
 /** @param {{includesReasons: boolean}} query A retraction's reason can name another member. */
-export const selectAccessLog = ({ memberId, includesReasons }) => sql`
+const selectAccessLog = ({ memberId, includesReasons }) => sql`
     SELECT entry.id, action, actor.name AS "actorName", actor_role AS "actorRole",
         entry.created_at AS "createdAt",
         CASE WHEN ${includesReasons} AND action = 'retract' THEN retraction_reason END AS reason
@@ -17,6 +17,8 @@ export const selectAccessLog = ({ memberId, includesReasons }) => sql`
     LEFT JOIN medical_records ON medical_records.id = record_id
     WHERE entry.member_id = ${memberId}
     ORDER BY entry.id DESC`;
+
+export const findAccessLog = (db, query) => db.queryRows(selectAccessLog(query));
 
 export const findAccessLogPage = (db, { page, ...query }) =>
     queryPage(db, selectAccessLog(query), page);

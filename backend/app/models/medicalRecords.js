@@ -18,8 +18,10 @@ const SELECT_RECORDS = sql`
 
 export const findMedicalRecord = (db, id) => db.queryRow(sql`${SELECT_RECORDS} AND id = ${id}`);
 
-export const selectMedicalRecords = memberId =>
+const selectMedicalRecords = memberId =>
     sql`${SELECT_RECORDS} AND member_id = ${memberId} ORDER BY date DESC, created_at DESC, id`;
+
+export const findMedicalRecords = (db, memberId) => db.queryRows(selectMedicalRecords(memberId));
 
 export const findMedicalRecordPage = (db, { memberId, page }) =>
     queryPage(db, selectMedicalRecords(memberId), page);

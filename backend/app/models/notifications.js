@@ -15,10 +15,12 @@ export const findNotification = (db, id) =>
     db.queryRow(sql`SELECT ${COLUMNS}, user_id AS "userId" FROM notifications WHERE id = ${id}`);
 
 // The member's name is joined rather than stored, so that deleting their account removes it.
-export const selectNotifications = userId => sql`
+const selectNotifications = userId => sql`
     SELECT ${COLUMNS},
         (SELECT name FROM users WHERE id = (details->>'memberId')::uuid) AS "memberName"
     FROM notifications WHERE user_id = ${userId} ORDER BY id DESC`;
+
+export const findNotifications = (db, userId) => db.queryRows(selectNotifications(userId));
 
 export const findNotificationPage = (db, { userId, page }) =>
     queryPage(db, selectNotifications(userId), page);

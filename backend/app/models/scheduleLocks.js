@@ -10,10 +10,10 @@ const toLockKeys = (kind, ids) =>
 
 /**
  * Serializes writes to the schedule until the transaction ends. A provider's busy time spans three
- * tables, which no constraint covers. Call it once, before reading what the write depends on.
+ * tables, which no constraint covers. Call it before reading what the write depends on.
  *
- * The fixed order prevents deadlocks: gym, providers, windows, members. A member's lock also guards
- * their memberships and credit batches.
+ * The fixed order prevents deadlocks: gym, providers, windows, members. A second call in one
+ * transaction may add only later kinds. A member's lock also guards their memberships and credit batches.
  *
  * @param {object} targets Null ids are ignored.
  * @param {boolean} [targets.wholeGym] Excludes every other schedule write. For rare changes, such

@@ -24,6 +24,16 @@ export const findUnfinishedTimeOff = (db, { providerId, now, page }) =>
         page,
     );
 
+/** A provider's time off and the gym's closures as disjoint intervals, clipped to `interval`. */
+export const selectMergedTimeOff = (providerId, interval) => sql`
+    SELECT greatest(lower(period), ${interval.start}) AS start,
+        least(upper(period), ${interval.end}) AS end
+    FROM unnest((
+        SELECT range_agg(tstzrange(starts_at, ends_at)) FROM time_off
+        WHERE (provider_id = ${providerId} OR provider_id IS NULL)
+            AND ${matchOverlap('time_off', interval)}
+    )) AS period`;
+
 export const hasGymClosure = async (db, interval) =>
     Boolean(
         await db.queryRow(sql`

@@ -11,10 +11,21 @@ export const PROVIDER_JSON = sql`
         'speciality', provider.speciality, 'photoUrl', ${selectPhotoUrl('provider')}
     ) END`;
 
+/** The summary of the `users` row joined as `member`. */
+export const MEMBER_JSON = sql`
+    json_build_object(
+        'id', member.id, 'name', member.name, 'memberNo', member.member_no,
+        'photoUrl', ${selectPhotoUrl('member')}
+    )`;
+
+// The first condition lets PostgreSQL use the index of employees.
+export const IS_PROVIDER = sql`role <> 'member' AND role = ANY(${PROVIDER_ROLES})`;
+
 export const USER_COLUMNS = sql`
     users.id, role, name, email, phone, dob, ${selectPhotoUrl('users')} AS "photoUrl",
     member_no AS "memberNo", speciality, onboarded, active,
     receives_optional_mail AS "receivesOptionalMail",
+    deletion_requested_at AS "deletionRequestedAt", deleted_at AS "deletedAt",
     password_hash IS NOT NULL AS "hasPassword", users.created_at AS "createdAt"`;
 
 const SELECT_USERS = sql`SELECT ${USER_COLUMNS} FROM users LEFT JOIN accounts USING (id)`;
@@ -28,7 +39,7 @@ export const findActiveProviders = db =>
     db.queryRows(sql`
         SELECT id, role, name, speciality, ${selectPhotoUrl('users')} AS "photoUrl"
         FROM users
-        WHERE role <> 'member' AND role = ANY(${PROVIDER_ROLES}) AND active
+        WHERE ${IS_PROVIDER} AND active
         ORDER BY name, id`);
 
 export const hasOtherActiveStaff = async (db, userId) =>
@@ -56,6 +67,7 @@ export const updateUser = (db, id, changes) =>
             onboarded: changes.onboarded,
             active: changes.active,
             receives_optional_mail: changes.receivesOptionalMail,
+            deletion_requested_at: changes.deletionRequestedAt,
         })},
             member_no = coalesce(
                 member_no, CASE WHEN ${changes.role === 'member'} THEN generate_member_no() END)

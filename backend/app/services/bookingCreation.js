@@ -4,19 +4,20 @@ import { insertBooking } from '../models/bookings.js';
 import { adjustBookedCount } from '../models/groupWindows.js';
 import { requirePayingBatch } from './bookingRules.js';
 import { chargeCredit } from './credits.js';
-import { notifyBookingChange, notifyBookingConfirmed } from './notifications.js';
+import { removeFromWaitlist } from './waitlist.js';
 
 /**
  * Checks the rules, inserts the booking and charges one credit. The caller holds the schedule locks.
- * @param {{memberId: string, session: import('./sessions.js').Session}} request
+ * @param {{memberId: string, session: import('./sessions.js').Session, seriesId?: string}} request
  */
-export const bookSession = async ({ memberId, session }, context) => {
+export const bookSession = async ({ memberId, session, seriesId }, context) => {
     const { db, settings, now } = context;
     const batch = await requirePayingBatch({ memberId, session }, context);
 
     const booking = await insertBooking(db, {
         memberId,
         session,
+        seriesId,
         status: getInitialStatus(settings),
         creditBatchId: batch.id,
         now,
@@ -24,12 +25,9 @@ export const bookSession = async ({ memberId, session }, context) => {
     await chargeCredit(booking, context);
     if (booking.groupWindowId) {
         await adjustBookedCount(db, booking.groupWindowId, 1);
+        await removeFromWaitlist(booking, context);
     }
     publishBookingChange(booking, context);
     publishAvailabilityChange(booking, context);
-    await notifyBookingChange({ kind: 'bookingCreated', booking }, context);
-    if (booking.status === 'confirmed' && context.caller?.id === memberId) {
-        await notifyBookingConfirmed(booking, context);
-    }
     return booking;
 };

@@ -10,7 +10,7 @@ import { publishMemberChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
 import { findMembership, findMemberships } from '../models/memberships.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
-import { resolveAffectedBookings } from './bookingCancellation.js';
+import { resolveAffectedBookings } from './affectedBookings.js';
 
 export const serializeMembership = (membership, { caller, today }) => ({
     ...membership,

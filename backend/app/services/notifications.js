@@ -1,6 +1,8 @@
+import { isGeneralStaff } from '@kettlebook/domain';
 import { publishToUser } from '../live/events.js';
 import { enqueueJob } from '../models/jobs.js';
 import { insertNotification } from '../models/notifications.js';
+import { findEmployees } from '../models/users.js';
 
 /**
  * @typedef {object} Notification
@@ -45,10 +47,10 @@ export const toBookingDetails = booking => ({
 });
 
 /** Notifies the booking's member and, in the app only, its provider, unless they made the change. */
-export const notifyBookingChange = async ({ kind, booking }, context) => {
+export const notifyBookingChange = async ({ kind, booking, ...extraDetails }, context) => {
     const { memberId, providerId } = booking;
     const actorId = context.caller?.id;
-    const details = toBookingDetails(booking);
+    const details = { ...toBookingDetails(booking), ...extraDetails };
 
     if (memberId !== actorId) {
         await notifyMember({ userId: memberId, kind, details }, context);
@@ -63,3 +65,10 @@ export const notifyBookingConfirmed = (booking, context) =>
         { userId: booking.memberId, kind: 'bookingConfirmed', details: toBookingDetails(booking) },
         context,
     );
+
+export const notifyGeneralStaff = async (notification, context) => {
+    const employees = await findEmployees(context.db);
+    for (const { id } of employees.filter(user => user.active && isGeneralStaff(user))) {
+        await storeNotification({ ...notification, userId: id }, context);
+    }
+};

@@ -1,4 +1,4 @@
-import { canManageSchedule, isMember, isProvider } from '@kettlebook/domain';
+import { canBookWithProvider, canManageSchedule, isMember, isProvider } from '@kettlebook/domain';
 import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
 import { isClientOfProvider } from '../models/clients.js';
 import { findUser } from '../models/users.js';
@@ -37,6 +37,21 @@ export const authorizeScheduleAccess = (providerId, { caller }) => {
             'FORBIDDEN',
             `The caller cannot manage the schedule of providerId ${providerId}`,
         );
+    }
+};
+
+/** Like authorizeMemberAccess, but a member must also have onboarded. */
+export const authorizeBookingForMember = async (requestedMemberId, context) => {
+    const memberId = await authorizeMemberAccess(requestedMemberId, context);
+    if (isMember(context.caller) && !context.caller.onboarded) {
+        throw new ApiError('NOT_ONBOARDED', `Member ${memberId} has not completed onboarding`);
+    }
+    return memberId;
+};
+
+export const authorizeBookingWithProvider = (providerId, { caller }) => {
+    if (!canBookWithProvider(caller, providerId)) {
+        throw new ApiError('FORBIDDEN', `The caller cannot book with providerId ${providerId}`);
     }
 };
 

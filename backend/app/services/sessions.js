@@ -24,14 +24,15 @@ const getCallerHorizon = ({ caller, now, settings }) =>
 
 /**
  * Listing slots and booking one both use this function, so they cannot disagree.
- * @param {{providerId: string, dates: string[]}} query `dates` is in ascending order.
+ * @param {{providerId: string, dates: string[], ignoredBookingId?: string}} query `dates` ascend.
  * @returns {Promise<Session[][]>} The provider's slots, free or taken, for each date.
  */
-export const listSlotSessions = async ({ providerId, dates }, context) => {
+export const listSlotSessions = async ({ providerId, dates, ignoredBookingId }, context) => {
     const { timezone } = context.settings;
     const interval = getDateRangeInterval(dates[0], dates.at(-1), timezone);
     const schedule = await findProviderSchedule(context.db, providerId, interval);
     const { active, rules, busyIntervals } = requireRecord(schedule, 'Provider', providerId);
+    const otherIntervals = busyIntervals.filter(({ id }) => id !== ignoredBookingId);
     const horizon = getCallerHorizon(context);
 
     return dates.map(date =>
@@ -40,15 +41,18 @@ export const listSlotSessions = async ({ providerId, dates }, context) => {
             .map(slot => ({
                 ...slot,
                 providerId,
-                conflict: isIntervalFree(slot, busyIntervals) ? null : 'SLOT_TAKEN',
+                conflict: isIntervalFree(slot, otherIntervals) ? null : 'SLOT_TAKEN',
             })),
     );
 };
 
 /** @returns {Promise<Session>} */
-export const requireSlotSession = async ({ providerId, start }, context) => {
+export const requireSlotSession = async ({ providerId, start, ignoredBookingId }, context) => {
     const date = toGymDate(start, context.settings.timezone);
-    const [sessions] = await listSlotSessions({ providerId, dates: [date] }, context);
+    const [sessions] = await listSlotSessions(
+        { providerId, dates: [date], ignoredBookingId },
+        context,
+    );
     const session = sessions.find(candidate => candidate.start.getTime() === start.getTime());
     if (!session) {
         throw new ApiError(
@@ -66,18 +70,21 @@ const getWindowConflict = groupWindow => {
     return getRemainingCapacity(groupWindow) > 0 ? null : 'WINDOW_FULL';
 };
 
+/** @returns {Session} */
+export const toWindowSession = groupWindow => ({
+    start: groupWindow.start,
+    end: groupWindow.end,
+    providerId: groupWindow.providerId,
+    groupWindowId: groupWindow.id,
+    conflict: getWindowConflict(groupWindow),
+});
+
 /** @returns {Session[]} The windows, free or full, that are not cancelled, started or too far ahead. */
 export const toWindowSessions = (groupWindows, context) => {
     const horizon = getCallerHorizon(context);
     return groupWindows
         .filter(groupWindow => !groupWindow.cancelled && isWithinHorizon(groupWindow, horizon))
-        .map(groupWindow => ({
-            start: groupWindow.start,
-            end: groupWindow.end,
-            providerId: groupWindow.providerId,
-            groupWindowId: groupWindow.id,
-            conflict: getWindowConflict(groupWindow),
-        }));
+        .map(toWindowSession);
 };
 
 /** @returns {Session} */

@@ -34,9 +34,13 @@ CREATE TABLE users (
     onboarded boolean NOT NULL DEFAULT false,
     active boolean NOT NULL DEFAULT true,
     created_at timestamptz NOT NULL,
+    deletion_requested_at timestamptz,
+    -- The row outlives a deletion, without personal details, so that the gym's totals stay correct.
+    deleted_at timestamptz,
     CHECK (role <> 'member' OR member_no IS NOT NULL)
 );
 CREATE INDEX users_employees ON users (name) WHERE role <> 'member';
+CREATE INDEX ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
 CREATE SEQUENCE member_numbers START 100001;
 

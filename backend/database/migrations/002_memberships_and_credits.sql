@@ -22,6 +22,7 @@ CREATE TABLE memberships (
     ) WHERE (status <> 'cancelled') DEFERRABLE
 );
 CREATE INDEX ON memberships (member_id);
+CREATE INDEX ON memberships (end_date, id);
 
 CREATE TABLE credit_batches (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

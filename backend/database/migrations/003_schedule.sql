@@ -42,6 +42,7 @@ CREATE TABLE bookings (
     member_id uuid NOT NULL REFERENCES users,
     provider_id uuid REFERENCES users,
     group_window_id uuid REFERENCES group_windows,
+    series_id uuid,
     type text NOT NULL GENERATED ALWAYS AS (
         CASE WHEN group_window_id IS NULL THEN 'trainer' ELSE 'group' END
     ) STORED,
@@ -69,6 +70,7 @@ CREATE INDEX ON bookings (member_id, starts_at);
 CREATE INDEX ON bookings (provider_id, starts_at);
 CREATE INDEX ON bookings (starts_at, id);
 CREATE INDEX ON bookings (group_window_id) WHERE group_window_id IS NOT NULL;
+CREATE INDEX ON bookings (series_id) WHERE series_id IS NOT NULL;
 CREATE INDEX bookings_open ON bookings (starts_at, id) WHERE status IN ('tentative', 'confirmed');
 
 -- A batch's `remaining` always equals the sum of its deltas.
@@ -83,3 +85,12 @@ CREATE TABLE credit_ledger (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON credit_ledger (batch_id);
+
+-- A lower id is earlier in line.
+CREATE TABLE waitlist_entries (
+    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    group_window_id uuid NOT NULL REFERENCES group_windows,
+    member_id uuid NOT NULL REFERENCES users,
+    UNIQUE (group_window_id, member_id)
+);
+CREATE INDEX ON waitlist_entries (member_id);

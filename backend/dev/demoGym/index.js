@@ -4,6 +4,7 @@ import { connectDatabase } from '../../database/connection.js';
 import { migrateDatabase } from '../../database/migrate.js';
 import { seedFrontDeskChanges } from './frontDesk.js';
 import { seedMedicalRecords } from './medical.js';
+import { seedMemberRequests } from './requests.js';
 import { seedSchedule } from './schedule.js';
 import { createSeeder } from './seeder.js';
 import { seedUsers } from './users.js';
@@ -18,9 +19,10 @@ export const seedDemoGym = async ({ config, clock, logger }) => {
 
         const seeder = await createSeeder({ db, config, clock });
         const users = await seedUsers(seeder);
-        await seedSchedule(seeder, users);
+        const { fullWindow } = await seedSchedule(seeder, users);
         await seedMedicalRecords(seeder, users);
         await seedFrontDeskChanges(seeder, users);
+        await seedMemberRequests(seeder, users, fullWindow);
         await db.execute(
             sql`UPDATE notifications SET is_read = created_at < ${seeder.getDaysAgo(2)}`,
         );

@@ -1,0 +1,20 @@
+import { EMPLOYEE_ROLES } from '@kettlebook/domain';
+import { deleteWaitlistEntry, findWaitlistEntries } from '../models/waitlist.js';
+
+/** Tells the waiting members, whose positions may have changed, and the employees. */
+export const publishWaitlistChange = async ({ groupWindowId, memberId }, context) => {
+    const entries = await findWaitlistEntries(context.db, { groupWindowId, now: context.now });
+    context.publish({
+        event: { type: 'waitlist.changed', groupWindowId },
+        audience: {
+            userIds: [memberId, ...entries.map(entry => entry.memberId)],
+            roles: EMPLOYEE_ROLES,
+        },
+    });
+};
+
+export const removeFromWaitlist = async (entry, context) => {
+    if ((await deleteWaitlistEntry(context.db, entry)) > 0) {
+        await publishWaitlistChange(entry, context);
+    }
+};

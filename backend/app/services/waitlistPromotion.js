@@ -1,0 +1,49 @@
+import { getRemainingCapacity, isPastCancelDeadline } from '@kettlebook/domain';
+import { findWaitlistEntries } from '../models/waitlist.js';
+import { bookSession } from './bookingCreation.js';
+import { evaluateBookingRules } from './bookingRules.js';
+import { requireGroupWindow } from './groupWindows.js';
+import { notifyBookingChange, notifyMember, toSessionDetails } from './notifications.js';
+import { toWindowSession } from './sessions.js';
+
+const bookWaitingMembers = async ({ groupWindow, entries }, context) => {
+    const session = toWindowSession(groupWindow);
+    let remainingCapacity = getRemainingCapacity(groupWindow);
+
+    for (const { memberId } of entries) {
+        if (remainingCapacity === 0) {
+            return;
+        }
+        const { refusal } = await evaluateBookingRules({ memberId, session }, context);
+        if (!refusal) {
+            const booking = await bookSession({ memberId, session }, context);
+            await notifyBookingChange({ kind: 'waitlistBooked', booking }, context);
+            remainingCapacity -= 1;
+        }
+    }
+};
+
+/**
+ * Call after a window gains capacity. Before the cancellation deadline it books waiting members in
+ * order; after it, it only notifies them. The caller holds the window's and those members' locks.
+ */
+export const offerCapacityToWaitlist = async (groupWindowId, context) => {
+    const { db, settings, now } = context;
+    const entries = await findWaitlistEntries(db, { groupWindowId, now });
+    const groupWindow = await requireGroupWindow(groupWindowId, context);
+    if (toWindowSession(groupWindow).conflict) {
+        return;
+    }
+
+    if (!isPastCancelDeadline(groupWindow, settings, now)) {
+        // No caller, so that the member who cancelled is not recorded in another member's ledger.
+        await bookWaitingMembers({ groupWindow, entries }, { ...context, caller: null });
+        return;
+    }
+    for (const { memberId } of entries) {
+        await notifyMember(
+            { userId: memberId, kind: 'waitlistOpened', details: toSessionDetails(groupWindow) },
+            context,
+        );
+    }
+};

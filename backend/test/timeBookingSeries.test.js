@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { expectError, expectSuccess } from './support/apiClient.js';
+import { dumpTables } from './support/databaseDump.js';
+import { expectInvalidField } from './support/responses.js';
+import { gym } from './support/sharedGym.js';
+
+let trainer;
+let member;
+let series;
+
+beforeEach(async () => {
+    trainer = await gym.createProvider();
+    member = await gym.createMember({ creditCount: 2 });
+    series = {
+        memberId: member.id,
+        providerId: trainer.id,
+        start: '2027-03-16T10:00:00Z',
+        weekCount: 4,
+    };
+    const rival = await gym.createMember();
+    await expectSuccess(
+        gym.staff.post('/bookings', {
+            memberId: rival.id,
+            providerId: trainer.id,
+            start: '2027-03-23T10:00:00Z',
+        }),
+    );
+});
+
+test("the preview gives each week's result at the same local time", async () => {
+    const { items } = await expectSuccess(gym.staff.get('/booking-series/preview', series));
+
+    assert.deepEqual(items, [
+        { start: '2027-03-16T10:00:00.000Z', errorCode: null },
+        { start: '2027-03-23T10:00:00.000Z', errorCode: 'SLOT_TAKEN' },
+        { start: '2027-03-30T09:00:00.000Z', errorCode: null },
+        { start: '2027-04-06T09:00:00.000Z', errorCode: 'NO_VALID_CREDITS' },
+    ]);
+});
+
+test('the preview changes nothing', async () => {
+    const rowsBefore = await dumpTables(gym.db);
+
+    await expectSuccess(gym.staff.get('/booking-series/preview', series));
+
+    assert.deepEqual(await dumpTables(gym.db), rowsBefore);
+});
+
+test('the series books the free weeks and sends the member one e-mail', async () => {
+    const { bookings } = await expectSuccess(gym.staff.post('/booking-series', series));
+
+    assert.deepEqual(
+        bookings.map(booking => booking.start),
+        ['2027-03-16T10:00:00.000Z', '2027-03-30T09:00:00.000Z'],
+    );
+    assert.equal((await gym.readMail(member.email)).length, 1);
+});
+
+test('a repeat with the same Idempotency-Key returns the same series', async () => {
+    const postSeries = () =>
+        expectSuccess(gym.staff.post('/booking-series', series, { 'Idempotency-Key': member.id }));
+
+    assert.deepEqual(await postSeries(), await postSeries());
+});
+
+test('a series is at most 26 weeks', async () => {
+    await expectInvalidField(
+        gym.staff.post('/booking-series', { ...series, weekCount: 27 }),
+        'weekCount',
+    );
+});
+
+test("a provider cannot book a series in another provider's schedule", async () => {
+    const physio = await gym.createUser('physio');
+
+    await expectError(physio.post('/booking-series', series), 403, 'FORBIDDEN');
+});
