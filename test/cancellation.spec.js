@@ -1,4 +1,4 @@
-import { openMemberSession } from './support/bookingSteps.js';
+import { openMemberSession } from './support/navigationSteps.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
 let trainer;

@@ -1,6 +1,6 @@
 import { runEntry } from '../backend/test/support/entryProcess.js';
 import { finishOnboarding, setPasswordFromMail } from './support/accountSteps.js';
-import { openConfirmSheet } from './support/bookingSteps.js';
+import { openConfirmSheet } from './support/navigationSteps.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const PASSWORD = 'swing clean press';

@@ -1,4 +1,4 @@
-import { openBookingDay, openConfirmSheet } from './support/bookingSteps.js';
+import { openBookingDay, openConfirmSheet } from './support/navigationSteps.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a booked slot vanishes in a second browser', async ({ gym, openApp }) => {

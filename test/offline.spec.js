@@ -1,4 +1,4 @@
-import { openBookingDay, openConfirmSheet } from './support/bookingSteps.js';
+import { openBookingDay, openConfirmSheet } from './support/navigationSteps.js';
 import { readDeviceStorage, setDeviceOffline, waitForCachedText } from './support/deviceSteps.js';
 import { expect, test } from './support/fixtures.js';
 

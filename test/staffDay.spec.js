@@ -1,4 +1,4 @@
-import { openClient } from './support/bookingSteps.js';
+import { openClient } from './support/navigationSteps.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const SESSION_START = '2027-03-01T09:00:00Z';

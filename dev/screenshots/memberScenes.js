@@ -6,7 +6,7 @@ const OPEN_SESSION = [
     tapTab('Sessions'),
     app =>
         app
-            .getButton(/Confirmed|Tentative/)
+            .getButton(/One-to-one/)
             .last()
             .click(),
 ];
@@ -38,6 +38,9 @@ export const MEMBER_SCENES = [
         login: 'member',
         steps: [tapTab('Profile'), 'Calendar feed', 'Turn on'],
     },
+    { name: 'personal-data', login: 'member', steps: [tapTab('Profile'), 'Your data'] },
+    { name: 'sessions-upcoming', login: 'member', steps: [tapTab('Sessions')] },
+    { name: 'reschedule', login: 'member', steps: [...OPEN_SESSION, 'Reschedule', /^\d\d:\d\d$/] },
     { name: 'book', login: 'member', steps: [tapTab('Book')] },
     { name: 'book-slots', login: 'member', steps: OPEN_SLOTS },
     { name: 'book-confirm', login: 'member', steps: [...OPEN_SLOTS, /^\d\d:\d\d$/] },

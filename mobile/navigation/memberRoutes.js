@@ -6,6 +6,7 @@ import MySessionsScreen from '../screens/member/MySessionsScreen';
 import OnboardingDeclarationScreen from '../screens/member/OnboardingDeclarationScreen';
 import OnboardingDetailsScreen from '../screens/member/OnboardingDetailsScreen';
 import OnboardingPhotoScreen from '../screens/member/OnboardingPhotoScreen';
+import PersonalDataScreen from '../screens/member/PersonalDataScreen';
 import { SHARED_SCREENS } from './sharedRoutes';
 
 export const MEMBER_TABS = [
@@ -21,6 +22,7 @@ export const MEMBER_SCREENS = {
     MembershipCard: MembershipCardScreen,
     Credits: CreditsScreen,
     MedicalRecords: MedicalRecordsScreen,
+    PersonalData: PersonalDataScreen,
     Sessions: MySessionsScreen,
 };
 

@@ -11,6 +11,7 @@ import AccessLogScreen from '../screens/medical/AccessLogScreen';
 import NotificationListScreen from '../screens/NotificationListScreen';
 import ProfileScreen from '../screens/ProfileScreen';
 import RequestCodeScreen from '../screens/RequestCodeScreen';
+import RescheduleScreen from '../screens/RescheduleScreen';
 import SetPasswordScreen from '../screens/SetPasswordScreen';
 import SignInScreen from '../screens/SignInScreen';
 
@@ -24,6 +25,7 @@ export const SHARED_SCREENS = {
     Book: BookScreen,
     ChooseTime: ChooseTimeScreen,
     Booking: BookingScreen,
+    Reschedule: RescheduleScreen,
     BatchHistory: BatchHistoryScreen,
     AccessLog: AccessLogScreen,
     Notifications: NotificationListScreen,

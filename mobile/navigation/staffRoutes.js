@@ -1,16 +1,20 @@
 import AdminScreen from '../screens/admin/AdminScreen';
+import DeleteMemberScreen from '../screens/admin/DeleteMemberScreen';
+import DeletionRequestsScreen from '../screens/admin/DeletionRequestsScreen';
 import EmployeeScreen from '../screens/admin/EmployeeScreen';
 import EmployeesScreen from '../screens/admin/EmployeesScreen';
 import GroupWindowFormScreen from '../screens/admin/GroupWindowFormScreen';
 import GroupWindowsScreen from '../screens/admin/GroupWindowsScreen';
 import GymSettingsScreen from '../screens/admin/GymSettingsScreen';
 import ProviderHoursScreen from '../screens/admin/ProviderHoursScreen';
+import ReportsScreen from '../screens/admin/ReportsScreen';
 import WeeklyHoursScreen from '../screens/admin/WeeklyHoursScreen';
 import MedicalRecordFormScreen from '../screens/medical/MedicalRecordFormScreen';
 import RecordVersionsScreen from '../screens/medical/RecordVersionsScreen';
 import RetractRecordScreen from '../screens/medical/RetractRecordScreen';
 import AddCreditsScreen from '../screens/staff/AddCreditsScreen';
 import AdjustBatchScreen from '../screens/staff/AdjustBatchScreen';
+import BookingSeriesScreen from '../screens/staff/BookingSeriesScreen';
 import CancelBookingScreen from '../screens/staff/CancelBookingScreen';
 import CancelWindowScreen from '../screens/staff/CancelWindowScreen';
 import ClientSearchScreen from '../screens/staff/ClientSearchScreen';
@@ -40,6 +44,7 @@ export const STAFF_SCREENS = {
     NeedsAction: NeedsActionScreen,
     Bookings: StaffBookingsScreen,
     CancelBooking: CancelBookingScreen,
+    BookingSeries: BookingSeriesScreen,
     Roster: RosterScreen,
     CancelWindow: CancelWindowScreen,
     Clients: ClientSearchScreen,
@@ -62,5 +67,8 @@ export const STAFF_SCREENS = {
     WeeklyHours: WeeklyHoursScreen,
     GroupWindows: GroupWindowsScreen,
     GroupWindowForm: GroupWindowFormScreen,
+    Reports: ReportsScreen,
+    DeletionRequests: DeletionRequestsScreen,
+    DeleteMember: DeleteMemberScreen,
     GymSettings: GymSettingsScreen,
 };

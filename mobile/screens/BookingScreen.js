@@ -2,6 +2,7 @@ import { isMember } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import CancellationOutcome from '../components/booking/CancellationOutcome';
 import MemberBookingActions from '../components/booking/MemberBookingActions';
+import RescheduleButton from '../components/booking/RescheduleButton';
 import SessionSummary from '../components/booking/SessionSummary';
 import StaffBookingDetails from '../components/staff/StaffBookingDetails';
 import Card from '../components/ui/Card';
@@ -28,11 +29,9 @@ const BookingScreen = ({ route }) => {
                                     <CancellationOutcome booking={booking} />
                                 )}
                             </Card>
-                            {isMember(user) ? (
-                                <MemberBookingActions booking={booking} />
-                            ) : (
-                                <StaffBookingDetails booking={booking} />
-                            )}
+                            {!isMember(user) && <StaffBookingDetails booking={booking} />}
+                            <RescheduleButton booking={booking} />
+                            {isMember(user) && <MemberBookingActions booking={booking} />}
                         </>
                     )}
                 </QueryContent>

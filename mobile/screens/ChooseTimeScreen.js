@@ -6,23 +6,34 @@ import Screen from '../components/ui/Screen';
 import { useCreditBatches } from '../src/hooks/credits';
 
 /** Steps 2 and 3 of booking. A null `provider` selects the group windows. */
-const ChooseTimeScreen = ({ route }) => {
+const ChooseTimeScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
-    const { provider, member } = route.params;
+    const { provider, member, date } = route.params;
     const [session, setSession] = useState(null);
     // Loaded with the screen, so that the sheet opens complete.
     const creditsQuery = useCreditBatches(member?.id);
+
+    const openSeries = () => {
+        setSession(null);
+        navigation.navigate('BookingSeries', { member, session });
+    };
 
     return (
         <Screen
             title={provider?.name ?? t('book.groupWindows')}
             subtitle={member && t('book.forMember', { name: member.name })}>
-            <SessionPicker provider={provider} onSelect={setSession} />
+            <SessionPicker
+                provider={provider}
+                initialDate={date}
+                memberId={member?.id}
+                onSelect={setSession}
+            />
             {session && (
                 <ConfirmBookingSheet
                     session={session}
                     memberId={member?.id}
                     creditsQuery={creditsQuery}
+                    onRepeat={member && provider ? openSeries : undefined}
                     onClose={() => setSession(null)}
                 />
             )}

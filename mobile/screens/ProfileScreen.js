@@ -55,6 +55,8 @@ const ProfileScreen = () => {
                         createLink('at', 'profile.changeEmail', 'ChangeEmail'),
                         !isGeneralStaff(user) &&
                             createLink('calendar-sync-outline', 'calendar.title', 'CalendarFeed'),
+                        isMember(user) &&
+                            createLink('shield-lock-outline', 'privacy.title', 'PersonalData'),
                     ]}
                 />
                 {isMember(user) && <MailPreferenceCard />}

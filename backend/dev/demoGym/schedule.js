@@ -1,9 +1,6 @@
 import { HOUR_MS, addMilliseconds } from '@kettlebook/domain';
-import {
-    cancelBooking,
-    changeBookingStatus,
-    createBooking,
-} from '../../app/controllers/bookings.js';
+import { cancelBooking, changeBookingStatus } from '../../app/controllers/bookingChanges.js';
+import { createBooking } from '../../app/controllers/bookings.js';
 import { createGroupWindow } from '../../app/controllers/groupWindows.js';
 import { listFreeSlots } from '../../app/controllers/slots.js';
 import { DEMO_MEMBERS, DEMO_PROVIDERS } from './people.js';

@@ -1,31 +1,43 @@
 import { canBookWithProvider, getRemainingCapacity, hasStarted } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
+import { useBookings } from '../../src/hooks/bookings';
 import { useGroupWindows } from '../../src/hooks/groupWindows';
 import { useGym } from '../../src/hooks/useGym';
 import { useNow } from '../../src/store/clockStore';
 import { useIsOffline } from '../../src/store/connectionStore';
 import QueryList from '../ui/QueryList';
 import GroupWindowCard from './GroupWindowCard';
+import WaitlistControl from './WaitlistControl';
 
-const BookableWindowList = ({ date, header, onSelect }) => {
+const BookableWindowList = ({ date, memberId, header, onSelect }) => {
     const { t } = useTranslation();
     const { user } = useGym();
     const now = useNow();
     const isOffline = useIsOffline();
     const windowsQuery = useGroupWindows(date);
+    const { data: upcomingBookings = [] } = useBookings({ scope: 'upcoming', memberId });
 
     const isOffered = groupWindow =>
         !groupWindow.suspended &&
         !hasStarted(groupWindow, now) &&
         canBookWithProvider(user, groupWindow.providerId);
 
-    const renderWindow = groupWindow => (
-        <GroupWindowCard
-            groupWindow={groupWindow}
-            disabled={isOffline || getRemainingCapacity(groupWindow) === 0}
-            onPress={() => onSelect({ ...groupWindow, groupWindowId: groupWindow.id })}
-        />
-    );
+    const renderWindow = groupWindow => {
+        const isFull = getRemainingCapacity(groupWindow) === 0;
+        const isBooked = upcomingBookings.some(booking => booking.groupWindowId === groupWindow.id);
+        return (
+            <GroupWindowCard
+                groupWindow={groupWindow}
+                isBooked={isBooked}
+                disabled={isOffline || isFull || isBooked}
+                onPress={() => onSelect({ ...groupWindow, groupWindowId: groupWindow.id })}
+                footer={
+                    isFull &&
+                    !isBooked && <WaitlistControl groupWindow={groupWindow} memberId={memberId} />
+                }
+            />
+        );
+    };
 
     return (
         <QueryList

@@ -25,7 +25,7 @@ const getFailureCallout = ({ error, isDisabled }, t) => {
     return error && { tone: 'error', message: describeError(error, t) };
 };
 
-const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onClose }) => {
+const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onRepeat, onClose }) => {
     const { t } = useTranslation();
     const { gymTime } = useGym();
     const bookSession = useBookSession({ session, memberId });
@@ -72,6 +72,9 @@ const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onClose }) => {
                 disabled={!batch}
                 onPress={() => bookSession.submit({ onError: closeOnConflict })}
             />
+            {onRepeat && (
+                <AppButton variant="text" isCompact label={t('series.title')} onPress={onRepeat} />
+            )}
         </Sheet>
     );
 };

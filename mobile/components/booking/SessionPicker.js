@@ -8,7 +8,7 @@ import DateStrip from './DateStrip';
 import SlotList from './SlotList';
 
 /** The date strip over the day's slots or, without `provider`, its group windows. */
-const SessionPicker = ({ provider, onSelect }) => {
+const SessionPicker = ({ provider, initialDate, memberId, onSelect }) => {
     const { user } = useGym();
     const today = useToday();
     const strip = useDateStrip();
@@ -18,7 +18,7 @@ const SessionPicker = ({ provider, onSelect }) => {
     const datesWithRoom = days?.filter(day => day.freeCount > 0).map(day => day.date);
     // Selected once, so that the list does not jump to another day when the last slot is taken.
     if (!strip.hasSelection && datesWithRoom?.length > 0) {
-        strip.onSelect(datesWithRoom[0]);
+        strip.onSelect(strip.dates.includes(initialDate) ? initialDate : datesWithRoom[0]);
     }
 
     const header = (
@@ -36,7 +36,12 @@ const SessionPicker = ({ provider, onSelect }) => {
             {provider ? (
                 <SlotList provider={provider} date={date} header={header} onSelect={onSelect} />
             ) : (
-                <BookableWindowList date={date} header={header} onSelect={onSelect} />
+                <BookableWindowList
+                    date={date}
+                    memberId={memberId}
+                    header={header}
+                    onSelect={onSelect}
+                />
             )}
         </>
     );

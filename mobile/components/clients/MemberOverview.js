@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 import { useGym, useToday } from '../../src/hooks/useGym';
 import { useMenuLink } from '../../src/hooks/useMenuLink';
 import ContactDetails from '../profile/ContactDetails';
+import DeletionRequestCallout from '../profile/DeletionRequestCallout';
 import AccountActions from '../staff/AccountActions';
 import AccountStatusPill from '../staff/AccountStatusPill';
 import Callout from '../ui/Callout';
@@ -66,6 +67,7 @@ const MemberOverview = ({ member }) => {
 
     return (
         <>
+            <DeletionRequestCallout member={member} />
             <ProfileCard member={member} />
             <MembershipCards member={member} canEdit={canEdit} />
             <MenuCard
@@ -86,6 +88,13 @@ const MemberOverview = ({ member }) => {
                         createLink('account-edit-outline', 'profile.editDetails', 'UserForm', {
                             user: member,
                         }),
+                    canEdit &&
+                        createLink(
+                            'account-remove-outline',
+                            'privacy.deleteAccount',
+                            'DeleteMember',
+                            { member },
+                        ),
                 ]}
             />
             {canEdit && <AccountActions user={member} />}

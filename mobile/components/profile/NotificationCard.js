@@ -15,6 +15,10 @@ const BADGES_BY_KIND = {
     bookingCancelled: { icon: 'calendar-remove-outline', tone: 'error' },
     bookingMoved: { icon: 'calendar-sync-outline', tone: 'info' },
     bookingReminder: { icon: 'alarm', tone: 'info' },
+    seriesBooked: { icon: 'calendar-multiple', tone: 'primary' },
+    waitlistBooked: { icon: 'account-check-outline', tone: 'success' },
+    waitlistOpened: { icon: 'account-clock-outline', tone: 'info' },
+    deletionRequested: { icon: 'account-remove-outline', tone: 'warning' },
     creditsExpiring: { icon: 'ticket-confirmation-outline', tone: 'warning' },
 };
 
@@ -29,6 +33,13 @@ const NotificationCard = ({ notification, isNew }) => {
     const openSubject = () => {
         if (details.bookingId) {
             navigation.push('Booking', { id: details.bookingId });
+        } else if (kind === 'waitlistOpened') {
+            navigation.navigate('ChooseTime', {
+                provider: null,
+                date: gym.gymTime.toDate(details.start),
+            });
+        } else if (kind === 'deletionRequested') {
+            navigation.navigate('DeletionRequests');
         } else {
             navigation.navigate('Credits');
         }

@@ -19,7 +19,7 @@ const ItemGap = () => <Column style={styles.gap} />;
  * @param {object[]} [props.items] Defaults to `query.data`.
  * @param {object} [props.empty] EmptyState props. Omitted for a list that always has an item.
  */
-const QueryList = ({ query, items = query.data, renderItem, header, empty }) => {
+const QueryList = ({ query, items = query.data, renderItem, header, footer, empty }) => {
     const { t } = useTranslation();
     const refreshProps = usePullToRefresh();
 
@@ -41,9 +41,12 @@ const QueryList = ({ query, items = query.data, renderItem, header, empty }) => 
                 <QueryContent query={query}>{() => <EmptyState {...empty} />}</QueryContent>
             }
             ListFooterComponent={
-                query.isFetchingNextPage ? (
-                    <ActivityIndicator aria-label={t('common.loading')} style={styles.footer} />
-                ) : null
+                <Column style={styles.footer}>
+                    {query.isFetchingNextPage && (
+                        <ActivityIndicator aria-label={t('common.loading')} />
+                    )}
+                    {footer}
+                </Column>
             }
             onEndReached={query.hasNextPage ? loadNextPage : undefined}
             refreshControl={<RefreshControl {...refreshProps} />}
@@ -59,7 +62,7 @@ const styles = StyleSheet.create({
     content: { padding: PAGE_PADDING },
     header: { marginBottom: 12 },
     gap: { height: 12 },
-    footer: { marginTop: 16 },
+    footer: { marginTop: 12 },
 });
 
 export default QueryList;

@@ -3,6 +3,7 @@ import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserPushService } from './browserPushService';
+import { downloadFileSaver } from './downloadFileSaver';
 import { fileInputPhotoPicker } from './fileInputPhotoPicker';
 import { localStorageCredentialStore } from './localStorageCredentialStore';
 
@@ -12,6 +13,7 @@ const browserServices = {
     credentialStore: localStorageCredentialStore,
     photoPicker: fileInputPhotoPicker,
     DateTimePicker: BrowserDateTimePicker,
+    fileSaver: downloadFileSaver,
     crashReporter: { setUserId: () => {}, recordError: error => console.error(error) },
     pushService: browserPushService,
 };

@@ -19,7 +19,17 @@ const AdminScreen = () => {
                         createLink('beach', 'timeOff.adminTitle', 'TimeOff'),
                     ]}
                 />
-                <MenuCard items={[createLink('cog-outline', 'settings.title', 'GymSettings')]} />
+                <MenuCard
+                    items={[
+                        createLink('chart-box-outline', 'reports.title', 'Reports'),
+                        createLink(
+                            'account-remove-outline',
+                            'privacy.requests',
+                            'DeletionRequests',
+                        ),
+                        createLink('cog-outline', 'settings.title', 'GymSettings'),
+                    ]}
+                />
             </ScrollContent>
         </Screen>
     );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BookingCard from '../../components/booking/BookingCard';
+import OwnWaitlist from '../../components/booking/OwnWaitlist';
 import QueryList from '../../components/ui/QueryList';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
@@ -19,12 +20,15 @@ const MySessionsScreen = ({ navigation }) => {
                 query={bookingsQuery}
                 renderItem={booking => <BookingCard booking={booking} />}
                 header={
-                    <SegmentedTabs
-                        values={SCOPES}
-                        selectedValue={scope}
-                        getLabel={value => t(`sessions.scope.${value}`)}
-                        onSelect={setScope}
-                    />
+                    <>
+                        <SegmentedTabs
+                            values={SCOPES}
+                            selectedValue={scope}
+                            getLabel={value => t(`sessions.scope.${value}`)}
+                            onSelect={setScope}
+                        />
+                        {scope === 'upcoming' && <OwnWaitlist />}
+                    </>
                 }
                 empty={{
                     icon: 'calendar-blank-outline',

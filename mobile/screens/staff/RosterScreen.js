@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import SessionSummary from '../../components/booking/SessionSummary';
 import RosterActions from '../../components/staff/RosterActions';
 import StaffBookingCard from '../../components/staff/StaffBookingCard';
+import WindowWaitlist from '../../components/staff/WindowWaitlist';
 import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import DetailRow from '../../components/ui/DetailRow';
@@ -38,6 +39,7 @@ const RosterScreen = ({ route }) => {
                 query={bookingsQuery}
                 renderItem={booking => <StaffBookingCard booking={booking} />}
                 header={header}
+                footer={<WindowWaitlist groupWindowId={id} />}
                 empty={{
                     icon: 'account-group-outline',
                     title: t('windows.emptyRoster'),

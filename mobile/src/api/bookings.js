@@ -1,4 +1,4 @@
-import { apiClient, createRecord } from './client';
+import { apiClient, createRecord, fetchItems } from './client';
 
 export const fetchBookings = params => apiClient.get('/bookings', { params });
 
@@ -10,3 +10,11 @@ export const cancelBooking = ({ id, ...body }) => apiClient.post(`/bookings/${id
 
 export const changeBookingStatus = ({ id, status }) =>
     apiClient.post(`/bookings/${id}/status`, { status });
+
+export const rescheduleBooking = ({ id, start }) =>
+    apiClient.post(`/bookings/${id}/reschedule`, { start });
+
+export const fetchSeriesPreview = params => fetchItems('/booking-series/preview', params);
+
+export const createBookingSeries = (series, options) =>
+    createRecord('/booking-series', series, options);

@@ -1,7 +1,15 @@
-import { cancelBooking, changeBookingStatus, fetchBooking, fetchBookings } from '../api/bookings';
+import {
+    cancelBooking,
+    changeBookingStatus,
+    createBookingSeries,
+    fetchBooking,
+    fetchBookings,
+    fetchSeriesPreview,
+    rescheduleBooking,
+} from '../api/bookings';
 import { BOOKING_CHANGES } from '../sync/invalidation';
 import { useApiMutation } from './useApiMutation';
-import { usePagedQuery, useRecordQuery } from './useApiQuery';
+import { useApiQuery, usePagedQuery, useRecordQuery } from './useApiQuery';
 
 export const useBookings = (params, options) =>
     usePagedQuery({
@@ -46,3 +54,17 @@ export const useChangeBookingStatus = () =>
         updateCache: replaceCachedBooking,
         successKey: booking => `bookings.changed.${booking.status}`,
     });
+
+export const useRescheduleBooking = () =>
+    useApiMutation({
+        request: rescheduleBooking,
+        changes: BOOKING_CHANGES,
+        updateCache: replaceCachedBooking,
+        successKey: 'reschedule.moved',
+    });
+
+export const useSeriesPreview = params =>
+    useApiQuery({ resource: 'seriesPreview', request: fetchSeriesPreview, params, gcTime: 0 });
+
+export const useCreateBookingSeries = () =>
+    useApiMutation({ request: createBookingSeries, changes: BOOKING_CHANGES });

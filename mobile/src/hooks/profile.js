@@ -13,7 +13,7 @@ import { useApiQuery } from './useApiQuery';
 export const useProfile = () =>
     useApiQuery({ resource: 'profile', request: fetchProfile, persistence: 'always' });
 
-const useProfileMutation = (request, successKey) =>
+export const useProfileMutation = (request, successKey) =>
     useApiMutation({
         request,
         successKey,

@@ -6,6 +6,7 @@ import { createContext, useContext } from 'react';
  * @property {import('./credentialStore').CredentialStore} credentialStore
  * @property {import('./photoPicker').PhotoPicker} photoPicker
  * @property {import('./dateTimePicker').DateTimePicker} DateTimePicker
+ * @property {import('./fileSaver').FileSaver} fileSaver
  * @property {import('./crashReporter').CrashReporter} crashReporter
  * @property {import('./pushService').PushService} [pushService] The app is complete without one.
  */

@@ -1,19 +1,28 @@
-const SLOT_RESOURCES = ['slots', 'bookingDays'];
+const SLOT_RESOURCES = ['slots', 'bookingDays', 'seriesPreview'];
 const WINDOW_RESOURCES = ['groupWindows', 'groupWindow', 'windowDays'];
-const CLIENT_RESOURCES = ['clients', 'client', 'setupProgress'];
+const CLIENT_RESOURCES = ['clients', 'client', 'setupProgress', 'report'];
 
 /**
  * The query resources that each kind of change outdates. A mutation names its changes, and the live
  * event `<change>.changed` reports one from another device.
  */
 const RESOURCES_BY_CHANGE = {
-    booking: ['bookings', 'booking', 'dashboard'],
+    booking: ['bookings', 'booking', 'dashboard', 'report'],
     slots: SLOT_RESOURCES,
     windows: WINDOW_RESOURCES,
-    schedule: ['availability', 'timeOff', 'dashboard', 'setupProgress', ...WINDOW_RESOURCES],
-    credits: ['credits', 'ledger', ...CLIENT_RESOURCES],
+    schedule: [
+        'availability',
+        'timeOff',
+        'waitlist',
+        'report',
+        'dashboard',
+        'setupProgress',
+        ...WINDOW_RESOURCES,
+    ],
+    credits: ['credits', 'ledger', 'seriesPreview', ...CLIENT_RESOURCES],
     membership: ['membership', ...CLIENT_RESOURCES],
-    member: ['profile', 'bookings', 'booking', ...CLIENT_RESOURCES],
+    waitlist: ['waitlist'],
+    member: ['profile', 'deletionRequests', 'bookings', 'booking', ...CLIENT_RESOURCES],
     employees: [
         'profile',
         'employees',

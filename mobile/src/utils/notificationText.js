@@ -12,6 +12,9 @@ export const describeNotification = ({ kind, details, memberName }, { user, gymT
             }),
         };
     }
+    if (kind === 'deletionRequested') {
+        return { title: t('notifications.employee.deletionRequested'), body: memberName };
+    }
     const time = gymTime.formatDateTime(details.start);
     return isMember(user)
         ? {
@@ -19,7 +22,7 @@ export const describeNotification = ({ kind, details, memberName }, { user, gymT
               body: joinDetails(details.title ?? details.providerName, time),
           }
         : {
-              title: t([`notifications.provider.${kind}`, `notifications.member.${kind}`]),
+              title: t([`notifications.employee.${kind}`, `notifications.member.${kind}`]),
               body: joinDetails(memberName, details.title, time),
           };
 };

@@ -82,3 +82,18 @@ export const settings = {
     changeTimezone: 'Change timezone',
     saved: 'Settings saved',
 };
+
+export const reports = {
+    title: 'Reports',
+    subject: { providers: 'Providers', memberships: 'Memberships', credits: 'Credits' },
+    noShowRate: 'No-show rate',
+    utilization: '{{percent}} of hours used: {{booked}} of {{available}}',
+    noHours: 'No weekly hours in these dates',
+    ends: 'Ends {{date}}',
+    intro: {
+        memberships: 'Memberships that end in these dates and haven’t been renewed.',
+        credits: 'Unused credits that expire in these dates.',
+    },
+    empty: 'Nothing expires',
+    emptyHint: 'Try a longer range of dates.',
+};

@@ -15,6 +15,7 @@ export const book = {
     placesLeft_one: '1 place left',
     placesLeft_other: '{{count}} places left',
     full: 'Full',
+    alreadyBooked: 'Booked',
     suspended: 'On hold',
     confirmTitle: 'Confirm your booking',
     confirm: 'Confirm booking',
@@ -61,4 +62,45 @@ export const sessions = {
     creditBatchExpired: 'The credit wasn’t returned because its batch had expired.',
     creditNotReturned: 'The credit wasn’t returned.',
     cancelReason: 'Reason for cancelling',
+};
+
+export const waitlist = {
+    title: 'Waitlist',
+    join: 'Join waitlist',
+    joinTitle: 'Join the waitlist?',
+    joinMessage:
+        'If a place frees before {{deadline}}, the first in line is booked and 1 credit is used. After that, we only send word that a place is open.',
+    joined: 'Added to the waitlist',
+    position: 'No. {{position}} in line',
+    leave: 'Leave waitlist',
+    leaveTitle: 'Give up this place in line?',
+    remove: 'Remove',
+    left: 'Taken off the waitlist',
+};
+
+export const reschedule = {
+    title: 'Reschedule',
+    current: 'Now {{time}}',
+    question: 'Move to {{time}}?',
+    needsConfirming: 'The gym will need to confirm the new time.',
+    move: 'Move session',
+    moved: 'Session moved',
+};
+
+export const series = {
+    title: 'Repeat weekly',
+    weekCount: 'Number of weeks',
+    result: {
+        free: 'Free',
+        SLOT_TAKEN: 'Taken',
+        NO_VALID_CREDITS: 'No credit',
+        NO_ACTIVE_MEMBERSHIP: 'No membership',
+        MEMBER_OVERLAP: 'Already booked',
+        NOT_BOOKABLE: 'No slot',
+    },
+    book_zero: 'Nothing to book',
+    book_one: 'Book 1 session',
+    book_other: 'Book {{count}} sessions',
+    booked_one: '1 session booked',
+    booked_other: '{{count}} sessions booked',
 };

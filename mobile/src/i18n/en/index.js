@@ -6,5 +6,6 @@ export * from './errors';
 export * from './medical';
 export * from './membership';
 export * from './notifications';
+export * from './privacy';
 export * from './profile';
 export * from './staff';

@@ -12,9 +12,17 @@ export const notifications = {
         bookingCancelled: 'Session cancelled',
         bookingMoved: 'Session changed',
         bookingReminder: 'Your session is coming up',
+        seriesBooked: 'Weekly sessions were booked for you',
+        waitlistBooked: 'You got a place',
+        waitlistOpened: 'A place is open',
         creditsExpiring: 'Credits expire soon',
     },
-    provider: { bookingCreated: 'New booking' },
+    employee: {
+        bookingCreated: 'New booking',
+        seriesBooked: 'New weekly booking',
+        waitlistBooked: 'New booking from the waitlist',
+        deletionRequested: 'Deletion requested',
+    },
     optionalMail: 'E-mail me confirmations and reminders',
     optionalMailHint: 'Cancellations and account messages are always sent.',
 };

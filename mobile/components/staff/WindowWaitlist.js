@@ -1,0 +1,39 @@
+import { isGeneralStaff } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import { useGym } from '../../src/hooks/useGym';
+import { useWindowWaitlist } from '../../src/hooks/waitlist';
+import LeaveWaitlistButton from '../booking/LeaveWaitlistButton';
+import AppText from '../ui/AppText';
+import Card from '../ui/Card';
+import ItemSummary from '../ui/ItemSummary';
+
+const WindowWaitlist = ({ groupWindowId }) => {
+    const { t } = useTranslation();
+    const { user } = useGym();
+    const { data: entries = [] } = useWindowWaitlist(groupWindowId);
+
+    if (entries.length === 0) {
+        return null;
+    }
+    return (
+        <Card>
+            <AppText variant="labelMedium" color="muted">
+                {t('waitlist.title')}
+            </AppText>
+            {entries.map(entry => (
+                <ItemSummary
+                    key={entry.id}
+                    title={entry.member.name}
+                    subtitle={t('waitlist.position', { position: entry.position })}
+                    trailing={
+                        isGeneralStaff(user) && (
+                            <LeaveWaitlistButton entry={entry} label={t('waitlist.remove')} />
+                        )
+                    }
+                />
+            ))}
+        </Card>
+    );
+};
+
+export default WindowWaitlist;

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+import Card from './Card';
+import IconAction from './IconAction';
+import Row from './Row';
+
+const Stepper = ({ value, text = value, minValue, maxValue = Infinity, onChange }) => {
+    const { t } = useTranslation();
+
+    return (
+        <Card isFlush>
+            <Row justify="space-between" style={styles.row}>
+                <IconAction
+                    icon="minus"
+                    color="primary"
+                    label={t('common.decrease')}
+                    disabled={value <= minValue}
+                    onPress={() => onChange(value - 1)}
+                />
+                <AppText variant="titleLarge" aria-live="polite">
+                    {text}
+                </AppText>
+                <IconAction
+                    icon="plus"
+                    color="primary"
+                    label={t('common.increase')}
+                    disabled={value >= maxValue}
+                    onPress={() => onChange(value + 1)}
+                />
+            </Row>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({ row: { padding: 4 } });
+
+export default Stepper;

@@ -1,0 +1,58 @@
+import { isMember, isPastCancelDeadline } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import SessionPicker from '../components/booking/SessionPicker';
+import Screen from '../components/ui/Screen';
+import { useRescheduleBooking } from '../src/hooks/bookings';
+import { useCloseScreen } from '../src/hooks/useCloseScreen';
+import { useGym } from '../src/hooks/useGym';
+import { useNow } from '../src/store/clockStore';
+import { requestConfirmation } from '../src/store/feedbackStore';
+
+const RescheduleScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const { user, settings, gymTime } = useGym();
+    const now = useNow();
+    const { booking } = route.params;
+    const reschedule = useRescheduleBooking();
+    const closeScreen = useCloseScreen();
+
+    const listMemberWarnings = slot =>
+        [
+            !settings.autoConfirm && t('reschedule.needsConfirming'),
+            isPastCancelDeadline(slot, settings, now) && t('book.deadlinePassed'),
+        ].filter(Boolean);
+
+    const confirmMove = async slot => {
+        const isConfirmed = await requestConfirmation({
+            title: t('reschedule.question', { time: gymTime.formatDateTime(slot.start) }),
+            message: isMember(user) ? listMemberWarnings(slot).join(' ') : undefined,
+            confirmLabel: t('reschedule.move'),
+            isDestructive: false,
+        });
+        if (isConfirmed) {
+            await reschedule.submit(
+                { id: booking.id, start: slot.start },
+                { onSuccess: closeScreen },
+            );
+        }
+    };
+
+    return (
+        <Screen
+            title={t('reschedule.title')}
+            subtitle={t('reschedule.current', { time: gymTime.formatDateTime(booking.start) })}>
+            <SessionPicker provider={booking.provider} onSelect={confirmMove} />
+            {reschedule.isPending && (
+                <ActivityIndicator
+                    size="large"
+                    aria-label={t('common.loading')}
+                    style={StyleSheet.absoluteFill}
+                />
+            )}
+        </Screen>
+    );
+};
+
+export default RescheduleScreen;

@@ -1,0 +1,11 @@
+import { apiClient, fetchItems } from './client';
+
+export const fetchOwnWaitlist = () => fetchItems('/waitlist');
+
+export const fetchWindowWaitlist = ({ id }) => fetchItems(`/group-windows/${id}/waitlist`);
+
+export const joinWaitlist = ({ id, memberId }) =>
+    apiClient.post(`/group-windows/${id}/waitlist`, { memberId });
+
+export const leaveWaitlist = ({ id, memberId }) =>
+    apiClient.delete(`/group-windows/${id}/waitlist`, { params: { memberId } });

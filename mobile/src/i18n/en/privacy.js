@@ -1,0 +1,31 @@
+export const privacy = {
+    title: 'Your data',
+    copyTitle: 'Get a copy',
+    copyHint:
+        'One file with your details, memberships, credits, sessions and medical records. Keep it somewhere private.',
+    saveCopy: 'Save a copy',
+    copySaved: 'Copy saved',
+    deleteAccount: 'Delete account',
+    removed: 'Removed for good',
+    removedHint:
+        'The sign-in, name, contact details, date of birth, photo and notes. Coming sessions are cancelled and unused credits are lost.',
+    totalsKept: 'Kept without a name',
+    totalsKeptHint: 'Past sessions, memberships and credits, so that the gym’s totals stay right.',
+    clinicalKept: 'Clinical records are kept',
+    clinicalKeptHint:
+        'Doctors and physios have a duty to keep them. They stay under the member number, and only they can read them.',
+    request: 'Ask to delete my account',
+    requestTitle: 'Ask the gym to delete your account?',
+    requestMessage: 'You can withdraw the request until they have done it.',
+    sendRequest: 'Send request',
+    requestSent: 'Request sent to the gym',
+    requestedOn: 'Deletion requested on {{date}}',
+    withdraw: 'Withdraw request',
+    requestWithdrawn: 'Request withdrawn',
+    requests: 'Deletion requests',
+    noRequests: 'No requests',
+    noRequestsHint: 'Members who ask for their account to be deleted appear here.',
+    deleteTitle: 'Delete {{name}}’s account?',
+    deleteMessage: 'This can’t be undone. Their member number is {{memberNo}}.',
+    deleted: 'Account deleted',
+};
