@@ -10,3 +10,19 @@ export const enqueueJob = (db, jobName, payload, jobKey) =>
     db.execute(sql`
         SELECT FROM graphile_worker.add_job(
             ${jobName}, ${JSON.stringify(payload)}, job_key => ${jobKey})`);
+
+// The queue runs lower numbers first and defaults to 0, so a reset code never waits for a backlog.
+const BULK_PRIORITY = 10;
+
+/** @param {{payload: object, runAt: Date}[]} jobs */
+export const enqueueBulkJobs = (db, jobName, jobs) =>
+    db.execute(sql`
+        SELECT FROM graphile_worker.add_jobs(ARRAY(
+            SELECT job FROM json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(
+                jobs.map(({ payload, runAt }) => ({
+                    identifier: jobName,
+                    payload,
+                    run_at: runAt,
+                    priority: BULK_PRIORITY,
+                })),
+            )}) AS job))`);
