@@ -1,27 +1,13 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run as runJobQueue } from 'graphile-worker';
 import { createPool } from '../../database/connection.js';
-import { loadSystemContext } from '../context.js';
-import { renderMail } from '../mail/layout.js';
-import { sendEmailChangeCode, sendInvitation, sendResetCode } from './accountMail.js';
-import { deleteExpiredRecords } from './cleanup.js';
-import { sendNotificationMail } from './notificationMail.js';
-import { createScheduledNotifications } from './scheduledNotifications.js';
+import { CRONTAB, createTaskList } from './index.js';
 
-/** Each job takes its payload and a Context with `sendMail(to, content)`. It is retried if it throws. */
-const JOBS = {
-    sendInvitation,
-    sendResetCode,
-    sendEmailChangeCode,
-    sendNotificationMail,
-    createScheduledNotifications,
-    deleteExpiredRecords,
-};
-
-const CRONTAB = `
-*/15 * * * * createScheduledNotifications
-0 3 * * * deleteExpiredRecords`;
-const CONCURRENCY = 4;
-const DEFAULT_GYM_NAME = 'Kettlebook';
+const CONCURRENCY = 3;
+// One connection per worker, one for LISTEN and one for the cron schedule.
+const POOL_SIZE = CONCURRENCY + 2;
+const RESTART_DELAY_MS = 1000;
 const PINO_LEVEL_BY_QUEUE_LEVEL = {
     error: 'error',
     warning: 'warn',
@@ -29,34 +15,48 @@ const PINO_LEVEL_BY_QUEUE_LEVEL = {
     debug: 'debug',
 };
 
-const createTask = (job, dependencies) => async payload => {
-    const context = await loadSystemContext(dependencies);
-    // `create-account` can run before `create-staff` has created the settings.
-    const gymName = context.settings?.name ?? DEFAULT_GYM_NAME;
-    const sendMail = (to, content) =>
-        dependencies.mailer.send({ to, ...renderMail(content, gymName) });
-    await job(payload, { ...context, sendMail });
+/** The runner stops itself after some database errors, so it is restarted until `stopSignal` aborts. */
+const superviseRunner = async (options, { logger, stopSignal }) => {
+    const stopPromise = once(stopSignal, 'abort');
+    while (!stopSignal.aborted) {
+        try {
+            const runner = await runJobQueue(options);
+            await Promise.race([runner.promise, stopPromise]);
+            // Rejects if the runner has already stopped itself.
+            await runner.stop();
+        } catch (error) {
+            logger.warn({ err: error }, 'Job runner stopped');
+            await sleep(RESTART_DELAY_MS);
+        }
+    }
 };
 
-export const startWorker = async dependencies => {
+/** Runs queued and scheduled jobs until `stop` is called. */
+export const startWorker = dependencies => {
     const { config, logger } = dependencies;
-    // The queue holds one connection for LISTEN, so it does not share the request pool.
-    const pgPool = createPool(config.databaseUrl, { logger, size: CONCURRENCY });
-    const runner = await runJobQueue({
+    const pgPool = createPool(config.databaseUrl, { logger, size: POOL_SIZE });
+    const options = {
         pgPool,
         concurrency: CONCURRENCY,
         crontab: CRONTAB,
+        taskList: createTaskList(dependencies),
         noHandleSignals: true,
         logger: new Logger(
             () => (level, message) => logger[PINO_LEVEL_BY_QUEUE_LEVEL[level]](message),
         ),
-        taskList: Object.fromEntries(
-            Object.entries(JOBS).map(([name, job]) => [name, createTask(job, dependencies)]),
-        ),
+        // Without batching, a job's outcome is written once, and a failure of that write ends the process.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    };
+
+    const stopController = new AbortController();
+    const supervisorPromise = superviseRunner(options, {
+        logger,
+        stopSignal: stopController.signal,
     });
     return {
         stop: async () => {
-            await runner.stop();
+            stopController.abort();
+            await supervisorPromise;
             await pgPool.end();
         },
     };
