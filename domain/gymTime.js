@@ -24,31 +24,40 @@ export const addMilliseconds = (instant, durationMs) => new Date(toEpochMs(insta
 export const formatInstant = (instant, timezone, pattern) =>
     moment.tz(toEpochMs(instant), timezone).format(pattern);
 
+// The functions below run on every request, so they use the zone's offsets without building a moment.
+const toUtcDate = epochMs => new Date(epochMs).toISOString().slice(0, DATE_FORMAT.length);
+
 /** @returns {CalendarDate} The date in `timezone` at `instant`. */
-export const toGymDate = (instant, timezone) => formatInstant(instant, timezone, DATE_FORMAT);
+export const toGymDate = (instant, timezone) => {
+    const epochMs = toEpochMs(instant);
+    return toUtcDate(epochMs - moment.tz.zone(timezone).utcOffset(epochMs) * MINUTE_MS);
+};
+
+export const toMinutesOfDay = time => {
+    const [hours, minutes] = time.split(':');
+    return Number(hours) * 60 + Number(minutes);
+};
 
 /**
  * A time that daylight saving skips moves forward; a repeated one resolves to its first occurrence.
  * @returns {Date} The instant at which clocks in `timezone` show `time` on `date`.
  */
 export const toInstant = (date, time, timezone) => {
-    const [year, month, day] = date.split('-').map(Number);
-    const [hour, minute] = time.split(':').map(Number);
-    return moment.tz([year, month - 1, day, hour, minute], timezone).toDate();
+    const localMs = Date.parse(date) + toMinutesOfDay(time) * MINUTE_MS;
+    return new Date(localMs + moment.tz.zone(timezone).parse(localMs) * MINUTE_MS);
 };
 
-export const addDays = (date, dayCount) =>
-    parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+export const addDays = (date, dayCount) => toUtcDate(Date.parse(date) + dayCount * DAY_MS);
 
 /** @returns {number} 0 for Sunday to 6 for Saturday. */
-export const getWeekday = date => parseDate(date).day();
+export const getWeekday = date => new Date(date).getUTCDay();
 
 export const listDates = (firstDate, dayCount) =>
     Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
 
 /** The number of dates from `firstDate` to `lastDate`, both included. */
 export const countDays = (firstDate, lastDate) =>
-    parseDate(lastDate).diff(parseDate(firstDate), 'days') + 1;
+    (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
 
 /** @returns {number[]} How often each weekday, Sunday first, occurs from `firstDate` to `lastDate`. */
 export const countWeekdays = (firstDate, lastDate) => {

@@ -1,11 +1,17 @@
-import moment from 'moment-timezone';
-import { MINUTE_MS, countDays, listDates, toEpochMs, toGymDate } from './gymTime.js';
+import {
+    MINUTE_MS,
+    countDays,
+    listDates,
+    toEpochMs,
+    toGymDate,
+    toMinutesOfDay,
+} from './gymTime.js';
 import { listShifts } from './slots.js';
 
 const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
 const getRuleMinutes = ({ startTime, endTime }) =>
-    (moment.duration(endTime) - moment.duration(startTime)) / MINUTE_MS;
+    toMinutesOfDay(endTime) - toMinutesOfDay(startTime);
 
 const countMinutesLost = (interval, rules, timezone) => {
     const [startMs, endMs] = [interval.start, interval.end].map(toEpochMs);
