@@ -4,6 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { createApiClient } from './apiClient.js';
+import { waitUntil } from './waitUntil.js';
 
 const BACKEND_DIRECTORY = path.join(import.meta.dirname, '../..');
 // Only bounds a process that would otherwise outlive its test.
@@ -29,14 +30,28 @@ export const runEntry = async (args, { environment, stdin }) => {
     return { stdout, stderr, exitCode };
 };
 
-const readListeningPort = async child => {
-    for await (const line of createInterface(child.stdout)) {
-        const { port } = JSON.parse(line);
-        if (port) {
-            return port;
+/** Starts server.js and waits until it listens. `stop(signal)` resolves to the exit code. */
+export const startServerProcess = async environment => {
+    const child = spawnEntry(['server.js'], { LOG_LEVEL: 'info', ...environment });
+    const closePromise = once(child, 'close');
+    const stderrPromise = text(child.stderr);
+    const logLines = [];
+    createInterface(child.stdout).on('line', line => logLines.push(line));
+
+    const port = await waitUntil(async () => {
+        if (child.exitCode !== null) {
+            throw new Error(`server.js exited before listening: ${await stderrPromise}`);
         }
-    }
-    throw new Error(`server.js exited before listening: ${await text(child.stderr)}`);
+        return logLines.map(line => JSON.parse(line).port).find(Boolean);
+    });
+    return {
+        url: `http://127.0.0.1:${port}`,
+        stop: async (signal = 'SIGTERM') => {
+            child.kill(signal);
+            const [exitCode] = await closePromise;
+            return exitCode;
+        },
+    };
 };
 
 /**
@@ -44,13 +59,12 @@ const readListeningPort = async child => {
  * @returns {Promise<number>} The server's exit code.
  */
 export const runWithServer = async (environment, work) => {
-    const child = spawnEntry(['server.js'], { ...environment, LOG_LEVEL: 'info' });
-    const exitPromise = once(child, 'exit');
+    const server = await startServerProcess(environment);
+    let exitCode;
     try {
-        await work(createApiClient(`http://127.0.0.1:${await readListeningPort(child)}`));
+        await work(createApiClient(server.url));
     } finally {
-        child.kill('SIGTERM');
-        await exitPromise;
+        exitCode = await server.stop();
     }
-    return child.exitCode;
+    return exitCode;
 };
