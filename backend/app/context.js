@@ -16,7 +16,8 @@ import { findSettings } from './models/settings.js';
  * @property {import('../config/environment.js').Config} config
  * @property {Date} now Read once, so that every rule in a request sees the same time.
  * @property {?Caller} caller Null outside a signed-in request.
- * @property {import('@kettlebook/domain/records.js').Settings} [settings] Absent on public routes.
+ * @property {import('@kettlebook/domain/records.js').Settings} [settings] Absent on public
+ *   routes. A request has only the fields of RULE_SETTINGS_COLUMNS.
  * @property {import('@kettlebook/domain').CalendarDate} [today] Absent on public routes.
  * @property {(envelope: import('./live/events.js').Envelope) => void} [publish] Only in a
  *   transaction. The envelope is sent when it commits.

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { connectDatabase } from '../database/connection.js';
+import { applyServerSessionSettings, connectDatabase } from '../database/connection.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { createApp } from './createApp.js';
 import { startWorker } from './jobs/worker.js';
@@ -24,9 +24,9 @@ export const startServer = async injectedDependencies => {
     const { config, logger } = injectedDependencies;
     await migrateDatabase(config.databaseUrl, logger);
 
-    const db = connectDatabase(config.databaseUrl, logger);
+    const db = connectDatabase(config.databaseUrl, logger, applyServerSessionSettings);
     const dependencies = { ...injectedDependencies, db };
-    const worker = await startWorker(dependencies);
+    const worker = startWorker(dependencies);
     const httpServer = createServer(createApp(dependencies));
     const liveServer = await startLiveServer(httpServer, dependencies);
     await once(httpServer.listen(config.port, config.host), 'listening');

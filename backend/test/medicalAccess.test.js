@@ -122,3 +122,16 @@ test('each grant of a clinical role is recorded with who granted it', async () =
         ],
     );
 });
+
+test("the access log shows that general Staff set a member's sign-in e-mail", async () => {
+    const { id } = await expectSuccess(
+        gym.staff.post('/users', { role: 'member', name: 'Tom', phone: '07700 900000' }),
+    );
+
+    await expectSuccess(gym.staff.patch(`/users/${id}`, { email: 'tom@example.com' }));
+
+    assert.deepEqual(
+        await readItemValues(physio.get('/medical/access-log', { memberId: id }), 'action'),
+        ['set_email'],
+    );
+});

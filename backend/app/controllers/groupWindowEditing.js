@@ -14,6 +14,7 @@ import {
 } from '../services/groupWindows.js';
 import { notifyBookingChange } from '../services/notifications.js';
 import { toWindowSession } from '../services/sessions.js';
+import { notifyWaitingMembers } from '../services/waitlist.js';
 import { offerCapacityToWaitlist } from '../services/waitlistPromotion.js';
 
 const checkEditedWindow = ({ before, after, isMoved }, context) => {
@@ -111,5 +112,9 @@ export const editGroupWindow = async ({ id, affected, ...changes }, context) => 
 
     publishScheduleChange(before.providerId, context);
     publishScheduleChange(after.providerId, context);
-    return requireGroupWindow(id, context);
+    const groupWindow = await requireGroupWindow(id, context);
+    if (isMoved) {
+        await notifyWaitingMembers({ kind: 'waitlistMoved', groupWindow }, context);
+    }
+    return groupWindow;
 };

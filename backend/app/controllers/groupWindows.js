@@ -30,6 +30,7 @@ import {
     requireGroupWindow,
 } from '../services/groupWindows.js';
 import { authorizeScheduleAccess } from '../services/permissions.js';
+import { notifyWaitingMembers } from '../services/waitlist.js';
 
 const MAX_SERIES_WEEKS = 53;
 
@@ -108,6 +109,7 @@ export const cancelGroupWindow = async ({ id, reason, includeFollowing }, contex
 
     for (const groupWindow of [firstWindow, ...followingWindows]) {
         authorizeScheduleAccess(groupWindow.providerId, context);
+        await notifyWaitingMembers({ kind: 'waitlistCancelled', groupWindow }, context);
         await updateGroupWindow(db, groupWindow.id, { cancelled: true });
         for (const booking of await findOpenBookings(db, { groupWindowId: groupWindow.id })) {
             await cancelOpenBooking({ booking, reason }, context);

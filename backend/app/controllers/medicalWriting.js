@@ -1,5 +1,5 @@
 import { photoListSchema } from '@kettlebook/domain';
-import { ApiError, validateInput } from '../errors.js';
+import { ApiError, createFieldError, validateInput } from '../errors.js';
 import { publishMedicalChange } from '../live/events.js';
 import {
     insertCurrentVersion,
@@ -42,10 +42,28 @@ export const createMedicalRecord = async (input, context) => {
     return record;
 };
 
-/** A field that is left out keeps its value, and so do the photos without `keptPhotoUrls`. */
-export const editMedicalRecord = async ({ id, version, keptPhotoUrls, ...changes }, context) => {
+const selectKeptPhotoIds = (record, keptPhotoUrls) => {
+    const { photoUrls } = serializePhotoUrls(record.id, record);
+    if (keptPhotoUrls.some(url => url !== '' && !photoUrls.includes(url))) {
+        throw createFieldError({
+            field: 'keptPhotoUrls',
+            type: 'photo.stale',
+            message: `must contain only "photoUrls" of medical record ${record.id}`,
+        });
+    }
+    return record.photoIds.filter((photoId, index) => keptPhotoUrls.includes(photoUrls[index]));
+};
+
+const lockRecordForChange = async (id, context) => {
     await lockMedicalRecord(context.db, id);
     const record = await requireMedicalRecord(id, context);
+    await authorizeMemberAccess(record.memberId, context);
+    return record;
+};
+
+/** A field that is left out keeps its value, and so do the photos without `keptPhotoUrls`. */
+export const editMedicalRecord = async ({ id, version, keptPhotoUrls, ...changes }, context) => {
+    const record = await lockRecordForChange(id, context);
     if (record.version !== version) {
         throw new ApiError(
             'STALE_EDIT',
@@ -53,9 +71,9 @@ export const editMedicalRecord = async ({ id, version, keptPhotoUrls, ...changes
         );
     }
 
-    const keptPhotoIds = record.photoIds.filter(
-        photoId => !keptPhotoUrls || keptPhotoUrls.some(url => url.endsWith(photoId)),
-    );
+    const keptPhotoIds = keptPhotoUrls
+        ? selectKeptPhotoIds(record, keptPhotoUrls)
+        : record.photoIds;
     validateInput(photoListSchema, { photos: [...keptPhotoIds, ...changes.photos] });
 
     await recordChange(record, 'edit', context);
@@ -64,8 +82,7 @@ export const editMedicalRecord = async ({ id, version, keptPhotoUrls, ...changes
 
 export const retractMedicalRecord = async ({ id, reason }, context) => {
     const { db, caller, now } = context;
-    await lockMedicalRecord(db, id);
-    const record = await requireMedicalRecord(id, context);
+    const record = await lockRecordForChange(id, context);
     await markRecordRetracted(db, { id, reason, actorId: caller.id, now });
     await recordChange(record, 'retract', context);
 };

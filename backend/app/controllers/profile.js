@@ -1,6 +1,7 @@
 import { isMember } from '@kettlebook/domain';
 import { ApiError, createRequiredFieldError } from '../errors.js';
 import { publishUserChange } from '../live/events.js';
+import { findSettings } from '../models/settings.js';
 import { findUser, insertHealthDeclaration, updateUser } from '../models/users.js';
 
 export const getProfile = (input, { db, caller }) => findUser(db, caller.id);
@@ -16,7 +17,8 @@ export const editProfile = async (changes, context) => {
 };
 
 export const completeOnboarding = async ({ name, dob, phone, declarationText }, context) => {
-    const { db, caller, settings, now } = context;
+    const { db, caller, now } = context;
+    const settings = await findSettings(db);
     if (declarationText && declarationText !== settings.healthDeclaration) {
         throw new ApiError('STALE_EDIT', '"declarationText" is not the current health declaration');
     }

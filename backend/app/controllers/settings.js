@@ -1,7 +1,7 @@
 import { publishToEveryone } from '../live/events.js';
-import { updateSettings } from '../models/settings.js';
+import { findSettings, updateSettings } from '../models/settings.js';
 
-export const getSettings = (input, { settings }) => settings;
+export const getSettings = (input, { db }) => findSettings(db);
 
 export const editSettings = (changes, context) => {
     publishToEveryone({ type: 'settings.changed' }, context);

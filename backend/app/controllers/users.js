@@ -21,6 +21,7 @@ import {
 import { assignUserEmail } from '../services/accounts.js';
 import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { endUserAuthSessions } from '../services/authSessions.js';
+import { logMedicalAccess } from '../services/medicalAccess.js';
 
 export const getUser = async ({ id }, { db }) => requireRecord(await findUser(db, id), 'User', id);
 
@@ -100,8 +101,10 @@ export const editUser = async ({ id, email, affected, ...changes }, context) => 
     const change = { before, after: { ...before, ...changes } };
 
     await checkRoleRules(change, context);
-    if (email !== undefined) {
+    if (email !== undefined && email !== before.email) {
         await assignUserEmail({ userId: id, email }, context);
+        // Whoever holds the new address can sign in and read the user's medical records.
+        await logMedicalAccess({ memberId: id, action: 'set_email' }, context);
     }
     await updateUser(db, id, changes);
     await resolveAffectedBookings(

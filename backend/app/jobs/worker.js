@@ -1,7 +1,8 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run as runJobQueue } from 'graphile-worker';
 import { createPool } from '../../database/connection.js';
+import { unlockJobs } from '../models/jobs.js';
 import { CRONTAB, createTaskList } from './index.js';
 
 const CONCURRENCY = 3;
@@ -16,11 +17,19 @@ const PINO_LEVEL_BY_QUEUE_LEVEL = {
 };
 
 /** The runner stops itself after some database errors, so it is restarted until `stopSignal` aborts. */
-const superviseRunner = async (options, { logger, stopSignal }) => {
+const superviseRunner = async (options, { db, logger, stopSignal }) => {
     const stopPromise = once(stopSignal, 'abort');
+    let workerPoolId;
+    const events = new EventEmitter().on('pool:create', ({ workerPool }) => {
+        workerPoolId = workerPool.id;
+    });
     while (!stopSignal.aborted) {
         try {
-            const runner = await runJobQueue(options);
+            // The previous runner's jobs would otherwise stay locked for 4 hours.
+            if (workerPoolId) {
+                await unlockJobs(db, workerPoolId);
+            }
+            const runner = await runJobQueue({ ...options, events });
             await Promise.race([runner.promise, stopPromise]);
             // Rejects if the runner has already stopped itself.
             await runner.stop();
@@ -33,7 +42,7 @@ const superviseRunner = async (options, { logger, stopSignal }) => {
 
 /** Runs queued and scheduled jobs until `stop` is called. */
 export const startWorker = dependencies => {
-    const { config, logger } = dependencies;
+    const { config, db, logger } = dependencies;
     const pgPool = createPool(config.databaseUrl, { logger, size: POOL_SIZE });
     const options = {
         pgPool,
@@ -50,6 +59,7 @@ export const startWorker = dependencies => {
 
     const stopController = new AbortController();
     const supervisorPromise = superviseRunner(options, {
+        db,
         logger,
         stopSignal: stopController.signal,
     });

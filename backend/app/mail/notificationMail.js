@@ -35,6 +35,17 @@ const TEMPLATES = {
             'You have not been booked or charged. If you want it, book it in the Kettlebook app.',
         ],
     }),
+    waitlistMoved: ({ session }) => ({
+        subject: 'A session that you are waiting for has moved',
+        lines: [
+            `It is now ${session}.`,
+            'If that doesn’t suit you, leave the waitlist in the Kettlebook app.',
+        ],
+    }),
+    waitlistCancelled: ({ session }) => ({
+        subject: 'A session that you were waiting for is off',
+        lines: [`${session} will not take place. You have not been charged.`],
+    }),
     bookingConfirmed: ({ session }) => ({
         subject: 'Your session is confirmed',
         lines: [`${session} is confirmed.`],

@@ -30,7 +30,12 @@ const toApiError = (error, { field, maxCount }) => {
  */
 export const createMultipartParser = upload => {
     const parseMultipart = multer({
-        limits: { fileSize: MAX_PHOTO_BYTES, fieldSize: MAX_FIELD_BYTES, fields: MAX_FIELD_COUNT },
+        limits: {
+            fileSize: MAX_PHOTO_BYTES,
+            fieldSize: MAX_FIELD_BYTES,
+            fields: MAX_FIELD_COUNT,
+            fieldNestingDepth: 0,
+        },
     }).array(upload.field, upload.maxCount);
 
     return (request, response, next) =>

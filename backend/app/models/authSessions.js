@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
-import { SETTINGS_COLUMNS } from './settings.js';
+import { RULE_SETTINGS_COLUMNS } from './settings.js';
 
 /** Runs on every signed-in request, so the same statement also reads the gym's settings. */
 export const findCallerAndSettings = async (db, sessionId) => {
     const row = await db.queryRow(sql`
-        SELECT users.id, users.role, users.onboarded, ${SETTINGS_COLUMNS}
+        SELECT users.id, users.role, users.onboarded, ${RULE_SETTINGS_COLUMNS}
         FROM auth_sessions JOIN users ON users.id = user_id CROSS JOIN settings
         WHERE auth_sessions.id = ${sessionId} AND users.active`);
     if (!row) {

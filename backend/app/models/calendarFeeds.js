@@ -20,7 +20,7 @@ export const findFeedToken = async (db, userId) =>
 export const findFeedOwner = (db, token) =>
     db.queryRow(sql`
         SELECT id, role FROM calendar_feeds JOIN users ON id = user_id
-        WHERE token = ${token} AND active`);
+        WHERE token = ${token} AND active AND role <> 'staff'`);
 
 export const insertCalendarFeed = (db, userId) =>
     db.execute(sql`INSERT INTO calendar_feeds (user_id) VALUES (${userId}) ON CONFLICT DO NOTHING`);

@@ -35,12 +35,18 @@ export const findClient = (db, { id, today }) =>
         FROM users LEFT JOIN accounts USING (id) LEFT JOIN health_declarations ON member_id = id
         WHERE id = ${id}`);
 
+const TRIGRAM_LENGTH = 3;
+
+// The trigram index cannot narrow a shorter term. strpos makes PostgreSQL scan in name order instead.
+const matchTerm = (term, expression = term) =>
+    term.length < TRIGRAM_LENGTH
+        ? sql`strpos(search_text, (SELECT ${expression})) > 0`
+        : sql`search_text LIKE (SELECT '%' || ${expression} || '%')`;
+
 const matchSearch = ({ words, digits, phonePrefix }) => {
-    const wordConditions = words.map(
-        word => sql`search_text LIKE '%' || normalize_search_text(${word}) || '%'`,
-    );
+    const wordConditions = words.map(word => matchTerm(word, sql`normalize_search_text(${word})`));
     const digitCondition = digits
-        ? sql`(search_text LIKE ${`%${digits}%`} OR search_text LIKE ${`%${phonePrefix}%`})`
+        ? sql`(${matchTerm(digits)} OR ${matchTerm(phonePrefix)})`
         : sql`true`;
     return join([...wordConditions, digitCondition], ' AND ');
 };

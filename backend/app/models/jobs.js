@@ -26,3 +26,6 @@ export const enqueueBulkJobs = (db, jobName, jobs) =>
                     priority: BULK_PRIORITY,
                 })),
             )}) AS job))`);
+
+export const unlockJobs = (db, workerPoolId) =>
+    db.execute(sql`SELECT graphile_worker.force_unlock_workers(${[workerPoolId]})`);

@@ -10,7 +10,7 @@ const selectBookedIntervals = (memberId, interval) => sql`
 /** Everything about a member that decides whether they can book within `interval`. */
 export const findMemberEligibility = (db, { memberId, interval, today }) =>
     db.queryRow(sql`
-        SELECT id, active,
+        SELECT id, active AND role = 'member' AS active,
             ${aggregateRows(selectMemberships(memberId))} AS memberships,
             ${aggregateRows(selectUnexpiredBatches(memberId, today))} AS batches,
             ${aggregateRows(selectBookedIntervals(memberId, interval))} AS "busyIntervals"

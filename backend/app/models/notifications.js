@@ -33,3 +33,6 @@ export const markNotificationsRead = (db, { userId, lastId }) =>
     db.execute(sql`
         UPDATE notifications SET is_read = true
         WHERE user_id = ${userId} AND NOT is_read AND id <= ${lastId}`);
+
+export const deleteNotificationsBefore = (db, cutoff) =>
+    db.execute(sql`DELETE FROM notifications WHERE created_at < ${cutoff}`);

@@ -1,9 +1,11 @@
 import sql from 'sql-template-tag';
 import { assignDefinedColumns } from './fragments.js';
 
-export const SETTINGS_COLUMNS = sql`
-    settings.name, timezone, country, cancel_lead_hours AS "cancelLeadHours",
-    auto_confirm AS "autoConfirm", health_declaration AS "healthDeclaration"`;
+/** The settings that rules depend on, which every request reads. */
+export const RULE_SETTINGS_COLUMNS = sql`
+    timezone, country, cancel_lead_hours AS "cancelLeadHours", auto_confirm AS "autoConfirm"`;
+
+const SETTINGS_COLUMNS = sql`name, ${RULE_SETTINGS_COLUMNS}, health_declaration AS "healthDeclaration"`;
 
 export const findSettings = db => db.queryRow(sql`SELECT ${SETTINGS_COLUMNS} FROM settings`);
 

@@ -1,5 +1,6 @@
 import { EMPLOYEE_ROLES } from '@kettlebook/domain';
 import { deleteWaitlistEntry, findWaitlistEntries } from '../models/waitlist.js';
+import { notifyMember, toSessionDetails } from './notifications.js';
 
 /** Tells the waiting members, whose positions may have changed, and the employees. */
 export const publishWaitlistChange = async ({ groupWindowId, memberId }, context) => {
@@ -16,5 +17,18 @@ export const publishWaitlistChange = async ({ groupWindowId, memberId }, context
 export const removeFromWaitlist = async (entry, context) => {
     if ((await deleteWaitlistEntry(context.db, entry)) > 0) {
         await publishWaitlistChange(entry, context);
+    }
+};
+
+export const notifyWaitingMembers = async ({ kind, groupWindow }, context) => {
+    const entries = await findWaitlistEntries(context.db, {
+        groupWindowId: groupWindow.id,
+        now: context.now,
+    });
+    for (const { memberId } of entries) {
+        await notifyMember(
+            { userId: memberId, kind, details: toSessionDetails(groupWindow) },
+            context,
+        );
     }
 };

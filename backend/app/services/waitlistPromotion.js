@@ -3,10 +3,15 @@ import { findWaitlistEntries } from '../models/waitlist.js';
 import { bookSession } from './bookingCreation.js';
 import { evaluateBookingRules } from './bookingRules.js';
 import { requireGroupWindow } from './groupWindows.js';
-import { notifyBookingChange, notifyMember, toSessionDetails } from './notifications.js';
+import { notifyBookingChange } from './notifications.js';
 import { toWindowSession } from './sessions.js';
+import { notifyWaitingMembers } from './waitlist.js';
 
-const bookWaitingMembers = async ({ groupWindow, entries }, context) => {
+const bookWaitingMembers = async (groupWindow, context) => {
+    const entries = await findWaitlistEntries(context.db, {
+        groupWindowId: groupWindow.id,
+        now: context.now,
+    });
     const session = toWindowSession(groupWindow);
     let remainingCapacity = getRemainingCapacity(groupWindow);
 
@@ -28,22 +33,14 @@ const bookWaitingMembers = async ({ groupWindow, entries }, context) => {
  * order; after it, it only notifies them. The caller holds the window's and those members' locks.
  */
 export const offerCapacityToWaitlist = async (groupWindowId, context) => {
-    const { db, settings, now } = context;
-    const entries = await findWaitlistEntries(db, { groupWindowId, now });
     const groupWindow = await requireGroupWindow(groupWindowId, context);
     if (toWindowSession(groupWindow).conflict) {
         return;
     }
-
-    if (!isPastCancelDeadline(groupWindow, settings, now)) {
+    if (isPastCancelDeadline(groupWindow, context.settings, context.now)) {
+        await notifyWaitingMembers({ kind: 'waitlistOpened', groupWindow }, context);
+    } else {
         // No caller, so that the member who cancelled is not recorded in another member's ledger.
-        await bookWaitingMembers({ groupWindow, entries }, { ...context, caller: null });
-        return;
-    }
-    for (const { memberId } of entries) {
-        await notifyMember(
-            { userId: memberId, kind: 'waitlistOpened', details: toSessionDetails(groupWindow) },
-            context,
-        );
+        await bookWaitingMembers(groupWindow, { ...context, caller: null });
     }
 };

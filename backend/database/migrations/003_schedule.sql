@@ -72,6 +72,9 @@ CREATE INDEX ON bookings (starts_at, id);
 CREATE INDEX ON bookings (group_window_id) WHERE group_window_id IS NOT NULL;
 CREATE INDEX ON bookings (series_id) WHERE series_id IS NOT NULL;
 CREATE INDEX bookings_open ON bookings (starts_at, id) WHERE status IN ('tentative', 'confirmed');
+CREATE INDEX bookings_open_by_provider ON bookings (provider_id, starts_at)
+WHERE status IN ('tentative', 'confirmed');
+CREATE INDEX bookings_clients ON bookings (provider_id, member_id) WHERE status <> 'cancelled';
 
 -- A batch's `remaining` always equals the sum of its deltas.
 CREATE TABLE credit_ledger (

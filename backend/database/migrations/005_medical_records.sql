@@ -30,7 +30,7 @@ CREATE TABLE medical_access_log (
     member_id uuid NOT NULL REFERENCES users,
     actor_id uuid NOT NULL REFERENCES users,
     actor_role text NOT NULL,
-    action text NOT NULL CHECK (action IN ('read', 'create', 'edit', 'retract')),
+    action text NOT NULL CHECK (action IN ('read', 'create', 'edit', 'retract', 'set_email')),
     record_id uuid REFERENCES medical_records,
     created_at timestamptz NOT NULL
 );

@@ -12,6 +12,7 @@ CREATE TABLE notifications (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON notifications (user_id, id);
+CREATE INDEX ON notifications ((details->>'memberId'));
 CREATE UNIQUE INDEX ON notifications (deduplication_key) WHERE deduplication_key IS NOT NULL;
 CREATE INDEX notifications_unread ON notifications (user_id) WHERE NOT is_read;
 

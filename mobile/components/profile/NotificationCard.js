@@ -18,6 +18,8 @@ const BADGES_BY_KIND = {
     seriesBooked: { icon: 'calendar-multiple', tone: 'primary' },
     waitlistBooked: { icon: 'account-check-outline', tone: 'success' },
     waitlistOpened: { icon: 'account-clock-outline', tone: 'info' },
+    waitlistMoved: { icon: 'calendar-sync-outline', tone: 'info' },
+    waitlistCancelled: { icon: 'calendar-remove-outline', tone: 'error' },
     deletionRequested: { icon: 'account-remove-outline', tone: 'warning' },
     creditsExpiring: { icon: 'ticket-confirmation-outline', tone: 'warning' },
 };
@@ -33,7 +35,7 @@ const NotificationCard = ({ notification, isNew }) => {
     const openSubject = () => {
         if (details.bookingId) {
             navigation.push('Booking', { id: details.bookingId });
-        } else if (kind === 'waitlistOpened') {
+        } else if (details.start) {
             navigation.navigate('ChooseTime', {
                 provider: null,
                 date: gym.gymTime.toDate(details.start),

@@ -14,6 +14,7 @@ const ICONS_BY_ACTION = {
     create: 'plus',
     edit: 'pencil-outline',
     retract: 'undo',
+    set_email: 'at',
 };
 
 const AccessLogScreen = ({ route }) => {

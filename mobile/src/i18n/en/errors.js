@@ -46,7 +46,10 @@ export const validation = {
         min: 'Enter {{limit}} or more.',
         max: 'Enter {{limit}} or less.',
     },
-    photo: { undecodable: 'We couldn’t read a photo. Please try another.' },
+    photo: {
+        stale: 'Someone else removed one of these photos. Remove it here too.',
+        undecodable: 'We couldn’t read a photo. Please try another.',
+    },
     weight: { invalid: 'Enter a weight between 20 and 300 kg, such as 82.5.' },
     array: { max: 'Use at most {{limit}}.' },
     code: { format: 'Enter the 8 digits from the e-mail.' },

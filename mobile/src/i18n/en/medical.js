@@ -51,6 +51,7 @@ export const accessLog = {
         create: 'Added a record',
         edit: 'Edited a record',
         retract: 'Retracted a record',
+        set_email: 'Set the sign-in e-mail',
     },
     roleGranted: '{{role}} role granted by {{name}}',
 };

@@ -15,6 +15,8 @@ export const notifications = {
         seriesBooked: 'Weekly sessions were booked for you',
         waitlistBooked: 'You got a place',
         waitlistOpened: 'A place is open',
+        waitlistMoved: 'A session you’re waiting for has moved',
+        waitlistCancelled: 'A session you were waiting for is off',
         creditsExpiring: 'Credits expire soon',
     },
     employee: {
