@@ -16,6 +16,8 @@ module.exports = api => {
 
     return {
         presets: ['module:@react-native/babel-preset'],
+        // Bundles only the Paper components that the app imports.
+        env: { production: { plugins: ['react-native-paper/babel'] } },
         plugins: [
             ['transform-inline-environment-variables', { include: ['KETTLEBOOK_API_URL'] }],
             // The worklets plugin must be listed last.

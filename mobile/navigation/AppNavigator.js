@@ -1,12 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import GymProvider from '../components/app/GymProvider';
-import PushIntegration from '../components/app/PushIntegration';
 import QueryProvider from '../components/app/QueryProvider';
 import { useRestoredAuth } from '../src/hooks/auth';
 import { useConnectivity } from '../src/hooks/useConnectivity';
 import { useUserChangeEffects } from '../src/hooks/useUserChangeEffects';
-import { useServices } from '../src/services';
 import { startClock } from '../src/store/clockStore';
 import { useThemedStyles } from '../src/theme';
 import NavigationFrame from './NavigationFrame';
@@ -17,7 +15,6 @@ import { SIGNED_OUT_SCREENS } from './sharedRoutes';
 const AppNavigator = () => {
     const styles = useThemedStyles(createStyles);
     const { isRestoring, userId, role } = useRestoredAuth();
-    const { pushService } = useServices();
     useUserChangeEffects({ isRestoring, userId });
     useConnectivity();
     useEffect(startClock, []);
@@ -30,9 +27,8 @@ const AppNavigator = () => {
             <QueryProvider key={`${userId}:${role}`} userId={userId} role={role}>
                 {userId ? (
                     <GymProvider>
-                        <NavigationFrame>
+                        <NavigationFrame isSignedIn>
                             <RoleNavigator />
-                            {pushService && <PushIntegration />}
                         </NavigationFrame>
                     </GymProvider>
                 ) : (

@@ -1,20 +1,29 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import DialogHost from '../components/app/DialogHost';
+import PushIntegration from '../components/app/PushIntegration';
 import ToastHost from '../components/app/ToastHost';
 import Column from '../components/ui/Column';
+import { useServices } from '../src/services';
 import { useFeedbackStore } from '../src/store/feedbackStore';
 
 /** A navigator with the toast and the dialog drawn over it. */
-const NavigationFrame = ({ children }) => {
+const NavigationFrame = ({ isSignedIn = false, children }) => {
     const theme = useTheme();
+    const { pushService } = useServices();
+    const [isReady, setIsReady] = useState(false);
     const isDialogOpen = useFeedbackStore(state => state.dialog !== null);
 
     return (
-        <NavigationContainer theme={theme.navigation} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+            theme={theme.navigation}
+            onReady={() => setIsReady(true)}
+            documentTitle={{ enabled: false }}>
             <Column fill importantForAccessibility={isDialogOpen ? 'no-hide-descendants' : 'auto'}>
                 {children}
             </Column>
+            {isReady && isSignedIn && pushService && <PushIntegration />}
             <ToastHost />
             <DialogHost />
         </NavigationContainer>

@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useTheme } from 'react-native-paper';
 
 /** Decorative: the enclosing control carries the label. `color` is a palette key or a colour. */

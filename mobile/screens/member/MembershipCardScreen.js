@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import MembershipPass from '../../components/membership/MembershipPass';
+import QrCode from '../../components/membership/QrCode';
 import AppText from '../../components/ui/AppText';
 import QueryContent from '../../components/ui/QueryContent';
 import Screen from '../../components/ui/Screen';
@@ -10,8 +10,7 @@ import { useCurrentMembership } from '../../src/hooks/memberships';
 import { useGym } from '../../src/hooks/useGym';
 import { CONTROL_RADIUS } from '../../src/theme';
 
-const QR_CODE_SIZE = 240;
-const QR_QUIET_ZONE = 40;
+const QR_CODE_SIZE = 232;
 
 const MembershipCardScreen = () => {
     const { t } = useTranslation();
@@ -29,11 +28,7 @@ const MembershipCardScreen = () => {
                                 role="img"
                                 aria-label={t('membership.qrCode', { memberNo })}
                                 style={styles.qrCode}>
-                                <QRCode
-                                    value={memberNo}
-                                    size={QR_CODE_SIZE}
-                                    quietZone={QR_QUIET_ZONE}
-                                />
+                                <QrCode text={memberNo} size={QR_CODE_SIZE} />
                             </View>
                             <AppText variant="bodySmall" color="onHeroMuted" align="center">
                                 {t('membership.scanHint')}

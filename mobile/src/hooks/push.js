@@ -21,16 +21,18 @@ export const usePushMessages = () => {
     const { pushService, crashReporter } = useServices();
     const queryClient = useQueryClient();
     const navigation = useNavigation();
+    const { user } = useGym();
+    const hasTabs = user.onboarded || !isMember(user);
 
     useEffect(() => {
         pushService.register().catch(crashReporter.recordError);
         return pushService.onMessage(({ isOpened, bookingId }) => {
             invalidateChanges(queryClient, [{ name: 'notifications' }, { name: 'booking' }]);
-            if (isOpened) {
+            if (isOpened && hasTabs) {
                 navigation.navigate(bookingId ? 'Booking' : 'Notifications', { id: bookingId });
             }
         });
-    }, [pushService, crashReporter, queryClient, navigation]);
+    }, [pushService, crashReporter, queryClient, navigation, hasTabs]);
 };
 
 /** Shows each unread notification that arrives after the first load. */

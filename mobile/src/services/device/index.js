@@ -1,6 +1,7 @@
 import { API_URL } from '../../config';
 import { createCrashlyticsReporter } from './crashlyticsReporter';
 import DeviceDateTimePicker from './DeviceDateTimePicker';
+import { deviceFileSaver } from './deviceFileSaver';
 import { devicePhotoPicker } from './devicePhotoPicker';
 import { keychainCredentialStore } from './keychainCredentialStore';
 
@@ -10,5 +11,6 @@ export const deviceServices = {
     credentialStore: keychainCredentialStore,
     photoPicker: devicePhotoPicker,
     DateTimePicker: DeviceDateTimePicker,
+    fileSaver: deviceFileSaver,
     crashReporter: createCrashlyticsReporter(),
 };
