@@ -16,7 +16,8 @@ export const DAYS_PER_WEEK = 7;
 // UTC has no daylight saving, so calendar arithmetic is independent of the process timezone.
 const parseDate = date => moment.utc(Date.parse(date));
 
-export const toEpochMs = instant => new Date(instant).getTime();
+export const toEpochMs = instant =>
+    typeof instant === 'string' ? Date.parse(instant) : instant.valueOf();
 
 export const addMilliseconds = (instant, durationMs) => new Date(toEpochMs(instant) + durationMs);
 
@@ -46,6 +47,10 @@ export const toInstant = (date, time, timezone) => {
     const localMs = Date.parse(date) + toMinutesOfDay(time) * MINUTE_MS;
     return new Date(localMs + moment.tz.zone(timezone).parse(localMs) * MINUTE_MS);
 };
+
+// Date.parse rolls 30 February over into March, which the round trip detects.
+export const isCalendarDate = text =>
+    !Number.isNaN(Date.parse(text)) && toUtcDate(Date.parse(text)) === text;
 
 export const addDays = (date, dayCount) => toUtcDate(Date.parse(date) + dayCount * DAY_MS);
 

@@ -40,7 +40,8 @@ export const listShifts = (rules, date, timezone) => {
         }));
     // An end time that daylight saving skips moves forward, and must not reach into a later shift.
     return shifts.map((shift, index) => ({
-        ...shift,
+        startMs: shift.startMs,
+        slotMs: shift.slotMs,
         endMs: Math.min(shift.endMs, ...shifts.slice(index + 1).map(later => later.startMs)),
     }));
 };

@@ -7,7 +7,7 @@ export const IP_LIMIT = {
     name: 'ip',
     maxAttempts: 600,
     windowSeconds: MINUTE_SECONDS,
-    getKey: ({ ip }) => ip,
+    getKey: ({ request }) => request.ip,
 };
 
 export const SIGN_IN_LIMIT = {
@@ -26,7 +26,7 @@ export const CODE_REQUEST_LIMIT = {
     getKey: getEmailKey,
 };
 
-const getCallerKey = ({ caller }) => caller.id;
+const getCallerKey = ({ request }) => request.context.caller.id;
 
 // Stops someone who holds an unlocked phone from guessing its owner's password.
 export const PASSWORD_CHECK_LIMIT = {

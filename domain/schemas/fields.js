@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import moment from 'moment-timezone';
-import { DATE_FORMAT, countDays } from '../gymTime.js';
+import { DATE_FORMAT, countDays, isCalendarDate } from '../gymTime.js';
 
 /**
  * Pass as Joi's `context` option when a schema includes a phone number or a date of birth.
@@ -17,8 +17,7 @@ const MAX_PAGE = 100000;
 
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
-const isValidDate = value =>
-    moment.utc(value, DATE_FORMAT, true).isValid() && MIN_DATE <= value && value <= MAX_DATE;
+const isValidDate = value => isCalendarDate(value) && MIN_DATE <= value && value <= MAX_DATE;
 
 /** Adds a predicate to `schema`. Its failure has the Joi error type `type`, which the app translates. */
 export const addRule = (schema, { type, message, isValid }) =>

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@kettlebook/domain';
 import { WebSocketServer } from 'ws';
 import { createContext } from '../context.js';
 import { ApiError } from '../errors.js';
-import { authenticateAccessToken, verifyAccessToken } from '../services/authSessions.js';
+import { createCallerLoader, verifyAccessToken } from '../services/accessTokens.js';
 import { startChannelListener } from './channelListener.js';
 import { CLOSE_UNAUTHENTICATED, createSubscriberRegistry } from './subscribers.js';
 
@@ -47,6 +47,7 @@ export const startLiveServer = async (httpServer, dependencies) => {
         path: '/live',
         maxPayload: MAX_MESSAGE_BYTES,
     });
+    const loadCaller = createCallerLoader(db);
     const subscribers = createSubscriberRegistry(db);
 
     // Clients refetch when they reconnect, which recovers the events that they missed.
@@ -71,7 +72,7 @@ export const startLiveServer = async (httpServer, dependencies) => {
         const subscriber = { socket, userId, sessionId, role: null };
         subscribers.add(subscriber);
 
-        const { caller } = await authenticateAccessToken(token, context);
+        const { caller } = await loadCaller(sessionId);
         if (!listener.isListening()) {
             throw new ApiError('UNAVAILABLE', 'The live event listener is reconnecting');
         }

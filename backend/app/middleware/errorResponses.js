@@ -1,6 +1,7 @@
 import { HTTP_STATUS_BY_ERROR_CODE } from '@kettlebook/domain';
 import { DatabaseUnavailableError } from '../../database/connection.js';
 import { ApiError, createFieldError } from '../errors.js';
+import { describeRequest } from './requestLog.js';
 
 const FIELD_ERRORS_BY_CONSTRAINT = {
     accounts_email_unique: {
@@ -40,7 +41,7 @@ export const rejectUnknownRoute = request => {
     throw new ApiError('NOT_FOUND', `No route matches ${request.method} ${request.path}`);
 };
 
-export const handleError = (error, request, response, next) => {
+export const createErrorHandler = logger => (error, request, response, next) => {
     if (response.headersSent) {
         next(error);
         return;
@@ -48,7 +49,7 @@ export const handleError = (error, request, response, next) => {
     const { code, message, details } = toApiError(error);
     const status = HTTP_STATUS_BY_ERROR_CODE[code];
     if (status >= 500) {
-        request.log.error({ err: error }, 'Request failed');
+        logger.error({ req: describeRequest(request), err: error }, 'Request failed');
     }
     if (details.retryAfterSeconds) {
         response.set('Retry-After', details.retryAfterSeconds);

@@ -7,7 +7,7 @@ import { ApiError } from '../errors.js';
  * @property {string} name Routes that share a name share a counter.
  * @property {number} maxAttempts
  * @property {number} windowSeconds
- * @property {(attempt: {input: object, ip: string, caller: ?object}) => string} getKey
+ * @property {(attempt: {input: object, request: import('express').Request}) => string} getKey
  * @property {boolean} [isCounted] False on a route that only clears the counter. Default true.
  * @property {boolean} [isClearedOnSuccess]
  */

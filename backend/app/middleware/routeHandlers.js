@@ -1,7 +1,7 @@
 import express from 'express';
-import { createContext, runInTransaction } from '../context.js';
-import { ApiError, validateInput } from '../errors.js';
-import { authenticateAccessToken } from '../services/authSessions.js';
+import { runInTransaction } from '../context.js';
+import { validateInput } from '../errors.js';
+import { createAuthorizer } from './authorization.js';
 import { createIdempotently, readIdempotencyKey } from './idempotency.js';
 import { createMultipartParser, encodeUploadedPhotos } from './photoUpload.js';
 import { createRateLimiter } from './rateLimiter.js';
@@ -9,32 +9,6 @@ import { createRateLimiter } from './rateLimiter.js';
 const MAX_JSON_BYTES = 100 * 1024;
 // Parses any Content-Type, because a body that was skipped would look like a request with no changes.
 const parseJsonBody = express.json({ limit: MAX_JSON_BYTES, type: () => true });
-
-const readBearerToken = request => request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-
-// Runs before the body parser, so that an unauthorized request's body is never buffered.
-const createAuthorizer = (route, dependencies) => async (request, response, next) => {
-    const now = dependencies.clock.getTime();
-    // The app corrects the phone's clock from this Date header.
-    response.setHeader('Date', now.toUTCString());
-    response.setHeader('Cache-Control', 'no-store');
-    request.context = createContext(dependencies, { now });
-
-    if (route.roles !== 'public') {
-        const { caller, settings } = await authenticateAccessToken(
-            readBearerToken(request),
-            request.context,
-        );
-        if (!route.roles.includes(caller.role)) {
-            throw new ApiError(
-                'FORBIDDEN',
-                `Role "${caller.role}" cannot call ${route.method} ${route.path}`,
-            );
-        }
-        request.context = createContext(dependencies, { now, caller, settings });
-    }
-    next();
-};
 
 const readInput = (request, schema) => {
     const { settings, today } = request.context;
@@ -76,7 +50,7 @@ const createResponder = (route, dependencies) => {
 
     return async (request, response) => {
         const input = readInput(request, route.schema);
-        const attempt = { input, ip: request.ip, caller: request.context.caller };
+        const attempt = { input, request };
         for (const rateLimiter of rateLimiters) {
             await rateLimiter.recordAttempt(attempt);
         }
@@ -94,8 +68,9 @@ const createResponder = (route, dependencies) => {
 
 /** @param {import('../../routes/index.js').Route} route */
 export const createRouteHandlers = (route, dependencies) => [
+    // First, so that an unauthorized request's body is never buffered.
     createAuthorizer(route, dependencies),
     ...(route.upload ? [createMultipartParser(route.upload)] : []),
-    parseJsonBody,
+    ...(route.method === 'GET' ? [] : [parseJsonBody]),
     createResponder(route, dependencies),
 ];

@@ -1,17 +1,19 @@
 import sql from 'sql-template-tag';
 import { RULE_SETTINGS_COLUMNS } from './settings.js';
 
-/** Runs on every signed-in request, so the same statement also reads the gym's settings. */
-export const findCallerAndSettings = async (db, sessionId) => {
-    const row = await db.queryRow(sql`
-        SELECT users.id, users.role, users.onboarded, ${RULE_SETTINGS_COLUMNS}
+/**
+ * Runs for every signed-in request, so the same statement also reads the gym's settings.
+ * @returns {Promise<{caller: import('../context.js').Caller, settings: object}[]>}
+ */
+export const findCallersAndSettings = async (db, sessionIds) => {
+    const rows = await db.queryRows(sql`
+        SELECT users.id, role, onboarded, auth_sessions.id AS "sessionId", ${RULE_SETTINGS_COLUMNS}
         FROM auth_sessions JOIN users ON users.id = user_id CROSS JOIN settings
-        WHERE auth_sessions.id = ${sessionId} AND users.active`);
-    if (!row) {
-        return undefined;
-    }
-    const { id, role, onboarded, ...settings } = row;
-    return { caller: { id, role, onboarded, sessionId }, settings };
+        WHERE auth_sessions.id = ANY(${sessionIds}) AND active`);
+    return rows.map(({ id, role, onboarded, sessionId, ...settings }) => ({
+        caller: { id, role, onboarded, sessionId },
+        settings,
+    }));
 };
 
 export const insertAuthSession = (db, { userId, now }) =>

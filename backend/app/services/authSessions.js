@@ -1,25 +1,21 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@kettlebook/domain';
-import jwt from 'jsonwebtoken';
-import { ApiError } from '../errors.js';
 import { revokeSockets } from '../live/events.js';
 import {
     deleteAuthSession,
     deleteUserAuthSessions,
-    findCallerAndSettings,
     insertAuthSession,
     insertRefreshToken,
     lockAuthSessionByToken,
     markAuthSessionRefreshed,
 } from '../models/authSessions.js';
 import { findUser } from '../models/users.js';
+import { signAccessToken } from './accessTokens.js';
 
-const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 const SESSION_MAX_AGE_MS = 180 * DAY_MS;
 const REFRESH_TOKEN_BYTES = 32;
 
-const toEpochSeconds = date => Math.floor(date.getTime() / 1000);
 const hashToken = token => hash('sha256', token);
 
 const issueTokens = async ({ session, parentTokenHash }, { db, config, now }) => {
@@ -29,10 +25,7 @@ const issueTokens = async ({ session, parentTokenHash }, { db, config, now }) =>
         tokenHash: hashToken(refreshToken),
         parentTokenHash,
     });
-    const accessToken = jwt.sign({ sid: session.id, iat: toEpochSeconds(now) }, config.tokenKey, {
-        subject: session.userId,
-        expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,
-    });
+    const accessToken = signAccessToken(session, { config, now });
     return { accessToken, refreshToken, user: await findUser(db, session.userId) };
 };
 
@@ -73,27 +66,4 @@ export const rotateRefreshToken = async (refreshToken, context) => {
     }
     await markAuthSessionRefreshed(db, { id: session.id, tokenHash, now });
     return issueTokens({ session, parentTokenHash: tokenHash }, context);
-};
-
-/** Checks the signature and expiry only. */
-export const verifyAccessToken = (accessToken, { config, now }) => {
-    try {
-        const claims = jwt.verify(accessToken, config.tokenKey, {
-            algorithms: ['HS256'],
-            clockTimestamp: toEpochSeconds(now),
-        });
-        return { userId: claims.sub, sessionId: claims.sid };
-    } catch {
-        throw new ApiError('UNAUTHENTICATED', 'The access token is missing, malformed or expired');
-    }
-};
-
-/** Reads the session and role from the database, so that revocation applies to the next request. */
-export const authenticateAccessToken = async (accessToken, context) => {
-    const { sessionId } = verifyAccessToken(accessToken, context);
-    const callerAndSettings = await findCallerAndSettings(context.db, sessionId);
-    if (!callerAndSettings) {
-        throw new ApiError('UNAUTHENTICATED', "The access token's session has ended");
-    }
-    return callerAndSettings;
 };

@@ -5,6 +5,7 @@ import {
     isIntervalFree,
     isWithinHorizon,
     listScheduledSlots,
+    toEpochMs,
     toGymDate,
 } from '@kettlebook/domain';
 import { ApiError, requireRecord } from '../errors.js';
@@ -32,14 +33,17 @@ export const listSlotSessions = async ({ providerId, dates, ignoredBookingId }, 
     const interval = getDateRangeInterval(dates[0], dates.at(-1), timezone);
     const schedule = await findProviderSchedule(context.db, providerId, interval);
     const { active, rules, busyIntervals } = requireRecord(schedule, 'Provider', providerId);
-    const otherIntervals = busyIntervals.filter(({ id }) => id !== ignoredBookingId);
+    const otherIntervals = busyIntervals
+        .filter(({ id }) => id !== ignoredBookingId)
+        .map(({ start, end }) => ({ start: toEpochMs(start), end: toEpochMs(end) }));
     const horizon = getCallerHorizon(context);
 
     return dates.map(date =>
         listScheduledSlots(active ? rules : [], date, timezone)
             .filter(slot => isWithinHorizon(slot, horizon))
             .map(slot => ({
-                ...slot,
+                start: slot.start,
+                end: slot.end,
                 providerId,
                 conflict: isIntervalFree(slot, otherIntervals) ? null : 'SLOT_TAKEN',
             })),
