@@ -112,6 +112,11 @@ for (const [description, content, expectedMessage] of [
         expectImportRefusal(content, expectedMessage));
 }
 
+test('a bad row after the first chunk rolls back the earlier rows', () => {
+    const rows = Array.from({ length: 1500 }, (_, index) => `Al,${index},`);
+    return expectImportRefusal(['Name,ID,Email', ...rows, 'Bo,,bo@'].join('\n'), /Line 1502/);
+});
+
 test('an import before create-staff is refused', async () => {
     await gym.deleteAllRows();
     await expectImportRefusal(MEMBER_LIST, /Run create-staff first/);

@@ -7,9 +7,12 @@ import { HEADER, MEMBER_LIST } from './support/memberLists.js';
 
 const OPTIONS = { country: 'GB', timezone: 'Europe/London', today: '2027-03-01' };
 
-const parseList = (text, options) => parseMemberList(text, { ...OPTIONS, ...options });
-const parseValues = (text, options) => {
-    const { goodRows, badRows } = parseList(text, options);
+const parseList = text => {
+    const rows = [...parseMemberList(text, OPTIONS).rows];
+    return { goodRows: rows.filter(row => row.values), badRows: rows.filter(row => row.errors) };
+};
+const parseValues = text => {
+    const { goodRows, badRows } = parseList(text);
     assert.deepEqual(badRows, []);
     return goodRows.map(row => row.values);
 };
@@ -81,6 +84,11 @@ for (const [text, expectedStatus] of Object.entries({
     });
 }
 
+test('rows with the same invalid membership are each reported', () => {
+    const { badRows } = parseList('Name,Plan,Start\nAl,A,2027-01-01\nBo,A,2027-01-01');
+    assert.deepEqual(badRows[1], { ...badRows[0], line: 3 });
+});
+
 test('line numbers count titles, empty rows and line breaks inside cells', () => {
     const { goodRows } = parseList('Title\r\n\r\nName,ID,Notes\r\nAl,1,"a\r\nb"\r\n,,\r\nBo,2,');
     assert.deepEqual(
@@ -121,6 +129,7 @@ for (const [description, text, expectedError] of [
     ['a year that could be a day', 'Name,DOB\nAl,15-09-01', /Line 2: .*"15-09-01".*--date-order/],
     ['an unclosed quote', 'Name,ID\n\n"Al,1\nBo,2', /Line 3: .* quotation mark/],
     ['a quote that a later row closes', 'Name,ID,Notes\nAl,1,"a\nBo,2,"b"', /Line 2: .* quotation/],
+    ['a very long line', `Name,ID\nAl${','.repeat(64000)}`, /Line 2 is longer than 64,000/],
     ['too many rows', `Name,ID\n${'Al,1\n'.repeat(60001)}`, /more than 60,000 rows/],
 ]) {
     test(`a file with ${description} is refused`, () => {

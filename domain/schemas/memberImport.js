@@ -4,9 +4,18 @@ import { createTextField, emailField, pastDateField, phoneField } from './fields
 import { createMembershipSchema, editMembershipSchema } from './memberships.js';
 import { nameField } from './users.js';
 
-// Start dates repeat across rows and depend on no other value, so their results can be cached.
-const adaptSchema = (schema, startKey) =>
-    schema.fork('memberId', field => field.forbidden()).fork(startKey, field => field.cache());
+// Joi's own cache accepts only primitive values.
+const createObjectCache = () => {
+    const resultsByJson = new Map();
+    return {
+        get: value => resultsByJson.get(JSON.stringify(value)),
+        set: (value, result) => resultsByJson.set(JSON.stringify(value), result),
+    };
+};
+
+// Memberships and credits repeat across rows, and their rules use no validation context.
+const adaptSchema = schema =>
+    schema.fork('memberId', field => field.forbidden()).cache(createObjectCache());
 
 /** `phone` is optional, because other systems do not require it and onboarding asks for it. */
 export const importedMemberSchema = Joi.object({
@@ -15,8 +24,10 @@ export const importedMemberSchema = Joi.object({
     phone: phoneField,
     dob: pastDateField,
     memberNo: createTextField(40),
-    membership: adaptSchema(createMembershipSchema, 'startDate').keys({
-        status: editMembershipSchema.extract('status').default('active'),
-    }),
-    credits: adaptSchema(createCreditBatchSchema, 'validFrom'),
+    membership: adaptSchema(
+        createMembershipSchema.keys({
+            status: editMembershipSchema.extract('status').default('active'),
+        }),
+    ),
+    credits: adaptSchema(createCreditBatchSchema),
 });

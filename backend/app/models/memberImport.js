@@ -30,10 +30,16 @@ export const insertImportedRowHashes = (db, hashes, now) =>
         INSERT INTO imported_rows (row_hash, created_at) SELECT unnest(${hashes}::text[]), ${now}
         ON CONFLICT DO NOTHING`);
 
+export const generateMemberNumbers = async (db, count) => {
+    const rows = await db.queryRows(sql`
+        SELECT generate_member_no() AS "memberNo" FROM generate_series(1, ${count}::integer)`);
+    return rows.map(row => row.memberNo);
+};
+
 export const insertMembers = (db, members, now) =>
     db.execute(sql`
         INSERT INTO users (id, role, name, phone, dob, member_no, created_at)
-        SELECT id, 'member', name, phone, dob, coalesce("memberNo", generate_member_no()), ${now}
+        SELECT id, 'member', name, phone, dob, "memberNo", ${now}
         FROM json_to_recordset(${JSON.stringify(members)})
             AS member (id uuid, name text, phone text, dob date, "memberNo" text)`);
 

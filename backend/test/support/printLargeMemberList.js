@@ -16,13 +16,13 @@ const formatDate = (date, index) => (index % 2 ? date : date.split('-').reverse(
 
 const createMembershipCells = index => ({
     Plan: selectItem(PLANS, index),
-    'Start date': formatDate(addDays('2026-01-01', index % 365), index),
-    'End date': formatDate(addDays('2027-01-01', index % 730), index),
+    'Start date': formatDate(addDays('2026-01-01', index % 359), index),
+    'End date': formatDate(addDays('2027-01-01', (index % 359) + 30 * (index % 7)), index),
 });
 
 const createCreditCells = index => ({
     'Sessions left': 1 + (index % 20),
-    'Credits expire': formatDate(addDays('2027-06-01', index % 400), index),
+    'Credits expire': formatDate(addDays('2027-06-01', index % 397), index),
 });
 
 const createRow = index => ({

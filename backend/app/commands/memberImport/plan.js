@@ -20,7 +20,7 @@ import { createPersonIndex } from './personIndex.js';
  * @property {object} [membership] The membership to add.
  * @property {object} [credits] The batch to add.
  *
- * @typedef {{rows: PlannedRow[], badRows: import('./parseMemberList.js').BadRow[]}} ImportPlan
+ * @typedef {PlannedRow | import('./parseMemberList.js').BadRow} ImportRow
  */
 
 export const hasChanges = row => Boolean(row.isNewMember || row.membership || row.credits);
@@ -41,10 +41,10 @@ const registerRow = ({ line, person, isNewMember, membership, credits }, personI
         personIndex.addPerson(person);
     }
     if (membership) {
-        person.memberships = person.memberships.concat({ ...membership, line });
+        person.memberships = person.memberships.concat({ line, ...membership });
     }
     if (credits) {
-        person.plannedBatches = (person.plannedBatches ?? []).concat({ ...credits, line });
+        person.plannedBatches = (person.plannedBatches ?? []).concat({ line, ...credits });
     }
 };
 
@@ -56,9 +56,12 @@ const planRow = (row, state) => {
     }
     const { person, isNewMember, isNewAccount, notes, error } = planMember(row, state);
     if (error) {
-        return { error };
+        return { line, errors: [error] };
     }
     const membershipPlan = planMembership(values.membership, person);
+    if (membershipPlan.error) {
+        return { line, errors: [membershipPlan.error] };
+    }
     const creditsPlan = planCredits(values.credits, person, state.today);
     return {
         line,
@@ -70,29 +73,24 @@ const planRow = (row, state) => {
         membership: membershipPlan.membership,
         credits: creditsPlan.credits,
         notes: [...notes, membershipPlan.note, creditsPlan.note].filter(Boolean),
-        error: membershipPlan.error,
     };
 };
 
-/** @returns {Promise<ImportPlan>} What each row would do. Writes nothing. */
-export const planImport = async (goodRows, { db, today }) => {
+function* planRows(parsedRows, state) {
+    for (const parsedRow of parsedRows) {
+        const row = parsedRow.errors ? parsedRow : planRow(parsedRow, state);
+        registerRow(row, state.personIndex);
+        yield row;
+    }
+}
+
+/** @returns {Promise<Iterable<ImportRow>>} What each row would do, computed lazily. Writes nothing. */
+export const planImport = async (parsedRows, { db, today }) => {
     const accounts = await findAccountsWithoutProfile(db);
-    const state = {
+    return planRows(parsedRows, {
         today,
         personIndex: createPersonIndex(await findUsersForImport(db, today)),
         accountIdsByEmail: new Map(accounts.map(({ email, id }) => [email, id])),
         importedHashes: new Set(await findImportedRowHashes(db)),
-    };
-
-    const plan = { rows: [], badRows: [] };
-    for (const row of goodRows) {
-        const result = planRow(row, state);
-        if (result.error) {
-            plan.badRows.push({ line: row.line, errors: [result.error] });
-        } else {
-            registerRow(result, state.personIndex);
-            plan.rows.push(result);
-        }
-    }
-    return plan;
+    });
 };

@@ -7,14 +7,19 @@ import { hasChanges } from './plan.js';
 const PROGRESS_INTERVAL_ROWS = 5000;
 const DATE_ORDER_LABELS = { dmy: 'day, month, year', mdy: 'month, day, year' };
 
-/** Writes to standard error, so that progress stays visible when the report is redirected. */
-export const createProgressPrinter = verb => (doneCount, totalCount) => {
-    if (doneCount % PROGRESS_INTERVAL_ROWS === 0) {
-        printError(
-            `${verb} ${doneCount.toLocaleString('en')} of ${formatCount(totalCount, 'row')}`,
-        );
+/** Yields `rows`. Progress goes to standard error, so it stays visible if the report is redirected. */
+export function* trackProgress({ rows, rowCount }) {
+    let processedCount = 0;
+    for (const row of rows) {
+        yield row;
+        processedCount += 1;
+        if (processedCount % PROGRESS_INTERVAL_ROWS === 0) {
+            printError(
+                `Processed ${processedCount.toLocaleString('en')} of ${formatCount(rowCount, 'row')}`,
+            );
+        }
     }
-};
+}
 
 /** @param {import('./parseMemberList.js').MemberList} memberList */
 export const printFileLayout = ({ columns, dateOrder, skippedRecords }) => {

@@ -23,6 +23,8 @@ const joinName = ({ name, firstName, lastName }) => {
 // A column that was once numeric is saved as "7700900101.0".
 const removeZeroFraction = text => text?.replace(/^(\d+)\.0$/, '$1');
 
+export const readMemberNo = texts => removeZeroFraction(texts.memberNo);
+
 const readDate = (text, { today, dateOrder, timezone }, yearsAhead = MAX_YEARS_AHEAD) => {
     const maxYear = Number(today.slice(0, 4)) + yearsAhead;
     return text && (parseDateSpelling(text, { dateOrder, maxYear, timezone }) ?? text);
@@ -67,7 +69,7 @@ export const toRowInput = (texts, options) => ({
     email: texts.email?.replace(/^mailto:/i, ''),
     phone: removeZeroFraction(texts.phone),
     dob: readDate(texts.dob, options, 0),
-    memberNo: removeZeroFraction(texts.memberNo),
+    memberNo: readMemberNo(texts),
     membership: readMembership(texts, options),
     credits: readCredits(texts, options),
 });

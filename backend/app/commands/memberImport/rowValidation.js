@@ -33,7 +33,7 @@ const describeSchemaErrors = (error, texts, dateOrder) =>
                 : `${FIELD_LABELS[field]} is missing. Fill it in, in a column named "${FIELD_LABELS[field]}".`,
         );
 
-/** @returns {{values?: object, errors: string[]}} `values` is set only if `errors` is empty. */
+/** @returns {{values: object} | {errors: string[]}} */
 export const validateRow = ({ texts, extraCell }, options) => {
     if (extraCell) {
         return {
@@ -65,5 +65,5 @@ export const validateRow = ({ texts, extraCell }, options) => {
     });
     return error
         ? { errors: describeSchemaErrors(error, { ...texts, name }, dateOrder) }
-        : { values: value, errors: [] };
+        : { values: value };
 };

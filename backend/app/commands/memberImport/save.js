@@ -1,5 +1,8 @@
+import { Readable } from 'node:stream';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { EMPLOYEE_ROLES } from '@kettlebook/domain';
 import {
+    generateMemberNumbers,
     insertImportedRowHashes,
     insertMembers,
     insertMemberships,
@@ -10,34 +13,71 @@ import { hasChanges } from './plan.js';
 
 const CHUNK_SIZE = 1000;
 
-const listRecords = (rows, key) =>
-    rows.filter(row => row[key]).map(row => ({ ...row[key], memberId: row.person.id }));
+/** Skips the file's own numbers, some of which are not stored yet. */
+const assignMemberNumbers = async (members, reservedNumbers, db) => {
+    const requiredCount = members.filter(member => !member.memberNo).length;
+    const numbers = [];
+    while (numbers.length < requiredCount) {
+        const candidates = await generateMemberNumbers(db, requiredCount - numbers.length);
+        numbers.push(...candidates.filter(number => !reservedNumbers.has(number)));
+    }
+    return members.map(member => ({ ...member, memberNo: member.memberNo ?? numbers.shift() }));
+};
 
-const saveChunk = async (rows, { db, now }) => {
-    const members = rows.filter(row => row.isNewMember).map(row => row.person);
-    const accounts = rows.filter(row => row.isNewAccount).map(row => row.person);
-    const hashes = rows.map(row => row.hash);
-    await insertMembers(db, members, now);
+const listRecords = (rows, key) =>
+    rows.filter(row => row[key]).map(row => ({ memberId: row.person.id, ...row[key] }));
+
+const saveChunk = async (rows, reservedNumbers, { db, now }) => {
+    const members = rows
+        .filter(row => row.isNewMember)
+        .map(({ person: { id, name, phone, dob, memberNo } }) => ({
+            id,
+            name,
+            phone,
+            dob,
+            memberNo,
+        }));
+    const accounts = rows
+        .filter(row => row.isNewAccount)
+        .map(({ person: { id, email } }) => ({ id, email }));
+    await insertMembers(db, await assignMemberNumbers(members, reservedNumbers, db), now);
     await insertUninvitedAccounts(db, accounts);
     await insertMemberships(db, listRecords(rows, 'membership'));
     await insertOpeningCredits(db, listRecords(rows, 'credits'), now);
-    await insertImportedRowHashes(db, hashes, now);
 };
 
-/** @param {import('./plan.js').ImportPlan} plan */
-export const savePlan = async (plan, onProgress, context) => {
-    if (!plan.rows.some(hasChanges)) {
-        return;
+async function* generateChunks(rows) {
+    let chunk = [];
+    for (const row of rows) {
+        chunk.push(row);
+        if (chunk.length === CHUNK_SIZE) {
+            yield chunk;
+            chunk = [];
+        }
+        // Lets the statements of the previous chunk proceed.
+        await yieldToEventLoop();
     }
-    // The file's own numbers are stored first, so that generated numbers skip them.
-    const rows = [
-        ...plan.rows.filter(row => row.person?.memberNo),
-        ...plan.rows.filter(row => !row.person?.memberNo),
-    ];
-    for (let offset = 0; offset < rows.length; offset += CHUNK_SIZE) {
-        const chunk = rows.slice(offset, offset + CHUNK_SIZE);
-        await saveChunk(chunk, context);
-        onProgress(offset + chunk.length, rows.length);
+    yield chunk;
+}
+
+/**
+ * Stops writing at the first bad row, after which the caller must roll the transaction back.
+ * @param {Iterable<import('./plan.js').ImportRow>} plannedRows
+ * @returns {Promise<import('./plan.js').ImportRow[]>} Every row, including the bad ones.
+ */
+export const saveRows = async (plannedRows, reservedNumbers, context) => {
+    const rows = [];
+    // The stream reads ahead, so Node validates the next chunk while PostgreSQL writes this one.
+    for await (const chunk of Readable.from(generateChunks(plannedRows))) {
+        rows.push(...chunk);
+        if (!rows.some(row => row.errors)) {
+            await saveChunk(chunk, reservedNumbers, context);
+        }
     }
-    context.publish({ event: { type: 'member.changed' }, audience: { roles: EMPLOYEE_ROLES } });
+    if (rows.some(hasChanges) && !rows.some(row => row.errors)) {
+        const hashes = rows.map(row => row.hash);
+        await insertImportedRowHashes(context.db, hashes, context.now);
+        context.publish({ event: { type: 'member.changed' }, audience: { roles: EMPLOYEE_ROLES } });
+    }
+    return rows;
 };

@@ -39,7 +39,11 @@ const findHeader = text => {
         });
         const headerIndex = records.findIndex(record => isHeaderRow(record.cells));
         if (headerIndex >= 0) {
-            return { delimiter, headerIndex };
+            return {
+                delimiter,
+                titles: records.slice(0, headerIndex),
+                header: records[headerIndex],
+            };
         }
     }
     throw new Error(
@@ -58,44 +62,54 @@ const createQuoteError = (text, previousEndLine) => {
 // With `relax_quotes`, such a cell keeps its opening mark and includes the rows that follow it.
 const hasUnclosedQuote = cell => cell.startsWith('"') && cell.includes('\n');
 
-const parseRecords = (text, { delimiter, maxRecordCount }) => {
+// `max_record_size` does not count delimiters, so it would allow millions of empty cells.
+const checkLineLengths = text => {
+    const match = text.match(new RegExp(`(^|\\n)[^\\n]{${MAX_RECORD_LENGTH + 1}}`));
+    if (match) {
+        const line = text.slice(0, match.index + 1).split('\n').length;
+        throw new Error(
+            `Line ${line} is longer than ${formatCount(MAX_RECORD_LENGTH, 'character')}. ${SAVE_ADVICE}`,
+        );
+    }
+};
+
+const visitRecords = (text, { delimiter, header }, onRecord) => {
     let previousEndLine = 0;
-    const checkRecord = (cells, info) => {
+    const handleRecord = (cells, info) => {
         if (cells.some(hasUnclosedQuote)) {
             throw createQuoteError(text, previousEndLine);
         }
         previousEndLine = info.lines;
-        return toRecord(cells, info);
+        // The first record is the header.
+        const rowCount = info.records - 1;
+        if (rowCount > MAX_ROW_COUNT) {
+            throw new Error(
+                `The file has more than ${formatCount(MAX_ROW_COUNT, 'row')}. Split it and import each part.`,
+            );
+        }
+        if (rowCount > 0) {
+            onRecord(toRecord(cells, info));
+        }
     };
     try {
-        return parse(text, {
-            ...CSV_OPTIONS,
-            delimiter,
-            on_record: checkRecord,
-            to: maxRecordCount,
-        });
+        parse(text, { ...CSV_OPTIONS, delimiter, from_line: header.line, on_record: handleRecord });
     } catch (error) {
         throw error instanceof CsvError ? createQuoteError(text, previousEndLine) : error;
     }
 };
 
 /**
- * The delimiter is the one that splits a line into known headers. Empty rows are left out.
- * @returns {{titles: CsvRecord[], header: CsvRecord, records: CsvRecord[]}}
+ * The delimiter is the one that splits a line into known headers. `forEachRecord` skips empty rows
+ * and retains none, so unused columns take no memory.
+ * @returns {{titles: CsvRecord[], header: CsvRecord, forEachRecord: Function}}
  */
 export const parseTable = fileText => {
     const text = fileText.replace(/\r\n?/g, '\n');
-    const { delimiter, headerIndex } = findHeader(text);
-    const firstRowIndex = headerIndex + 1;
-    const allRecords = parseRecords(text, {
-        delimiter,
-        maxRecordCount: firstRowIndex + MAX_ROW_COUNT + 1,
-    });
-    const records = allRecords.slice(firstRowIndex);
-    if (records.length > MAX_ROW_COUNT) {
-        throw new Error(
-            `The file has more than ${formatCount(MAX_ROW_COUNT, 'row')}. Split it and import each part.`,
-        );
-    }
-    return { titles: allRecords.slice(0, headerIndex), header: allRecords[headerIndex], records };
+    checkLineLengths(text);
+    const { delimiter, titles, header } = findHeader(text);
+    return {
+        titles,
+        header,
+        forEachRecord: onRecord => visitRecords(text, { delimiter, header }, onRecord),
+    };
 };
