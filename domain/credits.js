@@ -27,12 +27,15 @@ export const EXPIRY_WARNING_DAYS = 7;
 
 const sumRemaining = batches => batches.reduce((sum, batch) => sum + batch.remaining, 0);
 
+export const countUsableCredits = (batches, today) =>
+    sumRemaining(batches.filter(batch => isBatchUsable(batch, today)));
+
 /** `nextExpiry` is undefined when no credit is usable on `today`. */
 export const summarizeCredits = (batches, today) => {
     const usableBatches = batches.filter(batch => isBatchUsable(batch, today));
     const nextExpiry = selectCreditBatch(usableBatches, today)?.validUntil;
     return {
-        usableCount: sumRemaining(usableBatches),
+        usableCount: countUsableCredits(batches, today),
         nextExpiry,
         nextExpiryCount: sumRemaining(
             usableBatches.filter(batch => batch.validUntil === nextExpiry),

@@ -25,7 +25,7 @@ export const addMilliseconds = (instant, durationMs) => new Date(toEpochMs(insta
 export const formatInstant = (instant, timezone, pattern) =>
     moment.tz(toEpochMs(instant), timezone).format(pattern);
 
-// The functions below run on every request, so they use the zone's offsets without building a moment.
+// Date conversions run on every request, so they use the zone's offsets without building a moment.
 const toUtcDate = epochMs => new Date(epochMs).toISOString().slice(0, DATE_FORMAT.length);
 
 /** @returns {CalendarDate} The date in `timezone` at `instant`. */

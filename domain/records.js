@@ -67,7 +67,7 @@
  * @property {number} remaining
  * @property {CalendarDate} validFrom
  * @property {CalendarDate} validUntil Inclusive.
- * @property {string} createdBy
+ * @property {?string} createdBy Null for an imported batch.
  * @property {Instant} createdAt
  */
 

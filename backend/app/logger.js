@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 
 // An allowlist, because library errors attach row values, request bodies and connection objects.
-export const serializeError = error => ({
+const serializeError = error => ({
     type: error.name,
     code: error.code,
     message: error.message,

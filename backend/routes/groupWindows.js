@@ -19,6 +19,7 @@ import {
     listGroupWindows,
 } from '../app/controllers/groupWindows.js';
 import {
+    getWaitlistEntry,
     joinWaitlist,
     leaveWaitlist,
     listOwnWaitlistEntries,
@@ -89,6 +90,7 @@ export const groupWindowRoutes = [
         roles: ALL_ROLES,
         schema: waitlistEntrySchema,
         controller: joinWaitlist,
+        readCreated: getWaitlistEntry,
     },
     {
         method: 'DELETE',

@@ -1,5 +1,6 @@
 import { authRoutes } from './auth.js';
 import { bookingRoutes } from './bookings.js';
+import { calendarFeedRoutes } from './calendarFeeds.js';
 import { groupWindowRoutes } from './groupWindows.js';
 import { gymRoutes } from './gym.js';
 import { medicalRoutes } from './medical.js';
@@ -42,6 +43,7 @@ export const routes = [
     ...medicalRoutes,
     ...notificationRoutes,
     ...personalDataRoutes,
+    ...calendarFeedRoutes,
     ...authRoutes,
     ...gymRoutes,
 ];

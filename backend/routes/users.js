@@ -7,9 +7,9 @@ import {
     updateUserSchema,
 } from '@kettlebook/domain';
 import { getClient, listClients } from '../app/controllers/clients.js';
+import { editUser } from '../app/controllers/userEditing.js';
 import {
     createUser,
-    editUser,
     getUser,
     listEmployees,
     listRoleGrants,

@@ -83,3 +83,17 @@ test('removing time off does not restore the bookings that it cancelled', async 
     await expectSuccess(removeTimeOff(gym.staff, timeOff));
     await expectFields(gym.staff.get(`/bookings/${booking.id}`), { status: 'cancelled' });
 });
+
+test('time off for the whole day leaves a session that has already ended', async () => {
+    const provider = await gym.createProvider();
+    await gym.bookSlot(await gym.createMember(), provider, '2027-03-01T09:00:00Z');
+    gym.clock.setTime('2027-03-01T14:00:00Z');
+
+    const { status } = await provider.post('/time-off', {
+        providerId: provider.id,
+        start: '2027-03-01T00:00:00Z',
+        end: '2027-03-02T00:00:00Z',
+    });
+
+    assert.equal(status, 201);
+});

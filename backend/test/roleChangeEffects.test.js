@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { expectError, expectSuccess } from './support/apiClient.js';
 import { cancelBooking } from './support/bookingRequests.js';
 import { postRecord, postRecordVersion } from './support/medicalRequests.js';
-import { expectFields } from './support/responses.js';
+import { expectFields, readItemValues } from './support/responses.js';
 import { gym } from './support/sharedGym.js';
 
 const changeRole = (user, role) => expectSuccess(gym.staff.patch(`/users/${user.id}`, { role }));
@@ -40,4 +40,27 @@ test('the calendar feed stops for a trainer who became general Staff and cannot 
     await changeRole(trainer, 'staff');
 
     assert.equal((await gym.anonymous.get(new URL(url).pathname)).status, 404);
+});
+
+test('a provider who becomes a member loses the notifications about their clients', async () => {
+    const provider = await gym.createProvider();
+    await gym.bookSlot(await gym.createMember(), provider);
+
+    await expectSuccess(
+        gym.staff.patch(`/users/${provider.id}`, { role: 'member', affected: 'cancel' }),
+    );
+
+    await expectFields(provider.get('/notifications'), { items: [] });
+});
+
+test('clinicians can still read the records of a member who became an employee', async () => {
+    const [clinician, client] = [await gym.createUser('doctor'), await gym.createMember()];
+    await expectSuccess(postRecord(clinician, client));
+
+    await expectSuccess(gym.staff.patch(`/users/${client.id}`, { role: 'trainer' }));
+
+    assert.deepEqual(
+        await readItemValues(clinician.get('/medical', { memberId: client.id }), 'note'),
+        ['Knee pain'],
+    );
 });

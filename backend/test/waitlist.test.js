@@ -142,3 +142,26 @@ test("two concurrent cancellations spend a waiting member's last credit once", a
 
     assert.deepEqual(await readItemValues(member.get('/bookings'), 'status'), ['tentative']);
 });
+
+test('a deactivated member leaves the line', async () => {
+    const [firstMember, secondMember] = [await createWaitingMember(), await createWaitingMember()];
+
+    await expectSuccess(gym.staff.patch(`/users/${firstMember.id}`, { active: false }));
+
+    assert.deepEqual(await readItemValues(secondMember.get('/waitlist'), 'position'), [1]);
+});
+
+test('removing a closure offers the reopened window to the waitlist', async () => {
+    const member = await createWaitingMember();
+    const closure = await expectSuccess(
+        gym.staff.post('/time-off', {
+            start: '2027-03-03T18:30:00Z',
+            end: '2027-03-03T22:00:00Z',
+            affected: 'cancel',
+        }),
+    );
+
+    await expectSuccess(gym.staff.delete(`/time-off/${closure.id}`));
+
+    assert.deepEqual(await listBookedMemberIds(), [member.id]);
+});

@@ -5,6 +5,8 @@ export const emptySchema = Joi.object({});
 
 export const idSchema = Joi.object({ id: idField.required() });
 
+export const tokenSchema = Joi.object({ token: idField.required() });
+
 /** Members omit `memberId`; employees must send it. */
 export const memberScopeSchema = Joi.object({ memberId: idField });
 

@@ -10,8 +10,8 @@ import { DATE_FORMAT, countDays, isCalendarDate } from '../gymTime.js';
 
 export const MIN_DATE = '1900-01-01';
 export const MAX_DATE = '2199-12-31';
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 export const VERIFICATION_CODE_LENGTH = 8;
 const MAX_PAGE = 100000;
 

@@ -20,7 +20,7 @@ export const endTimeField = addRule(timeOfDayField, {
         typeof siblings.startTime !== 'string' || siblings.startTime < value,
 });
 
-export const availabilityRuleSchema = Joi.object({
+const availabilityRuleSchema = Joi.object({
     // Ignored, so that a client can send back the rules that it read.
     id: Joi.any().strip(),
     providerId: Joi.any().strip(),

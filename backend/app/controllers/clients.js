@@ -1,4 +1,4 @@
-import { isClinician, summarizeCredits } from '@kettlebook/domain';
+import { countUsableCredits, isClinician } from '@kettlebook/domain';
 import { findClient, findClientPage } from '../models/clients.js';
 import { parseClientSearch } from '../services/clientSearch.js';
 import { serializeCurrentMembership, serializeMembership } from '../services/memberships.js';
@@ -16,7 +16,7 @@ export const listClients = async ({ q, page }, context) => {
         items: items.map(({ memberships, batches, ...member }) => ({
             ...member,
             membership: serializeCurrentMembership(memberships, context),
-            usableCredits: summarizeCredits(batches, today).usableCount,
+            usableCredits: countUsableCredits(batches, today),
         })),
         hasMore,
     };
@@ -30,6 +30,6 @@ export const getClient = async ({ id }, context) => {
         ...member,
         membership: serializeCurrentMembership(memberships, context),
         memberships: memberships.map(membership => serializeMembership(membership, context)),
-        usableCredits: summarizeCredits(batches, today).usableCount,
+        usableCredits: countUsableCredits(batches, today),
     };
 };

@@ -112,11 +112,12 @@ const endDatedFreeze = async (membership, context) => {
     const batches = memberBatches.filter(batch => batchIds.includes(batch.id));
     await shiftBatchExpiries({ batches, dayCount, reason: 'Freeze ended early' }, context);
 
-    await updateMembership(db, membership.id, {
-        freezeStartDate: null,
-        freezeEndDate: null,
-        freezeExtensions: null,
-    });
+    // The days already frozen stay on record, so that they cannot be extended again.
+    const remainingFreeze =
+        membership.freezeStartDate < today
+            ? { freezeEndDate: addDays(today, -1) }
+            : { freezeStartDate: null, freezeEndDate: null };
+    await updateMembership(db, membership.id, { ...remainingFreeze, freezeExtensions: null });
 };
 
 /** Without dates, the freeze starts now and lasts until it is ended. */

@@ -1,5 +1,5 @@
 import { BOOKING_DAY_COUNT, getDateRangeInterval, listDates, toGymDate } from '@kettlebook/domain';
-import { findGroupWindows } from '../models/groupWindows.js';
+import { findWindowAvailability } from '../models/groupWindows.js';
 import { listSlotSessions, toWindowSessions } from '../services/sessions.js';
 
 const isSessionFree = session => !session.conflict;
@@ -13,7 +13,10 @@ const listWindowSessions = async (dates, context) => {
     const { timezone } = context.settings;
     const interval = getDateRangeInterval(dates[0], dates.at(-1), timezone);
     const sessionsByDate = new Map(dates.map(date => [date, []]));
-    for (const session of toWindowSessions(await findGroupWindows(context.db, interval), context)) {
+    for (const session of toWindowSessions(
+        await findWindowAvailability(context.db, interval),
+        context,
+    )) {
         sessionsByDate.get(toGymDate(session.start, timezone)).push(session);
     }
     return [...sessionsByDate.values()];

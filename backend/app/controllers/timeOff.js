@@ -1,7 +1,7 @@
+import { hasOverlap } from '@kettlebook/domain';
 import { requireRecord } from '../errors.js';
 import { publishScheduleChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
-import { findGroupWindows } from '../models/groupWindows.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import {
     deleteTimeOff,
@@ -12,7 +12,7 @@ import {
 import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { authorizeScheduleAccess, getProviderScope } from '../services/permissions.js';
 import { requireProvider } from '../services/providers.js';
-import { offerCapacityToWaitlist } from '../services/waitlistPromotion.js';
+import { offerReopenedWindows } from '../services/waitlistPromotion.js';
 
 export const getTimeOff = async ({ id }, context) => {
     const timeOff = requireRecord(await findTimeOff(context.db, id), 'Time off', id);
@@ -29,9 +29,10 @@ export const createTimeOff = async ({ providerId, start, end, affected }, contex
     }
 
     const timeOff = await insertTimeOff(db, { providerId, start, end });
+    const overlappingBookings = await findOpenBookings(db, { providerId, overlaps: timeOff });
     await resolveAffectedBookings(
         {
-            bookings: await findOpenBookings(db, { providerId, overlaps: { start, end } }),
+            bookings: overlappingBookings.filter(booking => booking.end > context.now),
             affected,
             reason: providerId
                 ? 'The provider is away at that time.'
@@ -49,12 +50,11 @@ export const listTimeOff = ({ page }, { db, caller, now }) =>
 export const removeTimeOff = async ({ id }, context) => {
     await lockSchedule(context.db, { wholeGym: true });
     const timeOff = await getTimeOff({ id }, context);
-    const suspendedWindows = (await findGroupWindows(context.db, timeOff)).filter(
-        ({ suspended }) => suspended,
-    );
     await deleteTimeOff(context.db, id);
-    for (const groupWindow of suspendedWindows) {
-        await offerCapacityToWaitlist(groupWindow.id, context);
-    }
+    await offerReopenedWindows(
+        entry =>
+            hasOverlap(entry, timeOff) && [null, entry.provider?.id].includes(timeOff.providerId),
+        context,
+    );
     publishScheduleChange(timeOff.providerId, context);
 };

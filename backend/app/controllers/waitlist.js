@@ -1,4 +1,4 @@
-import { ApiError, createFieldError } from '../errors.js';
+import { ApiError, createFieldError, requireRecord } from '../errors.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { findWaitlistEntries, insertWaitlistEntry } from '../models/waitlist.js';
 import { evaluateBookingRules } from '../services/bookingRules.js';
@@ -23,6 +23,12 @@ export const listWindowWaitlist = async ({ id }, context) => {
     return {
         items: await findWaitlistEntries(context.db, { groupWindowId: id, now: context.now }),
     };
+};
+
+export const getWaitlistEntry = async ({ id }, context) => {
+    const [entry] = await findWaitlistEntries(context.db, { id, now: context.now });
+    await authorizeMemberAccess(requireRecord(entry, 'Waitlist entry', id).memberId, context);
+    return entry;
 };
 
 const lockWaitlist = async (groupWindowId, context) => {

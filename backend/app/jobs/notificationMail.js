@@ -28,7 +28,9 @@ export const sendNotificationMail = async ({ notificationId }, context) => {
     const isMandatory = notification.kind === 'bookingCancelled';
     if (
         isMandatory ||
-        (user.receivesOptionalMail && !(await isOutdated(notification.details, context)))
+        (user.active &&
+            user.receivesOptionalMail &&
+            !(await isOutdated(notification.details, context)))
     ) {
         await sendMail(
             user.email,

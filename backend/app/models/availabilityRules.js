@@ -4,11 +4,10 @@ export const selectAvailabilityRules = providerId => sql`
     SELECT id, provider_id AS "providerId", weekday, left(start_time::text, 5) AS "startTime",
         left(end_time::text, 5) AS "endTime", slot_minutes AS "slotMinutes"
     FROM availability_rules
-    WHERE provider_id = ${providerId}
-    ORDER BY weekday, start_time`;
+    WHERE provider_id = ${providerId}`;
 
 export const findAvailabilityRules = (db, providerId) =>
-    db.queryRows(selectAvailabilityRules(providerId));
+    db.queryRows(sql`${selectAvailabilityRules(providerId)} ORDER BY weekday, start_time`);
 
 export const replaceAvailabilityRules = async (db, providerId, rules) => {
     await db.execute(sql`DELETE FROM availability_rules WHERE provider_id = ${providerId}`);

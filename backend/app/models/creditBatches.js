@@ -5,13 +5,16 @@ const COLUMNS = sql`
     id, member_id AS "memberId", total, remaining, valid_from AS "validFrom",
     valid_until AS "validUntil", created_by AS "createdBy", created_at AS "createdAt"`;
 
-export const selectUnexpiredBatches = (memberId, today) => sql`
-    SELECT ${COLUMNS} FROM credit_batches WHERE member_id = ${memberId} AND valid_until >= ${today}`;
+export const selectCreditBatches = memberId =>
+    sql`SELECT ${COLUMNS} FROM credit_batches WHERE member_id = ${memberId}`;
+
+export const selectUnexpiredBatches = (memberId, today) =>
+    sql`${selectCreditBatches(memberId)} AND valid_until >= ${today}`;
 
 export const findCreditBatches = (db, memberId) =>
-    db.queryRows(sql`
-        SELECT ${COLUMNS} FROM credit_batches WHERE member_id = ${memberId}
-        ORDER BY valid_until, valid_from, created_at, id`);
+    db.queryRows(
+        sql`${selectCreditBatches(memberId)} ORDER BY valid_until, valid_from, created_at, id`,
+    );
 
 /** Batches with credits left. A member who has not onboarded could not turn the e-mail off. */
 export const findExpiringBatches = (db, { firstDate, lastDate }) =>
@@ -46,7 +49,7 @@ export const applyCreditChange = (
     db,
     { batchId, kind, delta, validUntil, bookingId, reason, actorId, now },
 ) =>
-    db.execute(sql`
+    db.enqueue(sql`
         WITH batch AS (
             UPDATE credit_batches
             SET remaining = remaining + ${delta},

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import { matchScope } from './bookings.js';
 import { countUpToLimit, includeIf, matchStartWithin } from './fragments.js';
-import { IS_SUSPENDED } from './groupWindows.js';
 import { IS_PROVIDER } from './users.js';
 
 const matchProvider = providerId => includeIf(providerId, sql`AND provider_id = ${providerId}`);
@@ -12,12 +11,11 @@ export const selectCountedBookings = ({ interval, providerId }) => sql`
     WHERE status <> 'cancelled' AND ${matchStartWithin('bookings', interval)}
         ${matchProvider(providerId)}`;
 
-/** A group window counts as one session even when it is empty, unless it is also suspended. */
+/** A group window counts as one session even when it is empty. */
 export const selectCountedWindows = ({ interval, providerId }) => sql`
-    SELECT starts_at, ends_at, provider_id
-    FROM group_windows LEFT JOIN users AS provider ON provider.id = provider_id
+    SELECT starts_at, ends_at, provider_id FROM group_windows
     WHERE NOT cancelled AND ${matchStartWithin('group_windows', interval)}
-        AND (booked_count > 0 OR NOT ${IS_SUSPENDED}) ${matchProvider(providerId)}`;
+        ${matchProvider(providerId)}`;
 
 /**
  * @param {{dayStarts: Date[]}} scope The first instant of each day of `scope.interval`.

@@ -1,6 +1,6 @@
 import sql, { empty, join, raw } from 'sql-template-tag';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 export const includeIf = (condition, fragment) => (condition ? fragment : empty);
 

@@ -1,22 +1,33 @@
 import { PROVIDER_ROLES } from '@kettlebook/domain';
 import sql from 'sql-template-tag';
 import { assignDefinedColumns, matchStartWithin } from './fragments.js';
+import { matchProviderTimeOff } from './timeOff.js';
 import { PROVIDER_JSON } from './users.js';
 
 // Derived, so that the window is bookable again once the time off or the provider is replaced.
-export const IS_SUSPENDED = sql`(
+const IS_SUSPENDED = sql`(
     (provider.active AND provider.role = ANY(${PROVIDER_ROLES})) IS FALSE
     OR EXISTS (
         SELECT FROM time_off
-        WHERE (time_off.provider_id = provider.id OR time_off.provider_id IS NULL)
+        WHERE ${matchProviderTimeOff(sql`provider.id`)}
             AND tstzrange(time_off.starts_at, time_off.ends_at)
                 && tstzrange(group_windows.starts_at, group_windows.ends_at)))`;
 
+const SELECT_AVAILABILITY = sql`
+    SELECT starts_at AS start, capacity, booked_count AS "bookedCount", cancelled,
+        ${IS_SUSPENDED} AS suspended`;
+
+const FROM_WINDOWS = sql`FROM group_windows LEFT JOIN users AS provider ON provider.id = provider_id`;
+
 const SELECT_GROUP_WINDOWS = sql`
-    SELECT group_windows.id, title, provider_id AS "providerId", ${PROVIDER_JSON} AS provider,
-        starts_at AS start, ends_at AS end, capacity, booked_count AS "bookedCount",
-        cancelled, series_id AS "seriesId", ${IS_SUSPENDED} AS suspended
-    FROM group_windows LEFT JOIN users AS provider ON provider.id = provider_id`;
+    ${SELECT_AVAILABILITY}, group_windows.id, title, ends_at AS end, series_id AS "seriesId",
+        provider_id AS "providerId", ${PROVIDER_JSON} AS provider
+    ${FROM_WINDOWS}`;
+
+/** Only the fields that decide whether each window that starts within `interval` can be booked. */
+export const findWindowAvailability = (db, interval) =>
+    db.queryRows(sql`
+        ${SELECT_AVAILABILITY} ${FROM_WINDOWS} WHERE ${matchStartWithin('group_windows', interval)}`);
 
 export const findGroupWindow = (db, id) =>
     db.queryRow(sql`${SELECT_GROUP_WINDOWS} WHERE group_windows.id = ${id}`);
@@ -41,7 +52,7 @@ export const insertGroupWindow = (db, { title, providerId, start, end, capacity,
         RETURNING id`);
 
 export const adjustBookedCount = (db, id, delta) =>
-    db.execute(
+    db.enqueue(
         sql`UPDATE group_windows SET booked_count = booked_count + ${delta} WHERE id = ${id}`,
     );
 

@@ -8,7 +8,7 @@ export const claimIdempotencyKey = async (db, { callerId, key, route, now }) =>
         ON CONFLICT DO NOTHING`)) === 1;
 
 export const setIdempotencyRecord = (db, { callerId, key, recordId }) =>
-    db.execute(sql`
+    db.enqueue(sql`
         UPDATE idempotency_keys SET record_id = ${recordId}
         WHERE caller_id = ${callerId} AND key = ${key}`);
 

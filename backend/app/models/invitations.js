@@ -26,3 +26,6 @@ export const scheduleInvitations = (db, { now, intervalMs, limit }) => {
         )
         SELECT account_id AS "userId", send_at AS "sendAt" FROM scheduled ORDER BY send_at`);
 };
+
+export const deleteUnscheduledInvitation = (db, userId) =>
+    db.execute(sql`DELETE FROM invitations WHERE account_id = ${userId} AND send_at IS NULL`);

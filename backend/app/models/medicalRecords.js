@@ -5,7 +5,7 @@ const VERSION_COLUMNS = sql`
     version, date, note, weight_kg AS "weightKg", photo_ids AS "photoIds",
     (SELECT name FROM users WHERE id = edited_by) AS "editorName", edited_at AS "editedAt"`;
 
-// Every read goes through this source, so a retracted record is returned to nobody.
+// Records are read only through this source, so a retracted one is returned to nobody.
 const FROM_CURRENT_VERSIONS = sql`
     FROM medical_records
     JOIN medical_record_versions ON record_id = id AND version = current_version

@@ -1,11 +1,11 @@
 import sql from 'sql-template-tag';
+import { selectCreditBatches } from './creditBatches.js';
 import { aggregateRows } from './fragments.js';
 
 /** Until the transaction ends, no other one can add a user or take a member number. Reads continue. */
 export const lockUsersTable = db => db.execute(sql`LOCK TABLE users IN SHARE ROW EXCLUSIVE MODE`);
 
-/** Every user. `creditBalance` is null for one who has never had a batch. */
-export const findUsersForImport = (db, today) =>
+export const findUsersForImport = db =>
     db.queryRows(sql`
         SELECT id, role, name, email, phone, dob, member_no AS "memberNo",
             deleted_at IS NOT NULL AS "isDeleted",
@@ -13,9 +13,7 @@ export const findUsersForImport = (db, today) =>
                 SELECT plan_name AS "planName", start_date AS "startDate", end_date AS "endDate",
                     status
                 FROM memberships WHERE member_id = users.id`)} AS memberships,
-            (SELECT sum(CASE WHEN ${today} BETWEEN valid_from AND valid_until
-                THEN remaining ELSE 0 END)::integer
-            FROM credit_batches WHERE member_id = users.id) AS "creditBalance"
+            ${aggregateRows(selectCreditBatches(sql`users.id`))} AS batches
         FROM users LEFT JOIN accounts USING (id)`);
 
 export const findAccountsWithoutProfile = db =>

@@ -36,3 +36,6 @@ export const markNotificationsRead = (db, { userId, lastId }) =>
 
 export const deleteNotificationsBefore = (db, cutoff) =>
     db.execute(sql`DELETE FROM notifications WHERE created_at < ${cutoff}`);
+
+export const deleteUserNotifications = (db, userId) =>
+    db.execute(sql`DELETE FROM notifications WHERE user_id = ${userId}`);

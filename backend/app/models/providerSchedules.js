@@ -2,14 +2,19 @@ import { PROVIDER_ROLES } from '@kettlebook/domain';
 import sql from 'sql-template-tag';
 import { selectAvailabilityRules } from './availabilityRules.js';
 import { aggregateRows, matchOverlap } from './fragments.js';
+import { matchProviderTimeOff } from './timeOff.js';
 
 /**
  * @typedef {object} ProviderSchedule
  * @property {boolean} active
- * @property {import('@kettlebook/domain/records.js').AvailabilityRule[]} rules
+ * @property {import('@kettlebook/domain/records.js').AvailabilityRule[]} rules Those of the
+ *   requested weekdays.
  * @property {{id: string, start: string, end: string, isTimeOff: boolean}[]} busyIntervals
  *   One-to-one bookings, group windows, time off and gym closures.
  */
+
+const selectWeekdayRules = (providerId, weekdays) =>
+    sql`${selectAvailabilityRules(providerId)} AND weekday = ANY(${weekdays})`;
 
 const selectBusyIntervals = (providerId, interval) => sql`
     SELECT id, starts_at AS start, ends_at AS end, false AS "isTimeOff" FROM bookings
@@ -20,14 +25,14 @@ const selectBusyIntervals = (providerId, interval) => sql`
     WHERE provider_id = ${providerId} AND NOT cancelled AND ${matchOverlap('group_windows', interval)}
     UNION ALL
     SELECT id, starts_at, ends_at, true FROM time_off
-    WHERE (provider_id = ${providerId} OR provider_id IS NULL)
+    WHERE ${matchProviderTimeOff(providerId)}
         AND ${matchOverlap('time_off', interval)}`;
 
 /** @returns {Promise<ProviderSchedule | undefined>} Undefined if the id is not a provider's. */
-export const findProviderSchedule = (db, providerId, interval) =>
+export const findProviderSchedule = (db, providerId, interval, weekdays = []) =>
     db.queryRow(sql`
         SELECT active,
-            ${aggregateRows(selectAvailabilityRules(providerId))} AS rules,
+            ${aggregateRows(selectWeekdayRules(providerId, weekdays))} AS rules,
             ${aggregateRows(selectBusyIntervals(providerId, interval))} AS "busyIntervals"
         FROM users
         WHERE id = ${providerId} AND role = ANY(${PROVIDER_ROLES})`);

@@ -29,7 +29,7 @@ export const lockSchedule = (
         ...toLockKeys('window', windowIds),
         ...toLockKeys('member', memberIds),
     ];
-    return db.execute(sql`
+    return db.enqueue(sql`
         SELECT CASE WHEN lock_key = ${GYM_LOCK_KEY} AND NOT ${wholeGym}
             THEN pg_advisory_xact_lock_shared(hashtextextended(lock_key, 0))
             ELSE pg_advisory_xact_lock(hashtextextended(lock_key, 0)) END

@@ -3,6 +3,10 @@ import { includeIf, matchOverlap, queryPage } from './fragments.js';
 
 const COLUMNS = sql`id, provider_id AS "providerId", starts_at AS start, ends_at AS end`;
 
+/** A provider's own time off, and the gym's closures. */
+export const matchProviderTimeOff = providerId =>
+    sql`(time_off.provider_id = ${providerId} OR time_off.provider_id IS NULL)`;
+
 export const findTimeOff = (db, id) =>
     db.queryRow(sql`SELECT ${COLUMNS} FROM time_off WHERE id = ${id}`);
 
@@ -19,7 +23,7 @@ export const findUnfinishedTimeOff = (db, { providerId, now, page }) =>
         sql`SELECT ${COLUMNS}, (SELECT name FROM users WHERE id = provider_id) AS "providerName"
             FROM time_off
             WHERE ${matchOverlap('time_off', { start: now, end: null })}
-                ${includeIf(providerId, sql`AND (provider_id = ${providerId} OR provider_id IS NULL)`)}
+                ${includeIf(providerId, sql`AND ${matchProviderTimeOff(providerId)}`)}
             ORDER BY starts_at, id`,
         page,
     );
@@ -30,7 +34,7 @@ export const selectMergedTimeOff = (providerId, interval) => sql`
         least(upper(period), ${interval.end}) AS end
     FROM unnest((
         SELECT range_agg(tstzrange(starts_at, ends_at)) FROM time_off
-        WHERE (provider_id = ${providerId} OR provider_id IS NULL)
+        WHERE ${matchProviderTimeOff(providerId)}
             AND ${matchOverlap('time_off', interval)}
     )) AS period`;
 

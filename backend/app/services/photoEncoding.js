@@ -9,6 +9,9 @@ const MAX_INPUT_PIXELS = 120_000_000;
 // An allowlist keeps uploads away from sharp's SVG and TIFF decoders.
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
+// No image is processed twice, so the cache would only keep photos in memory.
+sharp.cache(false);
+
 // sharp writes no metadata unless asked, which removes EXIF and GPS tags.
 const encodeJpeg = (bytes, sizePx) =>
     sharp(bytes, { autoOrient: true, failOn: 'error' })

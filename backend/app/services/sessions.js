@@ -2,6 +2,8 @@ import {
     getBookingHorizon,
     getDateRangeInterval,
     getRemainingCapacity,
+    getWeekday,
+    hasOverlap,
     isIntervalFree,
     isWithinHorizon,
     listScheduledSlots,
@@ -31,23 +33,30 @@ const getCallerHorizon = ({ caller, now, settings }) =>
 export const listSlotSessions = async ({ providerId, dates, ignoredBookingId }, context) => {
     const { timezone } = context.settings;
     const interval = getDateRangeInterval(dates[0], dates.at(-1), timezone);
-    const schedule = await findProviderSchedule(context.db, providerId, interval);
+    const schedule = await findProviderSchedule(
+        context.db,
+        providerId,
+        interval,
+        dates.map(getWeekday),
+    );
     const { active, rules, busyIntervals } = requireRecord(schedule, 'Provider', providerId);
     const otherIntervals = busyIntervals
         .filter(({ id }) => id !== ignoredBookingId)
         .map(({ start, end }) => ({ start: toEpochMs(start), end: toEpochMs(end) }));
     const horizon = getCallerHorizon(context);
 
-    return dates.map(date =>
-        listScheduledSlots(active ? rules : [], date, timezone)
+    return dates.map(date => {
+        const day = getDateRangeInterval(date, date, timezone);
+        const dayIntervals = otherIntervals.filter(busyInterval => hasOverlap(busyInterval, day));
+        return listScheduledSlots(active ? rules : [], date, timezone)
             .filter(slot => isWithinHorizon(slot, horizon))
             .map(slot => ({
                 start: slot.start,
                 end: slot.end,
                 providerId,
-                conflict: isIntervalFree(slot, otherIntervals) ? null : 'SLOT_TAKEN',
-            })),
-    );
+                conflict: isIntervalFree(slot, dayIntervals) ? null : 'SLOT_TAKEN',
+            }));
+    });
 };
 
 /** @returns {Promise<Session>} */

@@ -44,3 +44,16 @@ export const offerCapacityToWaitlist = async (groupWindowId, context) => {
         await bookWaitingMembers(groupWindow, { ...context, caller: null });
     }
 };
+
+/**
+ * Call after windows stop being suspended, under the whole-gym lock.
+ * @param {(entry: object) => boolean} isReopened Selects them by their waitlist entries.
+ */
+export const offerReopenedWindows = async (isReopened, context) => {
+    const entries = await findWaitlistEntries(context.db, { now: context.now });
+    for (const groupWindowId of new Set(
+        entries.filter(isReopened).map(entry => entry.groupWindowId),
+    )) {
+        await offerCapacityToWaitlist(groupWindowId, context);
+    }
+};

@@ -91,7 +91,7 @@ CREATE TABLE idempotency_keys (
     caller_id uuid,
     key uuid,
     route text NOT NULL,
-    record_id uuid,
+    record_id text,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (caller_id, key)
 );

@@ -1,3 +1,4 @@
+import { countUsableCredits } from '@kettlebook/domain';
 import { formatCount, quoteText } from '../terminal.js';
 import { describeCorruption } from './corruption.js';
 import { isSameText } from './matching.js';
@@ -46,11 +47,12 @@ export const planCredits = (credits, person, today) => {
         return {};
     }
     // Once the app has a member's credits, adding a balance from a file would count them twice.
-    if (person.creditBalance !== null) {
-        return person.creditBalance === credits.total
+    if (person.batches.length > 0) {
+        const usableCount = countUsableCredits(person.batches, today);
+        return usableCount === credits.total
             ? {}
             : {
-                  note: `Not added: ${describeCredits(credits)}. The app already keeps this member's credits (${person.creditBalance} usable); adjust them there.`,
+                  note: `Not added: ${describeCredits(credits)}. The app already keeps this member's credits (${usableCount} usable); adjust them there.`,
               };
     }
     const duplicate = person.plannedBatches?.find(

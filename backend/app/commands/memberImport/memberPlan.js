@@ -21,7 +21,7 @@ const planNewMember = ({ line, values }, { personIndex, accountIdsByEmail }) => 
             dob,
             memberNo,
             memberships: [],
-            creditBalance: null,
+            batches: [],
         },
         isNewMember: true,
         isNewAccount: Boolean(email) && !emailOwner && !accountId,

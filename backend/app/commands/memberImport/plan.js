@@ -89,7 +89,7 @@ export const planImport = async (parsedRows, { db, today }) => {
     const accounts = await findAccountsWithoutProfile(db);
     return planRows(parsedRows, {
         today,
-        personIndex: createPersonIndex(await findUsersForImport(db, today)),
+        personIndex: createPersonIndex(await findUsersForImport(db)),
         accountIdsByEmail: new Map(accounts.map(({ email, id }) => [email, id])),
         importedHashes: new Set(await findImportedRowHashes(db)),
     });

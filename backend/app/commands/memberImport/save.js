@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { EMPLOYEE_ROLES } from '@kettlebook/domain';
+import { publishToEveryone } from '../../live/events.js';
 import {
     generateMemberNumbers,
     insertImportedRowHashes,
@@ -75,9 +75,14 @@ export const saveRows = async (plannedRows, reservedNumbers, context) => {
         }
     }
     if (rows.some(hasChanges) && !rows.some(row => row.errors)) {
-        const hashes = rows.map(row => row.hash);
+        // A row that was only reported stays importable, for when its conflict has been resolved.
+        const hashes = rows
+            .filter(row => hasChanges(row) || row.notes.length === 0)
+            .map(row => row.hash);
         await insertImportedRowHashes(context.db, hashes, context.now);
-        context.publish({ event: { type: 'member.changed' }, audience: { roles: EMPLOYEE_ROLES } });
+        for (const type of ['member.changed', 'membership.changed', 'credits.changed']) {
+            publishToEveryone({ type }, context);
+        }
     }
     return rows;
 };
