@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { createApiError, throwTimeout } from './support/fakeBackend';
 import { BOOKING, MEMBER, SLOT } from './support/records';
@@ -67,4 +67,20 @@ test('a retry after a timeout reuses the idempotency key', async () => {
         .map(request => request.headers['Idempotency-Key']);
     expect(firstKey).toHaveLength(36);
     expect(secondKey).toBe(firstKey);
+});
+
+test('a refusal that arrives after the sheet was closed is shown as a toast', async () => {
+    let sendResponse;
+    await openConfirmSheet({
+        'POST /bookings': () =>
+            new Promise(resolve => {
+                sendResponse = resolve;
+            }),
+    });
+    await tapButton('Confirm booking');
+    await tapButton('Close');
+
+    await act(async () => sendResponse(createApiError('MEMBER_OVERLAP')));
+
+    expect(await screen.findByText(/overlaps a session/)).toBeOnTheScreen();
 });

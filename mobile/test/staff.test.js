@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { createApiError } from './support/fakeBackend';
-import { BOOKING, MEMBERSHIP, RULE, STAFF, TRAINER } from './support/records';
+import { BOOKING, GROUP_WINDOW, MEMBERSHIP, RULE, STAFF, TRAINER } from './support/records';
 import { fillField, renderApp, tap, tapButton, tapTab } from './support/renderApp';
 
 const ACTION_LABELS = ['Confirm', 'Mark attended', 'No-show', 'Cancel'];
@@ -104,4 +104,15 @@ test('a timezone change is explained before it is saved', async () => {
 
     expect(await screen.findByText(/keeps its moment in time/)).toBeOnTheScreen();
     expect(backend.getRequests('PATCH /settings')).toEqual([]);
+});
+
+test('an edit of a window sends only the changed field', async () => {
+    const { backend } = await renderApp(STAFF, { 'PATCH /group-windows/:id': GROUP_WINDOW });
+    await tapButton(/Circuits/);
+    await tapButton('Edit window');
+
+    await fillField('Title', 'Intervals');
+    await tapButton('Save');
+
+    expect(backend.getRequests('PATCH /group-windows/:id')[0].body).toEqual({ title: 'Intervals' });
 });

@@ -2,6 +2,7 @@ import { SLOT_DURATIONS_MINUTES, hasOverlappingRules } from '@kettlebook/domain'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider, TouchableRipple } from 'react-native-paper';
+import { describeShifts } from '../../src/forms/weeklyHours';
 import { formatWeekday } from '../../src/utils/formatting';
 import ChoiceField from '../forms/ChoiceField';
 import TimeRangeFields from '../forms/TimeRangeFields';
@@ -48,7 +49,6 @@ const ShiftFields = ({ index, onRemove }) => {
 /** @param {{shifts: object[]}} props The weekday's rules, each with its `index` and `key` in the form. */
 const WeekdayHoursCard = ({ weekday, shifts, isExpanded, onToggle, onAdd, onRemove, onCopy }) => {
     const { t } = useTranslation();
-    const summary = shifts.map(({ startTime, endTime }) => `${startTime}–${endTime}`).join(', ');
 
     return (
         <Card isFlush>
@@ -59,7 +59,7 @@ const WeekdayHoursCard = ({ weekday, shifts, isExpanded, onToggle, onAdd, onRemo
                 style={styles.summary}>
                 <ItemSummary
                     title={formatWeekday(weekday)}
-                    subtitle={summary || t('hours.notWorking')}
+                    subtitle={describeShifts(shifts, t)}
                     trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
                 />
             </TouchableRipple>

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { dismissToast, useFeedbackStore } from '../../src/store/feedbackStore';
 import { CONTROL_RADIUS, TAB_BAR_HEIGHT } from '../../src/theme';
 
@@ -8,10 +9,12 @@ const TOAST_DURATION_MS = 4000;
 
 const ToastHost = () => {
     const toast = useFeedbackStore(state => state.toast);
+    useAnnouncement(toast?.message);
 
     useEffect(() => {
         if (toast) {
-            AccessibilityInfo.announceForAccessibility(toast.message);
+            // The keyboard would cover the toast.
+            Keyboard.dismiss();
         }
     }, [toast]);
 

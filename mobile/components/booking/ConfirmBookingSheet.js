@@ -1,7 +1,9 @@
 import { isBookingConflict, selectCreditBatch } from '@kettlebook/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookSession } from '../../src/hooks/useBookSession';
 import { useGym } from '../../src/hooks/useGym';
+import { useIsMountedRef } from '../../src/hooks/useIsMountedRef';
 import { displayToast } from '../../src/store/feedbackStore';
 import { describeError } from '../../src/utils/requestError';
 import AppButton from '../ui/AppButton';
@@ -30,6 +32,8 @@ const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onRepeat, onClos
     const { gymTime } = useGym();
     const bookSession = useBookSession({ session, memberId });
     const { booking } = bookSession;
+    const [submittedBatch, setSubmittedBatch] = useState(null);
+    const isOpenRef = useIsMountedRef();
 
     if (booking) {
         return (
@@ -48,13 +52,27 @@ const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onRepeat, onClos
         );
     }
 
-    const closeOnConflict = error => {
-        if (isBookingConflict(error.code)) {
-            onClose();
-            displayToast(describeError(error, t));
+    // The sheet can be dismissed before the response arrives, and then a toast gives the outcome.
+    const reportSuccess = () => !isOpenRef.current && displayToast(t('book.booked'));
+    const reportFailure = error => {
+        if (isOpenRef.current && !isBookingConflict(error.code)) {
+            return;
         }
+        if (isOpenRef.current) {
+            onClose();
+        }
+        displayToast(describeError(error, t));
     };
-    const batch = selectCreditBatch(creditsQuery.data ?? [], gymTime.toDate(session.start));
+
+    // Until the outcome is known, the credits may already show this booking's own charge.
+    const isAwaitingOutcome = bookSession.isPending || bookSession.error?.code === 'OFFLINE';
+    const batch = isAwaitingOutcome
+        ? submittedBatch
+        : selectCreditBatch(creditsQuery.data ?? [], gymTime.toDate(session.start));
+    const submitBooking = () => {
+        setSubmittedBatch(batch);
+        bookSession.submit({ onSuccess: reportSuccess, onError: reportFailure });
+    };
     const failureCallout = getFailureCallout(bookSession, t);
 
     return (
@@ -70,7 +88,7 @@ const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onRepeat, onClos
                 label={t('book.confirm')}
                 mutation={bookSession}
                 disabled={!batch}
-                onPress={() => bookSession.submit({ onError: closeOnConflict })}
+                onPress={submitBooking}
             />
             {onRepeat && (
                 <AppButton variant="text" isCompact label={t('series.title')} onPress={onRepeat} />

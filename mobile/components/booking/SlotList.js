@@ -1,7 +1,9 @@
+import { hasStarted } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSlots } from '../../src/hooks/providers';
 import { useGym } from '../../src/hooks/useGym';
+import { useNow } from '../../src/store/clockStore';
 import { useIsOffline } from '../../src/store/connectionStore';
 import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
@@ -29,6 +31,8 @@ const SlotList = ({ provider, date, header, onSelect }) => {
     const { gymTime } = useGym();
     const isOffline = useIsOffline();
     const slotsQuery = useSlots({ providerId: provider.id, date });
+    const now = useNow();
+    const slots = slotsQuery.data?.filter(slot => !hasStarted(slot, now)) ?? [];
 
     const renderPeriod = period => (
         <Card>
@@ -54,7 +58,7 @@ const SlotList = ({ provider, date, header, onSelect }) => {
     return (
         <QueryList
             query={slotsQuery}
-            items={groupByPeriod(slotsQuery.data ?? [], gymTime)}
+            items={groupByPeriod(slots, gymTime)}
             renderItem={renderPeriod}
             header={header}
             empty={{

@@ -1,21 +1,19 @@
 import { getCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
-import { useJoinWaitlist, useOwnWaitlist } from '../../src/hooks/waitlist';
+import { useJoinWaitlist, useWaitlistEntry } from '../../src/hooks/waitlist';
 import { requestConfirmation } from '../../src/store/feedbackStore';
 import AppButton from '../ui/AppButton';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import LeaveWaitlistButton from './LeaveWaitlistButton';
 
-/** Under a full window: the way into its waitlist, or the member's position in it. */
+/** Under a full window: the button that joins its waitlist, or the member's position in it. */
 const WaitlistControl = ({ groupWindow, memberId }) => {
     const { t } = useTranslation();
     const { settings, gymTime } = useGym();
     const joinWaitlist = useJoinWaitlist();
-    const entry = useOwnWaitlist().data?.find(
-        ({ groupWindowId }) => groupWindowId === groupWindow.id,
-    );
+    const entry = useWaitlistEntry({ groupWindowId: groupWindow.id, memberId });
 
     const confirmJoining = async () => {
         const isConfirmed = await requestConfirmation({

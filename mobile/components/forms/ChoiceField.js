@@ -2,11 +2,11 @@ import { useController } from 'react-hook-form';
 import ChoiceChips from '../ui/ChoiceChips';
 import FieldFrame from './FieldFrame';
 
-const ChoiceField = ({ name, label, hint, options }) => {
+const ChoiceField = ({ name, label, options }) => {
     const { field, fieldState } = useController({ name });
 
     return (
-        <FieldFrame label={label} hint={hint} error={fieldState.error}>
+        <FieldFrame label={label} error={fieldState.error}>
             <ChoiceChips
                 label={label}
                 options={options}

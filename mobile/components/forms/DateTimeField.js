@@ -23,7 +23,7 @@ const DateTimeField = ({
     mode = 'date',
     isEndTime = false,
     initialValue,
-    minDate = MIN_DATE,
+
     maxDate = MAX_DATE,
     ...frameProps
 }) => {
@@ -63,7 +63,7 @@ const DateTimeField = ({
                 mode={mode}
                 isVisible={isPickerOpen}
                 value={toClockTime(field.value) || initialValue || (isDate ? today : DEFAULT_TIME)}
-                minDate={minDate}
+                minDate={MIN_DATE}
                 maxDate={maxDate}
                 onConfirm={confirmValue}
                 onCancel={() => setIsPickerOpen(false)}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { describeFieldError } from '../../src/utils/requestError';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
@@ -9,6 +10,8 @@ import Column from '../ui/Column';
  */
 const FieldFrame = ({ label, isOptional = false, hint, error, children }) => {
     const { t } = useTranslation();
+    const errorText = error && describeFieldError(error, t);
+    useAnnouncement(errorText);
 
     return (
         <Column gap={4}>
@@ -20,7 +23,7 @@ const FieldFrame = ({ label, isOptional = false, hint, error, children }) => {
             {children}
             {error && (
                 <AppText variant="bodySmall" color="error" role="alert">
-                    {describeFieldError(error, t)}
+                    {errorText}
                 </AppText>
             )}
             {hint && !error ? (

@@ -22,7 +22,7 @@ const PhoneField = props => {
             name="phone"
             label={t('profile.phone')}
             inputMode="tel"
-            autoComplete="tel"
+
             render={renderInput}
             {...props}
         />

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { CONTROL_RADIUS, useTintStyle } from '../../src/theme';
 
-const PhotoTile = ({ label, onPress, children }) => (
+const PhotoTile = ({ label, disabled, onPress, children }) => (
     <TouchableRipple
         borderless
         role="button"
         aria-label={label}
+        disabled={disabled}
         onPress={onPress}
         style={[styles.tile, useTintStyle('muted')]}>
         <View style={styles.content}>{children}</View>

@@ -2,7 +2,7 @@ import { MAX_RECORD_PHOTO_COUNT } from '@kettlebook/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { usePhotoPicker } from '../../src/hooks/photos';
+import { ActivityIndicator } from 'react-native-paper';
 import { requestConfirmation } from '../../src/store/feedbackStore';
 import FieldFrame from '../forms/FieldFrame';
 import ApiPhoto from '../ui/ApiPhoto';
@@ -12,9 +12,8 @@ import Row from '../ui/Row';
 import PhotoTile from './PhotoTile';
 
 /** Holds `photos`: each is a PickedPhoto or, if it is already saved, `{id, url}`. */
-const PhotosField = () => {
+const PhotosField = ({ photoPicker: { pickPhotos, isPicking } }) => {
     const { t } = useTranslation();
-    const pickPhotos = usePhotoPicker();
     const { field, fieldState } = useController({ name: 'photos' });
     const photos = field.value;
     const remainingCount = MAX_RECORD_PHOTO_COUNT - photos.length;
@@ -44,6 +43,7 @@ const PhotosField = () => {
                     <PhotoTile
                         key={photo.id}
                         label={t('medical.removePhoto', { number: index + 1 })}
+                        disabled={isPicking}
                         onPress={() => confirmRemoval(photo)}>
                         {photo.url ? (
                             <ApiPhoto url={photo.url} />
@@ -56,8 +56,12 @@ const PhotosField = () => {
                     </PhotoTile>
                 ))}
                 {remainingCount > 0 && (
-                    <PhotoTile label={t('photos.add')} onPress={addPhotos}>
-                        <Icon name="camera-plus-outline" size={28} color="primary" />
+                    <PhotoTile label={t('photos.add')} disabled={isPicking} onPress={addPhotos}>
+                        {isPicking ? (
+                            <ActivityIndicator aria-label={t('common.loading')} />
+                        ) : (
+                            <Icon name="camera-plus-outline" size={28} color="primary" />
+                        )}
                     </PhotoTile>
                 )}
             </Row>

@@ -29,7 +29,7 @@ const CreditBatchCard = ({ batch, onPress }) => {
                         )}
                     </>
                 }
-                hasChevron
+                hasChevron={Boolean(onPress)}
             />
             <Meter ratio={remaining / total} tone={isExpired ? 'fieldBorder' : 'primary'} />
         </Card>

@@ -11,7 +11,7 @@ import UserAvatar from '../ui/UserAvatar';
 const ProfilePhotoEditor = ({ size, children }) => {
     const { t } = useTranslation();
     const { user } = useGym();
-    const pickPhotos = usePhotoPicker();
+    const { pickPhotos } = usePhotoPicker();
     const savePhoto = useSaveProfilePhoto();
     const removePhoto = useSaveProfilePhoto();
 

@@ -2,18 +2,21 @@ import { isGeneralStaff } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
 import { useWindowWaitlist } from '../../src/hooks/waitlist';
+import { hasDisplayableData } from '../../src/utils/requestError';
 import LeaveWaitlistButton from '../booking/LeaveWaitlistButton';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import ItemSummary from '../ui/ItemSummary';
+import QueryError from '../ui/QueryError';
 
 const WindowWaitlist = ({ groupWindowId }) => {
     const { t } = useTranslation();
     const { user } = useGym();
-    const { data: entries = [] } = useWindowWaitlist(groupWindowId);
+    const waitlistQuery = useWindowWaitlist(groupWindowId);
+    const entries = waitlistQuery.data;
 
-    if (entries.length === 0) {
-        return null;
+    if (!hasDisplayableData(waitlistQuery) || entries.length === 0) {
+        return <QueryError query={waitlistQuery} />;
     }
     return (
         <Card>

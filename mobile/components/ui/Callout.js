@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import { CONTROL_RADIUS, useTintStyle } from '../../src/theme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -12,18 +13,22 @@ const ICONS_BY_TONE = {
     error: 'alert-circle-outline',
 };
 
-const Callout = ({ message, tone = 'info' }) => (
-    <Row
-        gap={8}
-        align="flex-start"
-        role={tone === 'error' ? 'alert' : undefined}
-        style={[styles.callout, useTintStyle(tone)]}>
-        <Icon name={ICONS_BY_TONE[tone]} size={18} color={tone} />
-        <AppText variant="labelMedium" color={tone} style={styles.message}>
-            {message}
-        </AppText>
-    </Row>
-);
+const Callout = ({ message, tone = 'info' }) => {
+    useAnnouncement(tone === 'error' && message);
+
+    return (
+        <Row
+            gap={8}
+            align="flex-start"
+            role={tone === 'error' ? 'alert' : undefined}
+            style={[styles.callout, useTintStyle(tone)]}>
+            <Icon name={ICONS_BY_TONE[tone]} size={18} color={tone} />
+            <AppText variant="labelMedium" color={tone} style={styles.message}>
+                {message}
+            </AppText>
+        </Row>
+    );
+};
 
 const styles = StyleSheet.create({
     callout: { borderRadius: CONTROL_RADIUS, padding: 12 },

@@ -18,7 +18,7 @@ const BannerContent = () => {
         <Row
             gap={8}
             role="alert"
-            aria-live="polite"
+
             style={[styles.banner, useTintStyle('warning')]}>
             <Icon name="cloud-off-outline" size={18} color="warning" />
             <AppText variant="labelSmall" color="warning">

@@ -16,7 +16,7 @@ const SegmentedTabs = ({ values, selectedValue, getLabel, onSelect }) => {
                         borderless
                         role="tab"
                         aria-selected={isSelected}
-                        onPress={() => onSelect(value)}
+                        onPress={() => !isSelected && onSelect(value)}
                         style={[styles.tab, isSelected && styles.selectedTab]}>
                         <AppText
                             variant="labelMedium"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../src/hooks/useAnnouncement';
 import AppText from './AppText';
 import Card from './Card';
 import IconAction from './IconAction';
@@ -7,6 +8,7 @@ import Row from './Row';
 
 const Stepper = ({ value, text = value, minValue, maxValue = Infinity, onChange }) => {
     const { t } = useTranslation();
+    useAnnouncement(String(text));
 
     return (
         <Card isFlush>
@@ -18,9 +20,7 @@ const Stepper = ({ value, text = value, minValue, maxValue = Infinity, onChange 
                     disabled={value <= minValue}
                     onPress={() => onChange(value - 1)}
                 />
-                <AppText variant="titleLarge" aria-live="polite">
-                    {text}
-                </AppText>
+                <AppText variant="titleLarge">{text}</AppText>
                 <IconAction
                     icon="plus"
                     color="primary"

@@ -8,6 +8,7 @@ import Callout from '../../components/ui/Callout';
 import {
     createBlankWindowValues,
     groupWindowFormSchema,
+    toWindowChanges,
     toWindowValues,
     toWindowVariables,
 } from '../../src/forms/groupWindowForm';
@@ -26,10 +27,13 @@ const GroupWindowFormScreen = ({ route }) => {
         schema: groupWindowFormSchema,
         defaultValues: isNew ? createBlankWindowValues(date) : toWindowValues(groupWindow, gymTime),
         mutation: useSaveGroupWindow({ isNew }),
-        toVariables: values => ({
-            id: groupWindow?.id,
-            ...toWindowVariables(values, settings.timezone),
-        }),
+        toVariables: (allValues, changedValues) =>
+            isNew
+                ? toWindowVariables(allValues, settings.timezone)
+                : {
+                      id: groupWindow.id,
+                      ...toWindowChanges(allValues, changedValues, settings.timezone),
+                  },
         formFieldsByApiField: { start: 'startTime', end: 'endTime' },
         onSuccess: useCloseScreen(),
     });

@@ -12,32 +12,47 @@ import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import Meter from '../../components/ui/Meter';
 import { useSaveMedicalRecord } from '../../src/hooks/medical';
+import { usePhotoPicker } from '../../src/hooks/photos';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
 import { useEditVersion } from '../../src/hooks/useEditVersion';
 import { useToday } from '../../src/hooks/useGym';
 
+const toSavedPhoto = url => ({ id: url, url });
+
 const toFormValues = ({ note, date, weightKg, photoUrls }) => ({
     note,
     date,
     weightKg: String(weightKg ?? ''),
-    photos: photoUrls.map(url => ({ id: url, url })),
+    photos: photoUrls.map(toSavedPhoto),
 });
+
+/** Applies another clinician's photo changes, from `record` to `newerRecord`, to this form's photos. */
+const mergePhotos = (photos, record, newerRecord) => [
+    ...photos.filter(({ url }) => !url || newerRecord.photoUrls.includes(url)),
+    ...newerRecord.photoUrls.filter(url => !record.photoUrls.includes(url)).map(toSavedPhoto),
+];
 
 /** Edits `record`, or adds one for `member`. */
 const MedicalRecordFormScreen = ({ route }) => {
     const { t } = useTranslation();
     const today = useToday();
     const { member, record = { note: '', date: today, photoUrls: [] } } = route.params;
+    const photoPicker = usePhotoPicker();
     const saveRecord = useSaveMedicalRecord();
     const { version, newerRecord } = useEditVersion(record, saveRecord);
     const form = useApiForm({
         schema: medicalFormSchema,
         defaultValues: toFormValues(record),
-        mutation: saveRecord,
-        toVariables: (allValues, changedValues) =>
+        mutation: { ...saveRecord, isDisabled: saveRecord.isDisabled || photoPicker.isPicking },
+        toVariables: (allValues, { photos, ...changedValues }) =>
             record.id
-                ? { id: record.id, version, ...changedValues }
+                ? {
+                      id: record.id,
+                      version,
+                      ...changedValues,
+                      photos: photos && mergePhotos(photos, record, newerRecord ?? record),
+                  }
                 : { memberId: member.id, ...allValues },
         onSuccess: useCloseScreen(),
     });
@@ -58,7 +73,7 @@ const MedicalRecordFormScreen = ({ route }) => {
                     isOptional
                 />
             </FieldRow>
-            <PhotosField />
+            <PhotosField photoPicker={photoPicker} />
             {newerRecord && (
                 <Card>
                     <AppText variant="labelMedium" color="warning">

@@ -1,4 +1,5 @@
 import { EMPLOYEE_ROLES, createUserSchema, updateUserSchema } from '@kettlebook/domain';
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../components/forms/ChoiceField';
 import EmailField from '../../components/forms/EmailField';
@@ -6,24 +7,27 @@ import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
 import PersonalFields, { toPersonalValues } from '../../components/profile/PersonalFields';
 import { useApiForm } from '../../src/hooks/useApiForm';
-import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { useCloseScreen, useScreenDispatch } from '../../src/hooks/useCloseScreen';
 import { useGym } from '../../src/hooks/useGym';
 import { useCreateUser, useUpdateUser } from '../../src/hooks/users';
 
 /** Edits `user`, or adds a person whose role starts as `role`. */
-const UserFormScreen = ({ navigation, route }) => {
+const UserFormScreen = ({ route }) => {
     const { t } = useTranslation();
     const { user: currentUser } = useGym();
     const { user, role = user.role } = route.params;
     const isEmployee = role !== 'member';
     const closeScreen = useCloseScreen();
+    const dispatch = useScreenDispatch();
     const createUser = useCreateUser();
     const updateUser = useUpdateUser();
 
     const openCreatedUser = createdUser =>
-        isEmployee
-            ? navigation.replace('Employee', { employee: createdUser })
-            : navigation.replace('Member', { member: createdUser });
+        dispatch(
+            isEmployee
+                ? StackActions.replace('Employee', { employee: createdUser })
+                : StackActions.replace('Member', { member: createdUser }),
+        );
 
     const values = {
         ...toPersonalValues(user),

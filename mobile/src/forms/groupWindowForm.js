@@ -47,3 +47,11 @@ export const toWindowVariables = ({ date, startTime, endTime, ...values }, timez
     start: toInstant(date, startTime, timezone),
     end: toInstant(date, endTime, timezone),
 });
+
+/** The changed fields only. `start` and `end` go together, if the date or either time changed. */
+export const toWindowChanges = ({ date, startTime, endTime }, changedValues, timezone) => {
+    const isMoved = changedValues.date || changedValues.startTime || changedValues.endTime;
+    return isMoved
+        ? toWindowVariables({ ...changedValues, date, startTime, endTime }, timezone)
+        : changedValues;
+};

@@ -25,3 +25,7 @@ export const copyRules = (rules, sourceWeekday, targetWeekdays) => {
         ...targetWeekdays.flatMap(weekday => sourceRules.map(rule => ({ ...rule, weekday }))),
     ];
 };
+
+export const describeShifts = (shifts, t) =>
+    shifts.map(({ startTime, endTime }) => `${startTime}–${endTime}`).join(', ') ||
+    t('hours.notWorking');

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@kettlebook/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchPhoto } from '../api/photos';
 import { useServices } from '../services';
@@ -19,10 +20,11 @@ export const usePhoto = (url, size) =>
         refetchOnWindowFocus: true,
     });
 
-/** @returns {(maxCount: number) => Promise<import('../services/photoPicker').PickedPhoto[]>} */
+/** `pickPhotos(maxCount)` resolves to PickedPhoto[]. `isPicking` lasts until they are resized. */
 export const usePhotoPicker = () => {
     const { t } = useTranslation();
     const { photoPicker } = useServices();
+    const [isPicking, setIsPicking] = useState(false);
 
     const explainPermission = async () => {
         const shouldOpenSettings = await requestConfirmation({
@@ -36,7 +38,7 @@ export const usePhotoPicker = () => {
         }
     };
 
-    return async maxCount => {
+    const pickPhotos = async maxCount => {
         const source = await openDialog({
             title: t('photos.add'),
             actions: [
@@ -47,7 +49,10 @@ export const usePhotoPicker = () => {
         if (!source) {
             return [];
         }
-        const { photos, errorCode } = await photoPicker.pickPhotos({ source, maxCount });
+        setIsPicking(true);
+        const { photos, errorCode } = await photoPicker
+            .pickPhotos({ source, maxCount })
+            .finally(() => setIsPicking(false));
         if (errorCode === 'permissionDenied') {
             await explainPermission();
         } else if (errorCode) {
@@ -55,4 +60,6 @@ export const usePhotoPicker = () => {
         }
         return photos;
     };
+
+    return { pickPhotos, isPicking };
 };

@@ -13,7 +13,7 @@ import { useApiQuery } from './useApiQuery';
 export const useProviders = () =>
     useApiQuery({ resource: 'providers', request: fetchProviders, persistence: 'always' });
 
-// Every device hears of every booked slot, so only the screen in view subscribes and refetches.
+// Every device receives an event for every booked slot, so only the screen in view refetches.
 export const useSlots = ({ providerId, date }) =>
     useApiQuery({
         resource: 'slots',
@@ -37,6 +37,7 @@ export const useAvailability = providerId =>
     useApiQuery({
         resource: 'availability',
         request: fetchAvailability,
+        refetchOnMount: 'always',
         params: { providerId },
         persistence: 'recent',
     });

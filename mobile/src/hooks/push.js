@@ -1,7 +1,7 @@
 import { HOUR_MS, isMember, toEpochMs } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../services';
 import { toServerTime } from '../store/clockStore';
@@ -42,6 +42,10 @@ export const usePushedNotifications = () => {
     const gym = useGym();
     const { data: notifications } = useNotifications();
     const lastSeenIdRef = useRef(Infinity);
+    const [shownIds] = useState(() => new Set());
+
+    // Withdrawn at sign-out, so that the device's next user does not see them.
+    useEffect(() => () => shownIds.forEach(id => pushService.cancel(id)), [shownIds, pushService]);
 
     useEffect(() => {
         if (!notifications) {
@@ -51,16 +55,18 @@ export const usePushedNotifications = () => {
         const isNew = ({ id, isRead, kind }) =>
             Number(id) > lastSeenIdRef.current && !isRead && kind !== 'bookingReminder';
         for (const notification of notifications.filter(isNew)) {
+            const id = `notification-${notification.id}`;
+            shownIds.add(id);
             pushService
                 .show({
-                    id: `notification-${notification.id}`,
+                    id,
                     bookingId: notification.details.bookingId,
                     ...describeNotification(notification, gym, t),
                 })
                 .catch(crashReporter.recordError);
         }
         lastSeenIdRef.current = Number(notifications[0]?.id ?? 0);
-    }, [notifications, pushService, crashReporter, gym, t]);
+    }, [notifications, shownIds, pushService, crashReporter, gym, t]);
 };
 
 /** Keeps one reminder scheduled for each of a member's next sessions. */

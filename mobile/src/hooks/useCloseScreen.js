@@ -1,14 +1,19 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 
-/** Closes this screen. Unlike `goBack`, it does nothing if the user left during a slow request. */
-export const useCloseScreen = () => {
+/** Dispatches an action on this screen, or does nothing if the user left it during a slow request. */
+export const useScreenDispatch = () => {
     const navigation = useNavigation();
     const { key } = useRoute();
 
-    return () => {
+    return action => {
         const stackState = navigation.getState();
         if (stackState.routes.some(route => route.key === key)) {
-            navigation.dispatch({ ...CommonActions.goBack(), source: key, target: stackState.key });
+            navigation.dispatch({ ...action, source: key, target: stackState.key });
         }
     };
+};
+
+export const useCloseScreen = () => {
+    const dispatch = useScreenDispatch();
+    return () => dispatch(CommonActions.goBack());
 };

@@ -17,13 +17,23 @@ export const useOwnWaitlist = () =>
         enabled: isMember(useGym().user),
     });
 
-export const useWindowWaitlist = id =>
+export const useWindowWaitlist = (id, options) =>
     useApiQuery({
         resource: 'waitlist',
         request: fetchWindowWaitlist,
         params: { id },
         persistence: 'recent',
+        ...options,
     });
+
+/** Without `memberId`, the entry is the signed-in member's. */
+export const useWaitlistEntry = ({ groupWindowId, memberId }) => {
+    const ownEntries = useOwnWaitlist().data;
+    const windowEntries = useWindowWaitlist(groupWindowId, { enabled: Boolean(memberId) }).data;
+    return memberId
+        ? windowEntries?.find(entry => entry.memberId === memberId)
+        : ownEntries?.find(entry => entry.groupWindowId === groupWindowId);
+};
 
 export const useJoinWaitlist = () =>
     useApiMutation({

@@ -7,7 +7,7 @@ const CLIENT_RESOURCES = ['clients', 'client', 'setupProgress', 'report'];
  * event `<change>.changed` reports one from another device.
  */
 const RESOURCES_BY_CHANGE = {
-    booking: ['bookings', 'booking', 'dashboard', 'report'],
+    booking: ['bookings', 'booking', 'clients', 'dashboard', 'report'],
     slots: SLOT_RESOURCES,
     windows: WINDOW_RESOURCES,
     schedule: [

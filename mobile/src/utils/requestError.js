@@ -5,7 +5,7 @@ import { formatShortDate } from './formatting';
  *
  * `code` is one of the API's error codes, or:
  * - `OFFLINE`: no usable response arrived, so a write may or may not have been applied.
- * - `ABORTED`: the user signed out or backed out. Nothing is shown.
+ * - `ABORTED`: the user signed out or dismissed a prompt. Nothing is shown.
  */
 export class RequestError extends Error {
     /** @param {object} [details] The other properties of the API's error object. */

@@ -47,7 +47,6 @@ export const validation = {
         max: 'Enter {{limit}} or less.',
     },
     photo: {
-        stale: 'Someone else removed one of these photos. Remove it here too.',
         undecodable: 'We couldn’t read a photo. Please try another.',
     },
     weight: { invalid: 'Enter a weight between 20 and 300 kg, such as 82.5.' },
