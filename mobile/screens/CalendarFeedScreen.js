@@ -3,6 +3,7 @@ import { Linking, Share } from 'react-native';
 import AppButton from '../components/ui/AppButton';
 import AppText from '../components/ui/AppText';
 import Card from '../components/ui/Card';
+import ConfirmButton from '../components/ui/ConfirmButton';
 import DetailRow from '../components/ui/DetailRow';
 import QueryContent from '../components/ui/QueryContent';
 import Screen from '../components/ui/Screen';
@@ -12,24 +13,12 @@ import {
     useEnableCalendarFeed,
     useRevokeCalendarFeed,
 } from '../src/hooks/calendarFeed';
-import { displayToast, requestConfirmation } from '../src/store/feedbackStore';
+import { displayToast } from '../src/store/feedbackStore';
 
 const FeedLink = ({ url }) => {
     const { t } = useTranslation();
     const revokeFeed = useRevokeCalendarFeed();
     const suggestCopying = () => displayToast(t('calendar.copyInstead'));
-
-    const confirmRevocation = async () => {
-        if (
-            await requestConfirmation({
-                title: t('calendar.revokeTitle'),
-                message: t('calendar.revokeMessage'),
-                confirmLabel: t('calendar.revoke'),
-            })
-        ) {
-            await revokeFeed.submit();
-        }
-    };
 
     return (
         <>
@@ -50,12 +39,15 @@ const FeedLink = ({ url }) => {
                 label={t('calendar.share')}
                 onPress={() => Share.share({ message: url }).catch(suggestCopying)}
             />
-            <AppButton
+            <ConfirmButton
                 variant="text"
                 isDestructive
                 label={t('calendar.revoke')}
                 mutation={revokeFeed}
-                onPress={confirmRevocation}
+                question={{
+                    title: t('calendar.revokeTitle'),
+                    message: t('calendar.revokeMessage'),
+                }}
             />
         </>
     );

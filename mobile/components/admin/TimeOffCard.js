@@ -2,27 +2,14 @@ import { canManageSchedule } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTimeOff } from '../../src/hooks/timeOff';
 import { useGym } from '../../src/hooks/useGym';
-import { requestConfirmation } from '../../src/store/feedbackStore';
-import AppButton from '../ui/AppButton';
 import Card from '../ui/Card';
+import ConfirmButton from '../ui/ConfirmButton';
 import ItemSummary from '../ui/ItemSummary';
 
 const TimeOffCard = ({ timeOff }) => {
     const { t } = useTranslation();
     const { user, gymTime } = useGym();
     const deleteTimeOff = useDeleteTimeOff();
-
-    const confirmRemoval = async () => {
-        if (
-            await requestConfirmation({
-                title: t('timeOff.removeTitle'),
-                message: t('timeOff.removeMessage'),
-                confirmLabel: t('timeOff.remove'),
-            })
-        ) {
-            await deleteTimeOff.submit({ id: timeOff.id });
-        }
-    };
 
     return (
         <Card>
@@ -31,13 +18,17 @@ const TimeOffCard = ({ timeOff }) => {
                 subtitle={gymTime.formatInterval(timeOff)}
                 trailing={
                     canManageSchedule(user, timeOff.providerId) && (
-                        <AppButton
+                        <ConfirmButton
                             variant="text"
                             isCompact
                             isDestructive
                             label={t('timeOff.remove')}
                             mutation={deleteTimeOff}
-                            onPress={confirmRemoval}
+                            variables={{ id: timeOff.id }}
+                            question={{
+                                title: t('timeOff.removeTitle'),
+                                message: t('timeOff.removeMessage'),
+                            }}
                         />
                     )
                 }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCancelBooking } from '../../src/hooks/bookings';
 import { useGym } from '../../src/hooks/useGym';
 import { useNow } from '../../src/store/clockStore';
-import { requestConfirmation } from '../../src/store/feedbackStore';
-import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
+import ConfirmButton from '../ui/ConfirmButton';
 
 const MemberBookingActions = ({ booking }) => {
     const { t } = useTranslation();
@@ -27,30 +26,23 @@ const MemberBookingActions = ({ booking }) => {
         return null;
     }
 
-    const confirmCancellation = async () => {
-        const isConfirmed = await requestConfirmation({
-            title: t('sessions.cancelTitle'),
-            message: t(
-                canRestoreCredit(booking, gymTime.toDate(now))
-                    ? 'sessions.creditWillReturn'
-                    : 'sessions.creditWillNotReturn',
-            ),
-            confirmLabel: t('sessions.cancel'),
-            dismissLabel: t('sessions.keep'),
-        });
-        if (isConfirmed) {
-            await cancelBooking.submit({ id: booking.id });
-        }
-    };
-
     return (
         <>
-            <AppButton
+            <ConfirmButton
                 variant="tonal"
                 isDestructive
                 label={t('sessions.cancel')}
                 mutation={cancelBooking}
-                onPress={confirmCancellation}
+                variables={{ id: booking.id }}
+                question={{
+                    title: t('sessions.cancelTitle'),
+                    message: t(
+                        canRestoreCredit(booking, gymTime.toDate(now))
+                            ? 'sessions.creditWillReturn'
+                            : 'sessions.creditWillNotReturn',
+                    ),
+                    dismissLabel: t('sessions.keep'),
+                }}
             />
             <AppText variant="bodySmall" color="muted" align="center">
                 {t('book.cancelUntil', {

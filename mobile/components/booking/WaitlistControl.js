@@ -2,8 +2,7 @@ import { getCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
 import { useJoinWaitlist, useWaitlistEntry } from '../../src/hooks/waitlist';
-import { requestConfirmation } from '../../src/store/feedbackStore';
-import AppButton from '../ui/AppButton';
+import ConfirmButton from '../ui/ConfirmButton';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import LeaveWaitlistButton from './LeaveWaitlistButton';
@@ -15,32 +14,24 @@ const WaitlistControl = ({ groupWindow, memberId }) => {
     const joinWaitlist = useJoinWaitlist();
     const entry = useWaitlistEntry({ groupWindowId: groupWindow.id, memberId });
 
-    const confirmJoining = async () => {
-        const isConfirmed = await requestConfirmation({
-            title: t('waitlist.joinTitle'),
-            message: t('waitlist.joinMessage', {
-                deadline: gymTime.formatDateTime(getCancelDeadline(groupWindow, settings)),
-            }),
-            confirmLabel: t('waitlist.join'),
-            isDestructive: false,
-        });
-        if (isConfirmed) {
-            await joinWaitlist.submit({ id: groupWindow.id, memberId });
-        }
-    };
-
     return entry ? (
         <Row justify="space-between" wrap>
             <Pill tone="info" label={t('waitlist.position', { position: entry.position })} />
             <LeaveWaitlistButton entry={entry} label={t('waitlist.leave')} />
         </Row>
     ) : (
-        <AppButton
+        <ConfirmButton
             variant="tonal"
             isCompact
             label={t('waitlist.join')}
             mutation={joinWaitlist}
-            onPress={confirmJoining}
+            variables={{ id: groupWindow.id, memberId }}
+            question={{
+                title: t('waitlist.joinTitle'),
+                message: t('waitlist.joinMessage', {
+                    deadline: gymTime.formatDateTime(getCancelDeadline(groupWindow, settings)),
+                }),
+            }}
         />
     );
 };

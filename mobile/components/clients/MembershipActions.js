@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnfreezeMembership } from '../../src/hooks/memberships';
 import { useToday } from '../../src/hooks/useGym';
-import { requestConfirmation } from '../../src/store/feedbackStore';
 import AppButton from '../ui/AppButton';
 import ButtonRow from '../ui/ButtonRow';
+import ConfirmButton from '../ui/ConfirmButton';
 
 const MembershipActions = ({ member, membership }) => {
     const { t } = useTranslation();
@@ -14,18 +14,6 @@ const MembershipActions = ({ member, membership }) => {
     const unfreeze = useUnfreezeMembership();
     const isFrozenIndefinitely =
         membership.status === 'frozen' && !hasUnfinishedDatedFreeze(membership, today);
-
-    const confirmUnfreeze = async () => {
-        const isConfirmed = await requestConfirmation({
-            title: t('freeze.endTitle'),
-            message: isFrozenIndefinitely ? undefined : t('freeze.endMessage'),
-            confirmLabel: t('freeze.end'),
-            isDestructive: false,
-        });
-        if (isConfirmed) {
-            await unfreeze.submit({ id: membership.id, version: membership.version });
-        }
-    };
 
     return (
         <ButtonRow>
@@ -44,12 +32,16 @@ const MembershipActions = ({ member, membership }) => {
                 />
             )}
             {(isFrozenIndefinitely || hasUnfinishedDatedFreeze(membership, today)) && (
-                <AppButton
+                <ConfirmButton
                     variant="tonal"
                     isCompact
                     label={t('freeze.end')}
                     mutation={unfreeze}
-                    onPress={confirmUnfreeze}
+                    variables={{ id: membership.id, version: membership.version }}
+                    question={{
+                        title: t('freeze.endTitle'),
+                        message: isFrozenIndefinitely ? undefined : t('freeze.endMessage'),
+                    }}
                 />
             )}
         </ButtonRow>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { usePhotoPicker } from '../../src/hooks/photos';
 import { useSaveProfilePhoto } from '../../src/hooks/profile';
 import { useGym } from '../../src/hooks/useGym';
-import { requestConfirmation } from '../../src/store/feedbackStore';
 import AppButton from '../ui/AppButton';
 import Column from '../ui/Column';
+import ConfirmButton from '../ui/ConfirmButton';
 import Row from '../ui/Row';
 import UserAvatar from '../ui/UserAvatar';
 
@@ -22,17 +22,6 @@ const ProfilePhotoEditor = ({ size, children }) => {
         }
     };
 
-    const confirmRemoval = async () => {
-        if (
-            await requestConfirmation({
-                title: t('photos.removeTitle'),
-                confirmLabel: t('photos.remove'),
-            })
-        ) {
-            await removePhoto.submit({ photo: null });
-        }
-    };
-
     return (
         <Column gap={8} align="center">
             <UserAvatar user={user} size={size} />
@@ -46,13 +35,14 @@ const ProfilePhotoEditor = ({ size, children }) => {
                     onPress={choosePhoto}
                 />
                 {user.photoUrl ? (
-                    <AppButton
+                    <ConfirmButton
                         variant="text"
                         isCompact
                         isDestructive
                         label={t('photos.remove')}
                         mutation={removePhoto}
-                        onPress={confirmRemoval}
+                        variables={{ photo: null }}
+                        question={{ title: t('photos.removeTitle') }}
                     />
                 ) : null}
             </Row>

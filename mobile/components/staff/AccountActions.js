@@ -1,9 +1,9 @@
 import { canBeInvited } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useResendInvitation, useUpdateUser } from '../../src/hooks/users';
-import { requestConfirmation } from '../../src/store/feedbackStore';
 import AppButton from '../ui/AppButton';
 import ButtonRow from '../ui/ButtonRow';
+import ConfirmButton from '../ui/ConfirmButton';
 
 /** What general Staff can do with any account: invite again, deactivate, reactivate. */
 const AccountActions = ({ user }) => {
@@ -13,17 +13,6 @@ const AccountActions = ({ user }) => {
         active ? 'users.reactivated' : 'users.deactivated',
     );
     const { id, name } = user;
-
-    const confirmDeactivation = async () => {
-        const isConfirmed = await requestConfirmation({
-            title: t('users.deactivateTitle', { name }),
-            message: t('users.deactivateMessage'),
-            confirmLabel: t('users.deactivate'),
-        });
-        if (isConfirmed) {
-            await updateUser.submit({ id, active: false });
-        }
-    };
 
     return (
         <ButtonRow>
@@ -37,13 +26,17 @@ const AccountActions = ({ user }) => {
                 />
             )}
             {user.active ? (
-                <AppButton
+                <ConfirmButton
                     variant="text"
                     isCompact
                     isDestructive
                     label={t('users.deactivate')}
                     mutation={updateUser}
-                    onPress={confirmDeactivation}
+                    variables={{ id, active: false }}
+                    question={{
+                        title: t('users.deactivateTitle', { name }),
+                        message: t('users.deactivateMessage'),
+                    }}
                 />
             ) : (
                 <AppButton

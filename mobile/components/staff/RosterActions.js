@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useChangeRosterStatus } from '../../src/hooks/groupWindows';
 import { useGym } from '../../src/hooks/useGym';
 import { useNow } from '../../src/store/clockStore';
-import { requestConfirmation } from '../../src/store/feedbackStore';
 import AppButton from '../ui/AppButton';
 import ButtonRow from '../ui/ButtonRow';
+import ConfirmButton from '../ui/ConfirmButton';
 
 const RosterActions = ({ groupWindow, bookingsQuery }) => {
     const { t } = useTranslation();
@@ -21,20 +21,6 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
         bookingsQuery.hasNextPage ||
         bookingsQuery.data?.some(booking => !getStatusChangeError(booking, status, now));
 
-    const confirmMarkAll = async () => {
-        const label = t('windows.markAll');
-        if (
-            await requestConfirmation({
-                title: label,
-                message: t('windows.markAllMessage'),
-                confirmLabel: label,
-                isDestructive: false,
-            })
-        ) {
-            await markAll.submit({ id, status: 'attended' });
-        }
-    };
-
     return (
         <>
             {canApplyStatus('confirmed') && (
@@ -45,10 +31,11 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
                 />
             )}
             {hasStarted(groupWindow, now) && canApplyStatus('attended') && (
-                <AppButton
+                <ConfirmButton
                     label={t('windows.markAll')}
                     mutation={markAll}
-                    onPress={confirmMarkAll}
+                    variables={{ id, status: 'attended' }}
+                    question={{ title: t('windows.markAll'), message: t('windows.markAllMessage') }}
                 />
             )}
             <ButtonRow>

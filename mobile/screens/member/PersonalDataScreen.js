@@ -3,6 +3,7 @@ import DeletionRequestCallout from '../../components/profile/DeletionRequestCall
 import DeletionTerms from '../../components/profile/DeletionTerms';
 import AppButton from '../../components/ui/AppButton';
 import Card from '../../components/ui/Card';
+import ConfirmButton from '../../components/ui/ConfirmButton';
 import ItemSummary from '../../components/ui/ItemSummary';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
@@ -13,7 +14,6 @@ import {
     useWithdrawDeletionRequest,
 } from '../../src/hooks/personalData';
 import { useGym } from '../../src/hooks/useGym';
-import { requestConfirmation } from '../../src/store/feedbackStore';
 
 const PersonalDataScreen = () => {
     const { t } = useTranslation();
@@ -21,18 +21,6 @@ const PersonalDataScreen = () => {
     const saveData = useSavePersonalData();
     const requestDeletion = useRequestDeletion();
     const withdrawRequest = useWithdrawDeletionRequest();
-
-    const confirmRequest = async () => {
-        if (
-            await requestConfirmation({
-                title: t('privacy.requestTitle'),
-                message: t('privacy.requestMessage'),
-                confirmLabel: t('privacy.sendRequest'),
-            })
-        ) {
-            await requestDeletion.submit();
-        }
-    };
 
     return (
         <Screen title={t('privacy.title')}>
@@ -56,12 +44,16 @@ const PersonalDataScreen = () => {
                         onPress={withdrawRequest.submit}
                     />
                 ) : (
-                    <AppButton
+                    <ConfirmButton
                         variant="tonal"
                         isDestructive
                         label={t('privacy.request')}
                         mutation={requestDeletion}
-                        onPress={confirmRequest}
+                        question={{
+                            title: t('privacy.requestTitle'),
+                            message: t('privacy.requestMessage'),
+                            confirmLabel: t('privacy.sendRequest'),
+                        }}
                     />
                 )}
             </ScrollContent>

@@ -2,8 +2,8 @@ import { canRestoreCredit, employeeCancellationSchema } from '@kettlebook/domain
 import { useTranslation } from 'react-i18next';
 import CheckField from '../../components/forms/CheckField';
 import FormScreen from '../../components/forms/FormScreen';
-import TextField from '../../components/forms/TextField';
 import BookingSummaryRow from '../../components/staff/BookingSummaryRow';
+import CancellationReasonField from '../../components/staff/CancellationReasonField';
 import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import { useCancelBooking } from '../../src/hooks/bookings';
@@ -31,12 +31,7 @@ const CancelBookingScreen = ({ route }) => {
             <Card>
                 <BookingSummaryRow booking={booking} />
             </Card>
-            <TextField
-                name="reason"
-                label={t('bookings.reason')}
-                hint={t('bookings.reasonHint')}
-                multiline
-            />
+            <CancellationReasonField />
             {canRestoreCredit(booking, today) ? (
                 <CheckField name="restoreCredit" label={t('bookings.restoreCredit')} />
             ) : (

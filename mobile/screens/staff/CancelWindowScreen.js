@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import SessionSummary from '../../components/booking/SessionSummary';
 import CheckField from '../../components/forms/CheckField';
 import FormScreen from '../../components/forms/FormScreen';
-import TextField from '../../components/forms/TextField';
+import CancellationReasonField from '../../components/staff/CancellationReasonField';
 import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import { useCancelGroupWindow } from '../../src/hooks/groupWindows';
@@ -29,12 +29,7 @@ const CancelWindowScreen = ({ route }) => {
             <Card>
                 <SessionSummary session={groupWindow} />
             </Card>
-            <TextField
-                name="reason"
-                label={t('bookings.reason')}
-                hint={t('bookings.reasonHint')}
-                multiline
-            />
+            <CancellationReasonField />
             {groupWindow.seriesId ? (
                 <CheckField name="includeFollowing" label={t('windows.includeFollowing')} />
             ) : null}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import TextField from '../forms/TextField';
+
+const CancellationReasonField = () => {
+    const { t } = useTranslation();
+    return (
+        <TextField
+            name="reason"
+            label={t('bookings.reason')}
+            hint={t('bookings.reasonHint')}
+            multiline
+        />
+    );
+};
+
+export default CancellationReasonField;
