@@ -87,7 +87,7 @@ test('employees get one live event', async () => {
 });
 
 test('--date-order decides an ambiguous date', async () => {
-    await applyImport(AMBIGUOUS_LIST, '--date-order', 'mdy');
+    await applyImport(AMBIGUOUS_LIST, { dateOrder: 'mdy' });
     assert.equal((await findMembers())[0].dob, '1990-05-06');
 });
 
@@ -120,4 +120,25 @@ test('a bad row after the first chunk rolls back the earlier rows', () => {
 test('an import before create-staff is refused', async () => {
     await gym.deleteAllRows();
     await expectImportRefusal(MEMBER_LIST, /Run create-staff first/);
+});
+
+test('the console saves with --apply and exits with 0', async () => {
+    await expectOutput(
+        runImport(
+            'Name,Phone,Date of birth\nSam Reid,07700 900105,03/04/1990',
+            '--apply',
+            '--date-order',
+            'mdy',
+        ),
+    );
+    assert.equal((await findMembers())[0].dob, '1990-03-04');
+});
+
+test('the console reports a refused file on standard error and exits with 1', async () => {
+    const { exitCode, stderr } = await runImport(
+        'Name,Phone,Date of birth\nSam Reid,07700 900105,03/04/1990',
+        '--apply',
+    );
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /--date-order/);
 });

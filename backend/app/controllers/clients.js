@@ -1,5 +1,6 @@
 import { countUsableCredits, isClinician } from '@kettlebook/domain';
-import { findClient, findClientPage } from '../models/clients.js';
+import { findClient } from '../models/clients.js';
+import { findClientPage } from '../models/clientSearch.js';
 import { parseClientSearch } from '../services/clientSearch.js';
 import { serializeCurrentMembership, serializeMembership } from '../services/memberships.js';
 import { authorizeMemberAccess, getProviderScope } from '../services/permissions.js';
