@@ -1,12 +1,4 @@
-import {
-    MINUTE_MS,
-    addDays,
-    getWeekday,
-    hasOverlap,
-    toEpochMs,
-    toGymDate,
-    toInstant,
-} from './gymTime.js';
+import { MINUTE_MS, addDays, getWeekday, toEpochMs, toGymDate, toInstant } from './gymTime.js';
 import { isMember } from './roles.js';
 
 export const SLOT_DURATIONS_MINUTES = [30, 45, 60];
@@ -19,8 +11,12 @@ export const getLastBookableDate = (user, today) =>
 
 /** @returns {import('./gymTime.js').Interval} The interval in which `user` can start a session. */
 export const getBookingHorizon = (user, now, timezone) => ({
-    start: now,
-    end: toInstant(getLastBookableDate(user, toGymDate(now, timezone)), '24:00', timezone),
+    start: toEpochMs(now),
+    end: toInstant(
+        getLastBookableDate(user, toGymDate(now, timezone)),
+        '24:00',
+        timezone,
+    ).getTime(),
 });
 
 export const isWithinHorizon = (session, horizon) =>
@@ -49,7 +45,7 @@ export const listShifts = (rules, date, timezone) => {
 const splitIntoSlots = ({ startMs, endMs, slotMs }) => {
     const slots = [];
     for (let slotStartMs = startMs; slotStartMs + slotMs <= endMs; slotStartMs += slotMs) {
-        slots.push({ start: new Date(slotStartMs), end: new Date(slotStartMs + slotMs) });
+        slots.push({ start: slotStartMs, end: slotStartMs + slotMs });
     }
     return slots;
 };
@@ -57,6 +53,7 @@ const splitIntoSlots = ({ startMs, endMs, slotMs }) => {
 /**
  * Every slot that the availability rules define on `date`, busy or not, in start order.
  * @param {import('./records.js').AvailabilityRule[]} rules
+ * @returns {{start: number, end: number}[]} Epoch milliseconds, which compare faster than Dates.
  */
 export const listScheduledSlots = (rules, date, timezone) =>
     listShifts(rules, date, timezone).flatMap(splitIntoSlots);
@@ -73,7 +70,8 @@ export const isWithinAvailability = (session, rules, timezone) => {
     return coveredUntilMs >= toEpochMs(session.end);
 };
 
-export const isIntervalFree = (interval, busyIntervals) =>
-    !busyIntervals.some(busyInterval => hasOverlap(interval, busyInterval));
+/** Takes epoch milliseconds, because it runs for every pair of slot and busy interval. */
+export const isIntervalFree = ({ start, end }, busyIntervals) =>
+    !busyIntervals.some(busy => busy.start < end && start < busy.end);
 
 export const getRemainingCapacity = groupWindow => groupWindow.capacity - groupWindow.bookedCount;

@@ -3,7 +3,7 @@ import { routes } from '../routes/index.js';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorResponses.js';
 import { createRequestLogger } from './middleware/requestLog.js';
 import { createRouteHandlers } from './middleware/routeHandlers.js';
-import { createCallerLoader } from './services/accessTokens.js';
+import { createCallerLoader, createTokenVerifier } from './services/accessTokens.js';
 
 const SECURITY_HEADERS = new Map([
     ['Cache-Control', 'no-store'],
@@ -18,6 +18,7 @@ const setSecurityHeaders = (request, response, next) => {
 };
 
 export const createApp = dependencies => {
+    const verifyAccessToken = createTokenVerifier(dependencies.config);
     const loadCaller = createCallerLoader(dependencies.db);
     const app = express();
     app.set('trust proxy', dependencies.config.trustProxy);
@@ -29,7 +30,7 @@ export const createApp = dependencies => {
     for (const route of routes) {
         app[route.method.toLowerCase()](
             route.path,
-            createRouteHandlers(route, { ...dependencies, loadCaller }),
+            createRouteHandlers(route, { ...dependencies, verifyAccessToken, loadCaller }),
         );
     }
     app.use(rejectUnknownRoute);

@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import pino from 'pino';
 
 // An allowlist, because library errors attach row values, request bodies and connection objects.
 const serializeError = error => ({
@@ -8,5 +8,6 @@ const serializeError = error => ({
     stack: error.stack,
 });
 
-export const createLogger = (level, destination) =>
+/** Lines are written asynchronously by default, and flushed when the process exits. */
+export const createLogger = (level, destination = pino.destination({ sync: false })) =>
     pino({ level, serializers: { err: serializeError } }, destination);

@@ -1,19 +1,10 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { applyServerSessionSettings, connectDatabase } from '../database/connection.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { createApp } from './createApp.js';
+import { closeHttpServer, createHttpServer } from './httpServer.js';
 import { startWorker } from './jobs/worker.js';
 import { startLiveServer } from './live/liveServer.js';
-
-const IDLE_CONNECTION_SWEEP_MS = 50;
-
-// close() waits for keep-alive connections, so each is closed as soon as its request has finished.
-const closeHttpServer = async httpServer => {
-    const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
-    await once(httpServer.close(), 'close');
-    clearInterval(timer);
-};
 
 /**
  * Migrates the database, then starts the API, the live socket and the job worker.
@@ -27,7 +18,7 @@ export const startServer = async injectedDependencies => {
     const db = connectDatabase(config.databaseUrl, logger, applyServerSessionSettings);
     const dependencies = { ...injectedDependencies, db };
     const worker = startWorker(dependencies);
-    const httpServer = createServer(createApp(dependencies));
+    const httpServer = createHttpServer(createApp(dependencies));
     const liveServer = await startLiveServer(httpServer, dependencies);
     await once(httpServer.listen(config.port, config.host), 'listening');
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listScheduledSlots } from '../index.js';
 
-const toUtcTime = instant => instant.toISOString().slice(11, 16);
+const toUtcTime = instant => new Date(instant).toISOString().slice(11, 16);
 
 /** `hours` are in `timezone`, and the returned ranges are in UTC. The default date is a Monday. */
 const listSlotRanges = (

@@ -1,37 +1,38 @@
 import { BOOKING_DAY_COUNT, getDateRangeInterval, listDates, toGymDate } from '@kettlebook/domain';
 import { findWindowAvailability } from '../models/groupWindows.js';
-import { listSlotSessions, toWindowSessions } from '../services/sessions.js';
-
-const isSessionFree = session => !session.conflict;
+import { listProviderSlots, toWindowSessions } from '../services/sessions.js';
 
 export const listFreeSlots = async ({ providerId, date }, context) => {
-    const [sessions] = await listSlotSessions({ providerId, dates: [date] }, context);
-    return { items: sessions.filter(isSessionFree).map(({ start, end }) => ({ start, end })) };
+    const [slots] = await listProviderSlots({ providerId, dates: [date] }, context);
+    return {
+        items: slots
+            .filter(slot => slot.isFree)
+            .map(({ start, end }) => ({ start: new Date(start), end: new Date(end) })),
+    };
 };
 
-const listWindowSessions = async (dates, context) => {
+const countFreeSlots = async (query, context) =>
+    (await listProviderSlots(query, context)).map(
+        slots => slots.filter(slot => slot.isFree).length,
+    );
+
+const countFreeWindows = async (dates, context) => {
     const { timezone } = context.settings;
-    const interval = getDateRangeInterval(dates[0], dates.at(-1), timezone);
-    const sessionsByDate = new Map(dates.map(date => [date, []]));
-    for (const session of toWindowSessions(
-        await findWindowAvailability(context.db, interval),
-        context,
-    )) {
-        sessionsByDate.get(toGymDate(session.start, timezone)).push(session);
-    }
-    return [...sessionsByDate.values()];
+    const groupWindows = await findWindowAvailability(
+        context.db,
+        getDateRangeInterval(dates[0], dates.at(-1), timezone),
+    );
+    const freeDates = toWindowSessions(groupWindows, context)
+        .filter(session => !session.conflict)
+        .map(session => toGymDate(session.start, timezone));
+    return dates.map(date => freeDates.filter(freeDate => freeDate === date).length);
 };
 
 /** For the date strip: each date's free slots or, without `providerId`, its free group windows. */
 export const listBookingDays = async ({ providerId, from }, context) => {
     const dates = listDates(from ?? context.today, BOOKING_DAY_COUNT);
-    const sessionsPerDate = providerId
-        ? await listSlotSessions({ providerId, dates }, context)
-        : await listWindowSessions(dates, context);
-    return {
-        items: dates.map((date, index) => ({
-            date,
-            freeCount: sessionsPerDate[index].filter(isSessionFree).length,
-        })),
-    };
+    const freeCounts = providerId
+        ? await countFreeSlots({ providerId, dates }, context)
+        : await countFreeWindows(dates, context);
+    return { items: dates.map((date, index) => ({ date, freeCount: freeCounts[index] })) };
 };

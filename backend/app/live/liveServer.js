@@ -1,8 +1,7 @@
 import { HOUR_MS } from '@kettlebook/domain';
 import { WebSocketServer } from 'ws';
-import { createContext } from '../context.js';
 import { ApiError } from '../errors.js';
-import { createCallerLoader, verifyAccessToken } from '../services/accessTokens.js';
+import { createCallerLoader, createTokenVerifier } from '../services/accessTokens.js';
 import { startChannelListener } from './channelListener.js';
 import { CLOSE_UNAUTHENTICATED, createSubscriberRegistry } from './subscribers.js';
 
@@ -47,6 +46,7 @@ export const startLiveServer = async (httpServer, dependencies) => {
         path: '/live',
         maxPayload: MAX_MESSAGE_BYTES,
     });
+    const verifyAccessToken = createTokenVerifier(dependencies.config);
     const loadCaller = createCallerLoader(db);
     const subscribers = createSubscriberRegistry(db);
 
@@ -66,8 +66,10 @@ export const startLiveServer = async (httpServer, dependencies) => {
     );
 
     const authenticateSocket = async (socket, { type, token }) => {
-        const context = createContext(dependencies, { now: clock.getTime() });
-        const { userId, sessionId } = verifyAccessToken(type === 'auth' ? token : null, context);
+        const { userId, sessionId } = verifyAccessToken(
+            type === 'auth' ? token : null,
+            clock.getTime(),
+        );
         // Added before the session is read, so that a concurrent revocation is not missed.
         const subscriber = { socket, userId, sessionId, role: null };
         subscribers.add(subscriber);

@@ -1,6 +1,8 @@
 import sql, { join } from 'sql-template-tag';
-import { selectClientIds, selectMembershipsAndBatches } from './clients.js';
-import { includeIf, queryPage } from './fragments.js';
+import { selectClientIds } from './clients.js';
+import { selectUnexpiredBatches } from './creditBatches.js';
+import { aggregateRows, includeIf, queryPage } from './fragments.js';
+import { MEMBERSHIP_STATUS_COLUMNS } from './memberships.js';
 import { selectPhotoUrl } from './users.js';
 
 const TRIGRAM_LENGTH = 3;
@@ -18,6 +20,14 @@ const matchSearch = ({ words, digits, phonePrefix }) => {
         : sql`true`;
     return join([...wordConditions, digitCondition], ' AND ');
 };
+
+// A row shows a status and a credit count, so it reads only the fields that those rules use.
+const SELECT_MEMBERSHIP_STATUSES = sql`
+    SELECT ${MEMBERSHIP_STATUS_COLUMNS} FROM memberships WHERE member_id = users.id`;
+
+const selectBatchBalances = today => sql`
+    SELECT remaining, "validFrom", "validUntil"
+    FROM (${selectUnexpiredBatches(sql`users.id`, today)}) AS batches`;
 
 // A deleted member is found only by their whole member number.
 const selectMatches = search => sql`
@@ -38,7 +48,9 @@ export const findClientPage = (db, { search, providerId, today, page }) => {
         db,
         sql`WITH matches AS ${includeIf(isIndexable, sql`MATERIALIZED`)} (${selectMatches(search)})
             SELECT id, name, phone, member_no AS "memberNo", active,
-                ${selectPhotoUrl('users')} AS "photoUrl", ${selectMembershipsAndBatches(today)}
+                ${selectPhotoUrl('users')} AS "photoUrl",
+                ${aggregateRows(SELECT_MEMBERSHIP_STATUSES)} AS memberships,
+                ${aggregateRows(selectBatchBalances(today))} AS batches
             FROM matches AS users
             ${includeIf(providerId, sql`WHERE id IN (${selectClientIds(providerId)})`)}
             ORDER BY search_text, id`,

@@ -24,7 +24,7 @@ export const findProviderIdsOfMember = async (db, memberId) => {
 export const selectClientIds = providerId =>
     sql`SELECT member_id FROM ${CLIENT_RELATIONS} WHERE provider_id = ${providerId}`;
 
-export const selectMembershipsAndBatches = today => sql`
+const selectMembershipsAndBatches = today => sql`
     ${aggregateRows(selectMemberships(sql`users.id`))} AS memberships,
     ${aggregateRows(selectUnexpiredBatches(sql`users.id`, today))} AS batches`;
 

@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
 import { assignDefinedColumns } from './fragments.js';
 
-const COLUMNS = sql`
-    id, member_id AS "memberId", plan_name AS "planName", start_date AS "startDate",
-    end_date AS "endDate", status, notes, freeze_start_date AS "freezeStartDate",
-    freeze_end_date AS "freezeEndDate", version`;
+export const MEMBERSHIP_STATUS_COLUMNS = sql`
+    plan_name AS "planName", start_date AS "startDate", end_date AS "endDate", status,
+    freeze_start_date AS "freezeStartDate", freeze_end_date AS "freezeEndDate"`;
+
+const COLUMNS = sql`id, member_id AS "memberId", ${MEMBERSHIP_STATUS_COLUMNS}, notes, version`;
 
 export const selectMemberships = memberId =>
     sql`SELECT ${COLUMNS} FROM memberships WHERE member_id = ${memberId} ORDER BY start_date`;

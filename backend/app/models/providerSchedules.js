@@ -1,7 +1,12 @@
-import { PROVIDER_ROLES } from '@kettlebook/domain';
+import {
+    MINUTE_MS,
+    PROVIDER_ROLES,
+    SLOT_DURATIONS_MINUTES,
+    addMilliseconds,
+} from '@kettlebook/domain';
 import sql from 'sql-template-tag';
 import { selectAvailabilityRules } from './availabilityRules.js';
-import { aggregateRows, matchOverlap } from './fragments.js';
+import { aggregateRows, matchOverlap, matchStartWithin } from './fragments.js';
 import { matchProviderTimeOff } from './timeOff.js';
 
 /**
@@ -16,10 +21,18 @@ import { matchProviderTimeOff } from './timeOff.js';
 const selectWeekdayRules = (providerId, weekdays) =>
     sql`${selectAvailabilityRules(providerId)} AND weekday = ANY(${weekdays})`;
 
+const MAX_SLOT_MS = Math.max(...SLOT_DURATIONS_MINUTES) * MINUTE_MS;
+
+// A one-to-one booking lasts one slot, so a B-tree range on its start finds every overlap.
+const widenBySlotLength = ({ start, end }) => ({
+    start: addMilliseconds(start, -MAX_SLOT_MS),
+    end,
+});
+
 const selectBusyIntervals = (providerId, interval) => sql`
     SELECT id, starts_at AS start, ends_at AS end, false AS "isTimeOff" FROM bookings
     WHERE provider_id = ${providerId} AND status <> 'cancelled' AND group_window_id IS NULL
-        AND ${matchOverlap('bookings', interval)}
+        AND ${matchStartWithin('bookings', widenBySlotLength(interval))} AND ends_at > ${interval.start}
     UNION ALL
     SELECT id, starts_at, ends_at, false FROM group_windows
     WHERE provider_id = ${providerId} AND NOT cancelled AND ${matchOverlap('group_windows', interval)}

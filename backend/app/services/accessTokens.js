@@ -1,9 +1,11 @@
 import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import { ApiError } from '../errors.js';
 import { findCallersAndSettings } from '../models/authSessions.js';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+const MAX_CACHED_TOKEN_COUNT = 10000;
 
 const toEpochSeconds = date => Math.floor(date.getTime() / 1000);
 
@@ -13,17 +15,30 @@ export const signAccessToken = (session, { config, now }) =>
         expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS,
     });
 
-/** Checks the signature and expiry only. */
-export const verifyAccessToken = (accessToken, { config, now }) => {
-    try {
-        const claims = jwt.verify(accessToken, config.tokenKey, {
-            algorithms: ['HS256'],
-            clockTimestamp: toEpochSeconds(now),
-        });
+const createTokenError = () =>
+    new ApiError('UNAUTHENTICATED', 'The access token is missing, malformed or expired');
+
+/** Returns a function that checks a token's signature, once per token, and its expiry on every call. */
+export const createTokenVerifier = ({ tokenKey }) => {
+    const decodeToken = accessToken => {
+        try {
+            return jwt.verify(accessToken, tokenKey, {
+                algorithms: ['HS256'],
+                ignoreExpiration: true,
+            });
+        } catch {
+            throw createTokenError();
+        }
+    };
+    const claimsByToken = new LRUCache({ max: MAX_CACHED_TOKEN_COUNT, memoMethod: decodeToken });
+
+    return (accessToken, now) => {
+        const claims = claimsByToken.memo(accessToken);
+        if (claims.exp <= toEpochSeconds(now)) {
+            throw createTokenError();
+        }
         return { userId: claims.sub, sessionId: claims.sid };
-    } catch {
-        throw new ApiError('UNAUTHENTICATED', 'The access token is missing, malformed or expired');
-    }
+    };
 };
 
 /**

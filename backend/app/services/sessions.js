@@ -3,7 +3,6 @@ import {
     getDateRangeInterval,
     getRemainingCapacity,
     getWeekday,
-    hasOverlap,
     isIntervalFree,
     isWithinHorizon,
     listScheduledSlots,
@@ -28,9 +27,9 @@ const getCallerHorizon = ({ caller, now, settings }) =>
 /**
  * Listing slots and booking one both use this function, so they cannot disagree.
  * @param {{providerId: string, dates: string[], ignoredBookingId?: string}} query `dates` ascend.
- * @returns {Promise<Session[][]>} The provider's slots, free or taken, for each date.
+ * @returns {Promise<{start: number, end: number, isFree: boolean}[][]>} The slots of each date.
  */
-export const listSlotSessions = async ({ providerId, dates, ignoredBookingId }, context) => {
+export const listProviderSlots = async ({ providerId, dates, ignoredBookingId }, context) => {
     const { timezone } = context.settings;
     const interval = getDateRangeInterval(dates[0], dates.at(-1), timezone);
     const schedule = await findProviderSchedule(
@@ -45,35 +44,37 @@ export const listSlotSessions = async ({ providerId, dates, ignoredBookingId }, 
         .map(({ start, end }) => ({ start: toEpochMs(start), end: toEpochMs(end) }));
     const horizon = getCallerHorizon(context);
 
-    return dates.map(date => {
-        const day = getDateRangeInterval(date, date, timezone);
-        const dayIntervals = otherIntervals.filter(busyInterval => hasOverlap(busyInterval, day));
-        return listScheduledSlots(active ? rules : [], date, timezone)
+    return dates.map(date =>
+        listScheduledSlots(active ? rules : [], date, timezone)
             .filter(slot => isWithinHorizon(slot, horizon))
             .map(slot => ({
                 start: slot.start,
                 end: slot.end,
-                providerId,
-                conflict: isIntervalFree(slot, dayIntervals) ? null : 'SLOT_TAKEN',
-            }));
-    });
+                isFree: isIntervalFree(slot, otherIntervals),
+            })),
+    );
 };
 
 /** @returns {Promise<Session>} */
 export const requireSlotSession = async ({ providerId, start, ignoredBookingId }, context) => {
     const date = toGymDate(start, context.settings.timezone);
-    const [sessions] = await listSlotSessions(
+    const [slots] = await listProviderSlots(
         { providerId, dates: [date], ignoredBookingId },
         context,
     );
-    const session = sessions.find(candidate => candidate.start.getTime() === start.getTime());
-    if (!session) {
+    const slot = slots.find(candidate => candidate.start === start.getTime());
+    if (!slot) {
         throw new ApiError(
             'NOT_BOOKABLE',
             `start ${start.toISOString()} is in the past, too far ahead or not a slot of provider ${providerId}`,
         );
     }
-    return session;
+    return {
+        start,
+        end: new Date(slot.end),
+        providerId,
+        conflict: slot.isFree ? null : 'SLOT_TAKEN',
+    };
 };
 
 const getWindowConflict = groupWindow => {
