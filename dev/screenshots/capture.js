@@ -41,7 +41,10 @@ const captureVariants = async (page, sceneName) => {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(ANIMATION_DURATION_MS);
             const fileName = `${sceneName}-${colorScheme}-${viewport.width}.png`;
-            await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+            await page.screenshot({
+                path: path.join(OUTPUT_DIRECTORY, fileName),
+                animations: 'disabled',
+            });
         }
     }
 };

@@ -9,6 +9,7 @@ const OPEN_MEDICAL = [
 
 /** @type {import('./capture.js').Scene[]} */
 export const MEDICAL_SCENES = [
+    { name: 'physio-today', login: 'physio', steps: [] },
     { name: 'medical-tab', login: 'physio', steps: OPEN_MEDICAL },
     { name: 'medical-form', login: 'physio', steps: [...OPEN_MEDICAL, 'Edit'] },
     { name: 'medical-photo', login: 'physio', steps: [...OPEN_MEDICAL, 'Photo 1 of 2'] },

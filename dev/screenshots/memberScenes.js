@@ -1,4 +1,12 @@
-import { failRequests, goOffline, stallRequests, tapTab, waitForText } from './steps.js';
+import { DEMO_PASSWORD } from '../../backend/dev/demoGym/people.js';
+import {
+    failRequests,
+    fillFields,
+    goOffline,
+    stallRequests,
+    tapTab,
+    waitForText,
+} from './steps.js';
 
 const ENTER_DETAILS = [app => app.pickValues({ 'Date of birth': '1994-05-20' }), 'Continue'];
 const OPEN_SLOTS = [tapTab('Book'), /Marcus Bell/, tapTab(/Monday.*has room/)];
@@ -41,6 +49,37 @@ export const MEMBER_SCENES = [
     { name: 'personal-data', login: 'member', steps: [tapTab('Profile'), 'Your data'] },
     { name: 'sessions-upcoming', login: 'member', steps: [tapTab('Sessions')] },
     { name: 'reschedule', login: 'member', steps: [...OPEN_SESSION, 'Reschedule', /^\d\d:\d\d$/] },
+    {
+        name: 'set-password',
+        steps: [fillFields({ 'E-mail': 'member@example.com' }), 'Forgot password?', 'Send code'],
+    },
+    {
+        name: 'profile-email-code',
+        login: 'kofi',
+        steps: [
+            tapTab('Profile'),
+            'Change e-mail',
+            fillFields({ 'New e-mail': 'kofi.new@example.com', 'Current password': DEMO_PASSWORD }),
+            'Send code',
+        ],
+    },
+    { name: 'home-frozen', login: 'felix', steps: [] },
+    { name: 'state-empty', login: 'felix', steps: [tapTab('Sessions')] },
+    {
+        name: 'book-done',
+        login: 'zainab',
+        steps: [
+            tapTab('Book'),
+            /Priya Nair/,
+            app =>
+                app
+                    .getTab(/has room/)
+                    .last()
+                    .click(),
+            /^\d\d:\d\d$/,
+            'Confirm booking',
+        ],
+    },
     { name: 'book', login: 'member', steps: [tapTab('Book')] },
     { name: 'book-slots', login: 'member', steps: OPEN_SLOTS },
     { name: 'book-confirm', login: 'member', steps: [...OPEN_SLOTS, /^\d\d:\d\d$/] },

@@ -31,6 +31,7 @@ const AppButton = ({
     const { colors } = useTheme();
     const destructiveColors = {
         primary: colors.error,
+        onPrimary: colors.card,
         secondaryContainer: colors.errorTint,
         onSecondaryContainer: colors.error,
     };

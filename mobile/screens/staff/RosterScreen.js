@@ -15,19 +15,22 @@ const RosterScreen = ({ route }) => {
     const { t } = useTranslation();
     const { data: groupWindow } = useGroupWindow(route.params.groupWindow);
     const { id, bookedCount, capacity, cancelled, suspended } = groupWindow;
+    // A booking links here with only the fields that it shares with its window.
+    const isLoaded = capacity !== undefined;
     const bookingsQuery = useBookings({ groupWindowId: id });
 
     const header = (
         <Card>
             <SessionSummary session={groupWindow} />
-            <DetailRow
-                icon="account-multiple-outline"
-                text={t('windows.booked', { bookedCount, capacity })}
-            />
+            {isLoaded && (
+                <DetailRow
+                    icon="account-multiple-outline"
+                    text={t('windows.booked', { bookedCount, capacity })}
+                />
+            )}
             {suspended && <Callout tone="warning" message={t('windows.suspendedHint')} />}
-            {cancelled ? (
-                <Callout tone="warning" message={t('windows.isCancelled')} />
-            ) : (
+            {cancelled && <Callout tone="warning" message={t('windows.isCancelled')} />}
+            {isLoaded && !cancelled && (
                 <RosterActions groupWindow={groupWindow} bookingsQuery={bookingsQuery} />
             )}
         </Card>
