@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
@@ -30,19 +31,22 @@ export class DatabaseUnavailableError extends Error {
     }
 }
 
-const statementNamesByText = new Map();
+const preparedStatementsByText = new Map();
 
 // A named statement is parsed once per connection. Values are parameters, so the map is bounded.
-const getStatementName = text => {
-    if (!statementNamesByText.has(text)) {
-        statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
+const getPreparedStatement = text => {
+    let statement = preparedStatementsByText.get(text);
+    if (!statement) {
+        // Inherited, because pg copies a query's own properties on every call.
+        statement = Object.create({ name: `statement_${preparedStatementsByText.size}`, text });
+        preparedStatementsByText.set(text, statement);
     }
-    return statementNamesByText.get(text);
+    return statement;
 };
 
 const runStatement = async (client, { text, values }) => {
     try {
-        return await client.query({ name: getStatementName(text), text, values });
+        return await client.query(getPreparedStatement(text), values);
     } catch (error) {
         const isQueryError =
             error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE_PATTERN.test(error.code);
@@ -123,8 +127,20 @@ export const applyServerSessionSettings = client =>
         SET statement_timeout = '30s';
         SET idle_in_transaction_session_timeout = '30s'`);
 
+// pg corks its socket for each statement. Uncorking a tick later sends pipelined statements together.
+class BatchingSocket extends Socket {
+    uncork() {
+        process.nextTick(() => super.uncork());
+    }
+}
+
 export const connectDatabase = (databaseUrl, logger, onConnect) => {
-    const pool = createPool(databaseUrl, { logger, onConnect, pipeline: true });
+    const pool = createPool(databaseUrl, {
+        logger,
+        onConnect,
+        pipeline: true,
+        stream: () => new BatchingSocket(),
+    });
     return {
         ...createQueryable(statement =>
             runWithClient(pool, client => runStatement(client, statement)),

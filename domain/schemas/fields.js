@@ -26,7 +26,7 @@ export const addRule = (schema, { type, message, isValid }) =>
             const scope = { siblings: helpers.state.ancestors[0], context: helpers.prefs.context };
             return isValid(value, scope) ? value : helpers.error(type);
         })
-        .messages({ [type]: `{{#label}} ${message}` });
+        .message({ [type]: `{{#label}} ${message}` });
 
 // PostgreSQL's text type cannot store U+0000.
 const storableString = addRule(Joi.string().trim(), {
@@ -67,7 +67,7 @@ export const phoneField = createTextField(40)
         const phoneNumber = parsePhoneNumberFromString(value, helpers.prefs.context.country);
         return phoneNumber?.isPossible() ? phoneNumber.number : helpers.error('phone.invalid');
     })
-    .messages({ 'phone.invalid': '{{#label}} must be a phone number of a possible length' });
+    .message({ 'phone.invalid': '{{#label}} must be a phone number of a possible length' });
 
 export const dateField = addRule(Joi.string().trim(), {
     type: 'date.invalid',
@@ -95,7 +95,7 @@ export const createEndDateField = (startKey, maxDayCount = Infinity) =>
                 ? helpers.error('date.range', { limit: maxDayCount })
                 : endDate;
         })
-        .messages({
+        .message({
             'date.order': `{{#label}} must not be before "${startKey}"`,
             'date.range': `{{#label}} must be within {{#limit}} days of "${startKey}"`,
         });
@@ -109,7 +109,7 @@ export const instantField = Joi.string()
             !Number.isNaN(Date.parse(value));
         return isValid ? new Date(value) : helpers.error('instant.invalid');
     })
-    .messages({ 'instant.invalid': '{{#label}} must be an ISO 8601 instant with a UTC offset' });
+    .message({ 'instant.invalid': '{{#label}} must be an ISO 8601 instant with a UTC offset' });
 
 export const endInstantField = addRule(instantField, {
     type: 'time.order',
@@ -130,7 +130,7 @@ export const timezoneField = createTextField(64)
             moment.tz.names().find(name => name.toLowerCase() === value.toLowerCase()) ??
             helpers.error('timezone.invalid'),
     )
-    .messages({ 'timezone.invalid': '{{#label}} must be an IANA timezone such as Europe/London' });
+    .message({ 'timezone.invalid': '{{#label}} must be an IANA timezone such as Europe/London' });
 
 export const countryField = addRule(Joi.string().trim().uppercase(), {
     type: 'country.invalid',

@@ -78,8 +78,8 @@ export const rescheduleBooking = async ({ id, start }, context) => {
     }
     checkChangeAllowed(errorCode, booking, 'rescheduled');
 
-    const { memberId, providerId } = booking;
+    const { providerId } = booking;
     const session = await requireSlotSession({ providerId, start, ignoredBookingId: id }, context);
     const status = isMember(caller) ? getInitialStatus(settings) : booking.status;
-    return moveBooking({ memberId, movedBooking: booking, session, status }, context);
+    return moveBooking({ movedBooking: booking, session, status }, context);
 };

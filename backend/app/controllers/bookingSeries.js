@@ -5,6 +5,7 @@ import { findBookings } from '../models/bookings.js';
 import { runAndRollBack } from '../models/savepoints.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { bookSession } from '../services/bookingCreation.js';
+import { loadMemberEligibility } from '../services/bookingRules.js';
 import { notifyBookingChange } from '../services/notifications.js';
 import {
     authorizeBookingAccess,
@@ -25,7 +26,8 @@ const bookEachWeek = async ({ memberId, providerId, start, weekCount, seriesId }
     for (const weekStart of listWeeklyInstants(start, weekCount, context.settings.timezone)) {
         try {
             const session = await requireSlotSession({ providerId, start: weekStart }, context);
-            const booking = await bookSession({ memberId, session, seriesId }, context);
+            const member = await loadMemberEligibility(memberId, context);
+            const booking = await bookSession({ member, session, seriesId }, context);
             results.push({ start: weekStart, booking });
         } catch (error) {
             if (!(error instanceof ApiError)) {

@@ -3,6 +3,7 @@ import { requireRecord } from '../errors.js';
 import { findBooking, findBookingPage } from '../models/bookings.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { bookSession } from '../services/bookingCreation.js';
+import { loadMemberEligibility } from '../services/bookingRules.js';
 import { requireGroupWindow } from '../services/groupWindows.js';
 import { notifyBookingChange, notifyBookingConfirmed } from '../services/notifications.js';
 import {
@@ -38,22 +39,27 @@ export const listBookings = async ({ scope, date, memberId, page, ...columnFilte
     });
 };
 
+const requireRequestedSession = async ({ providerId, start, groupWindowId }, context) =>
+    groupWindowId
+        ? requireWindowSession(await requireGroupWindow(groupWindowId, context), context)
+        : requireSlotSession({ providerId, start }, context);
+
 export const createBooking = async (input, context) => {
     const { db, caller } = context;
-    const { providerId, start, groupWindowId } = input;
     const memberId = await authorizeBookingForMember(input.memberId, context);
 
     await lockSchedule(db, {
-        providerIds: [providerId],
-        windowIds: [groupWindowId],
+        providerIds: [input.providerId],
+        windowIds: [input.groupWindowId],
         memberIds: [memberId],
     });
-    const session = groupWindowId
-        ? requireWindowSession(await requireGroupWindow(groupWindowId, context), context)
-        : await requireSlotSession({ providerId, start }, context);
+    const [session, member] = await Promise.all([
+        requireRequestedSession(input, context),
+        loadMemberEligibility(memberId, context),
+    ]);
     authorizeBookingWithProvider(session.providerId, context);
 
-    const booking = await bookSession({ memberId, session }, context);
+    const booking = await bookSession({ member, session }, context);
     await notifyBookingChange({ kind: 'bookingCreated', booking }, context);
     if (isMember(caller) && booking.status === 'confirmed') {
         await notifyBookingConfirmed(booking, context);

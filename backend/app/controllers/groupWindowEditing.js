@@ -5,7 +5,7 @@ import { findOpenBookings, updateWindowBookings } from '../models/bookings.js';
 import { updateGroupWindow } from '../models/groupWindows.js';
 import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { moveBooking } from '../services/bookingMove.js';
-import { evaluateBookingRules } from '../services/bookingRules.js';
+import { evaluateBookingRules, loadMemberEligibility } from '../services/bookingRules.js';
 import {
     checkStartsInFuture,
     findDisplacedBookings,
@@ -44,7 +44,6 @@ const checkEditedWindow = ({ before, after, isMoved }, context) => {
 };
 
 const toMoveRequest = (booking, { start, end }) => ({
-    memberId: booking.memberId,
     movedBooking: booking,
     session: { start, end, conflict: null },
     isMovedByGym: true,
@@ -54,8 +53,9 @@ const toMoveRequest = (booking, { start, end }) => ({
 const findImmovableBookings = async (groupWindow, context) => {
     const immovableBookings = [];
     for (const booking of await findOpenBookings(context.db, { groupWindowId: groupWindow.id })) {
-        const { refusal } = await evaluateBookingRules(
-            toMoveRequest(booking, groupWindow),
+        const member = await loadMemberEligibility(booking.memberId, context);
+        const { refusal } = evaluateBookingRules(
+            { ...toMoveRequest(booking, groupWindow), member },
             context,
         );
         if (refusal) {

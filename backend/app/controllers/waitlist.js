@@ -1,7 +1,7 @@
 import { ApiError, createFieldError, requireRecord } from '../errors.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { findWaitlistEntries, insertWaitlistEntry } from '../models/waitlist.js';
-import { evaluateBookingRules } from '../services/bookingRules.js';
+import { evaluateBookingRules, loadMemberEligibility } from '../services/bookingRules.js';
 import { requireGroupWindow } from '../services/groupWindows.js';
 import {
     authorizeBookingForMember,
@@ -47,7 +47,8 @@ export const joinWaitlist = async (input, context) => {
     };
     const session = requireWindowSession(await lockWaitlist(input.id, context), context);
 
-    const { refusal } = await evaluateBookingRules({ memberId: entry.memberId, session }, context);
+    const member = await loadMemberEligibility(entry.memberId, context);
+    const { refusal } = evaluateBookingRules({ member, session }, context);
     if (refusal?.code !== 'WINDOW_FULL') {
         throw (
             refusal ??

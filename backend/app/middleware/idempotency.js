@@ -1,11 +1,8 @@
 import { idField } from '@kettlebook/domain';
 import Joi from 'joi';
+import { runInTransaction } from '../context.js';
 import { createFieldError, validateInput } from '../errors.js';
-import {
-    claimIdempotencyKey,
-    findIdempotencyKey,
-    setIdempotencyRecord,
-} from '../models/idempotencyKeys.js';
+import { findIdempotencyKey, insertIdempotencyKey } from '../models/idempotencyKeys.js';
 
 const HEADER_NAME = 'Idempotency-Key';
 const headerSchema = Joi.object({ [HEADER_NAME]: idField });
@@ -14,26 +11,33 @@ export const readIdempotencyKey = request =>
     validateInput(headerSchema, { [HEADER_NAME]: request.get(HEADER_NAME) })[HEADER_NAME];
 
 /**
- * Runs the route's controller once per key. The claim is part of the controller's transaction, so
- * a concurrent repeat waits for it, and a failed request releases the key.
+ * Commits the route's controller at most once per key. The key is inserted in the controller's
+ * transaction, so a repeat rolls back: either a rule refuses it or the key is a duplicate.
  */
 export const createIdempotently = async ({ route, input, idempotencyKey }, context) => {
-    const { db, caller, now } = context;
-    const primaryKey = { callerId: caller.id, key: idempotencyKey };
-
-    if (await claimIdempotencyKey(db, { ...primaryKey, route: route.path, now })) {
-        const record = await route.controller(input, context);
-        await setIdempotencyRecord(db, { ...primaryKey, recordId: record.id });
-        return record;
-    }
-
-    const firstRequest = await findIdempotencyKey(db, primaryKey);
-    if (firstRequest.route !== route.path) {
-        throw createFieldError({
-            field: HEADER_NAME,
-            type: 'idempotency.reused',
-            message: `was already used for ${firstRequest.route}`,
+    const primaryKey = { callerId: context.caller.id, key: idempotencyKey };
+    try {
+        return await runInTransaction(context, async transactionContext => {
+            const record = await route.controller(input, transactionContext);
+            await insertIdempotencyKey(transactionContext.db, primaryKey, {
+                route: route.path,
+                recordId: record.id,
+                now: context.now,
+            });
+            return record;
         });
+    } catch (error) {
+        const firstRequest = await findIdempotencyKey(context.db, primaryKey);
+        if (!firstRequest) {
+            throw error;
+        }
+        if (firstRequest.route !== route.path) {
+            throw createFieldError({
+                field: HEADER_NAME,
+                type: 'idempotency.reused',
+                message: `was already used for ${firstRequest.route}`,
+            });
+        }
+        return route.readCreated({ id: firstRequest.recordId }, context);
     }
-    return route.readCreated({ id: firstRequest.recordId }, context);
 };

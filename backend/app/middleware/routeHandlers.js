@@ -26,11 +26,9 @@ const callController = (route, request, input) => {
         return controller(input, request.context);
     }
     const idempotencyKey = route.readCreated && readIdempotencyKey(request);
-    return runInTransaction(request.context, context =>
-        idempotencyKey
-            ? createIdempotently({ route, input, idempotencyKey }, context)
-            : controller(input, context),
-    );
+    return idempotencyKey
+        ? createIdempotently({ route, input, idempotencyKey }, request.context)
+        : runInTransaction(request.context, context => controller(input, context));
 };
 
 const sendResult = (route, response, result) => {

@@ -1,16 +1,10 @@
 import sql from 'sql-template-tag';
 
-/** @returns {Promise<boolean>} False if a committed request already used the key. */
-export const claimIdempotencyKey = async (db, { callerId, key, route, now }) =>
-    (await db.execute(sql`
-        INSERT INTO idempotency_keys (caller_id, key, route, created_at)
-        VALUES (${callerId}, ${key}, ${route}, ${now})
-        ON CONFLICT DO NOTHING`)) === 1;
-
-export const setIdempotencyRecord = (db, { callerId, key, recordId }) =>
+/** Waits for a concurrent transaction with the same key, and fails if that one commits. */
+export const insertIdempotencyKey = (db, { callerId, key }, { route, recordId, now }) =>
     db.enqueue(sql`
-        UPDATE idempotency_keys SET record_id = ${recordId}
-        WHERE caller_id = ${callerId} AND key = ${key}`);
+        INSERT INTO idempotency_keys (caller_id, key, route, record_id, created_at)
+        VALUES (${callerId}, ${key}, ${route}, ${recordId}, ${now})`);
 
 export const findIdempotencyKey = (db, { callerId, key }) =>
     db.queryRow(sql`

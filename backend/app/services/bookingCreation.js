@@ -8,14 +8,14 @@ import { removeFromWaitlist } from './waitlist.js';
 
 /**
  * Checks the rules, inserts the booking and charges one credit. The caller holds the schedule locks.
- * @param {{memberId: string, session: import('./sessions.js').Session, seriesId?: string}} request
+ * @param {import('./bookingRules.js').BookingRequest & {seriesId?: string}} request
  */
-export const bookSession = async ({ memberId, session, seriesId }, context) => {
+export const bookSession = async ({ member, session, seriesId }, context) => {
     const { db, settings, now } = context;
-    const batch = await requirePayingBatch({ memberId, session }, context);
+    const batch = requirePayingBatch({ member, session }, context);
 
     const booking = await insertBooking(db, {
-        memberId,
+        memberId: member.id,
         session,
         seriesId,
         status: getInitialStatus(settings),

@@ -1,19 +1,20 @@
 import { canRestoreCredit } from '@kettlebook/domain';
 import { publishAvailabilityChange, publishBookingChange } from '../live/events.js';
 import { updateBookingSession } from '../models/bookings.js';
-import { requirePayingBatch } from './bookingRules.js';
+import { loadMemberEligibility, requirePayingBatch } from './bookingRules.js';
 import { chargeCredit, refundCredit } from './credits.js';
 import { notifyBookingChange } from './notifications.js';
 
 /**
  * Moves an open booking to `session` under the booking rules, and to another batch if its own does
  * not cover the new date. The caller holds the schedule locks.
- * @param {import('./bookingRules.js').BookingRequest & {status?: string}} request
+ * @param {Omit<import('./bookingRules.js').BookingRequest, 'member'> & {status?: string}} request
  */
 export const moveBooking = async (request, context) => {
     const { movedBooking: booking, session, status = booking.status } = request;
     const { db, now, today } = context;
-    const batch = await requirePayingBatch(request, context);
+    const member = await loadMemberEligibility(booking.memberId, context);
+    const batch = requirePayingBatch({ ...request, member }, context);
     const updatedBooking = await updateBookingSession(db, {
         id: booking.id,
         session,

@@ -1,5 +1,6 @@
 import {
     hasActiveMembership,
+    hasOverlap,
     isBatchValidOn,
     selectCreditBatch,
     toGymDate,
@@ -9,31 +10,29 @@ import { findMemberEligibility } from '../models/memberEligibility.js';
 
 /**
  * @typedef {object} BookingRequest
- * @property {string} memberId
+ * @property {import('../models/memberEligibility.js').MemberEligibility} member
  * @property {import('./sessions.js').Session} session
  * @property {import('@kettlebook/domain/records.js').Booking} [movedBooking] The booking that is
  *   moving to `session`. It does not overlap itself, and keeps its batch if that covers the date.
  * @property {boolean} [isMovedByGym] The member is not booking, so need not be active today.
  */
 
+export const loadMemberEligibility = (memberId, { db, now, today }) =>
+    findMemberEligibility(db, { memberId, now, today });
+
 const createRefusal = (code, message) => ({ refusal: new ApiError(code, message) });
 
 /**
- * Applies the booking rules in the order that the API documents, and writes nothing.
+ * Applies the booking rules in the order that the API documents.
  * @param {BookingRequest} request
- * @returns {Promise<{batch?: object, refusal?: ApiError}>} The batch that pays, or the first refusal.
+ * @returns {{batch?: object, refusal?: ApiError}} The batch that pays, or the first refusal.
  */
-export const evaluateBookingRules = async (
-    { memberId, session, movedBooking, isMovedByGym = false },
-    { db, settings, today },
+export const evaluateBookingRules = (
+    { member, session, movedBooking, isMovedByGym = false },
+    { settings, today },
 ) => {
+    const { id: memberId, active, memberships, batches, busyIntervals } = member;
     const sessionDate = toGymDate(session.start, settings.timezone);
-    const startText = session.start.toISOString();
-    const { active, memberships, batches, busyIntervals } = await findMemberEligibility(db, {
-        memberId,
-        interval: session,
-        today,
-    });
 
     const membershipDates = isMovedByGym ? [sessionDate] : [today, sessionDate];
     if (!active || !membershipDates.every(date => hasActiveMembership(memberships, date))) {
@@ -42,10 +41,10 @@ export const evaluateBookingRules = async (
             `Member ${memberId} needs an active membership on ${membershipDates.join(' and ')}`,
         );
     }
-    if (busyIntervals.some(({ id }) => id !== movedBooking?.id)) {
+    if (busyIntervals.some(busy => busy.id !== movedBooking?.id && hasOverlap(busy, session))) {
         return createRefusal(
             'MEMBER_OVERLAP',
-            `Member ${memberId} has a booking that overlaps the session at ${startText}`,
+            `Member ${memberId} has a booking that overlaps the session at ${session.start.toISOString()}`,
         );
     }
     const chargedBatch = batches.find(({ id }) => id === movedBooking?.creditBatchId);
@@ -62,15 +61,15 @@ export const evaluateBookingRules = async (
     if (session.conflict) {
         return createRefusal(
             session.conflict,
-            `Slot just taken: the session at ${startText} has no remaining capacity`,
+            `Slot just taken: the session at ${session.start.toISOString()} has no remaining capacity`,
         );
     }
     return { batch };
 };
 
 /** @param {BookingRequest} request */
-export const requirePayingBatch = async (request, context) => {
-    const { batch, refusal } = await evaluateBookingRules(request, context);
+export const requirePayingBatch = (request, context) => {
+    const { batch, refusal } = evaluateBookingRules(request, context);
     if (refusal) {
         throw refusal;
     }

@@ -1,7 +1,7 @@
 import { isGeneralStaff } from '@kettlebook/domain';
 import { publishToUser } from '../live/events.js';
 import { enqueueJob } from '../models/jobs.js';
-import { insertNotification } from '../models/notifications.js';
+import { enqueueNotificationInsert, insertNotification } from '../models/notifications.js';
 import { findEmployees } from '../models/users.js';
 
 /**
@@ -12,12 +12,13 @@ import { findEmployees } from '../models/users.js';
  * @property {string} [deduplicationKey]
  */
 
-const storeNotification = async (notification, context) => {
-    const inserted = await insertNotification(context.db, { ...notification, now: context.now });
-    if (inserted) {
-        publishToUser({ type: 'notifications.changed' }, notification.userId, context);
-    }
-    return inserted;
+const publishNotificationChange = (userId, context) =>
+    publishToUser({ type: 'notifications.changed' }, userId, context);
+
+/** @param {Notification} notification Shown in the app only. */
+const notifyEmployee = async (notification, context) => {
+    await enqueueNotificationInsert(context.db, { ...notification, now: context.now });
+    publishNotificationChange(notification.userId, context);
 };
 
 /**
@@ -25,9 +26,10 @@ const storeNotification = async (notification, context) => {
  * @param {Notification} notification
  */
 export const notifyMember = async (notification, context) => {
-    const inserted = await storeNotification(notification, context);
+    const inserted = await insertNotification(context.db, { ...notification, now: context.now });
     if (inserted) {
         await enqueueJob(context.db, 'sendNotificationMail', { notificationId: inserted.id });
+        publishNotificationChange(notification.userId, context);
     }
 };
 
@@ -56,7 +58,7 @@ export const notifyBookingChange = async ({ kind, booking, ...extraDetails }, co
         await notifyMember({ userId: memberId, kind, details }, context);
     }
     if (providerId && providerId !== actorId) {
-        await storeNotification({ userId: providerId, kind, details }, context);
+        await notifyEmployee({ userId: providerId, kind, details }, context);
     }
 };
 
@@ -69,6 +71,6 @@ export const notifyBookingConfirmed = (booking, context) =>
 export const notifyGeneralStaff = async (notification, context) => {
     const employees = await findEmployees(context.db);
     for (const { id } of employees.filter(user => user.active && isGeneralStaff(user))) {
-        await storeNotification({ ...notification, userId: id }, context);
+        await notifyEmployee({ ...notification, userId: id }, context);
     }
 };

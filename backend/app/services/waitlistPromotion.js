@@ -1,7 +1,7 @@
 import { getRemainingCapacity, isPastCancelDeadline } from '@kettlebook/domain';
 import { findWaitlistEntries } from '../models/waitlist.js';
 import { bookSession } from './bookingCreation.js';
-import { evaluateBookingRules } from './bookingRules.js';
+import { evaluateBookingRules, loadMemberEligibility } from './bookingRules.js';
 import { requireGroupWindow } from './groupWindows.js';
 import { notifyBookingChange } from './notifications.js';
 import { toWindowSession } from './sessions.js';
@@ -19,9 +19,10 @@ const bookWaitingMembers = async (groupWindow, context) => {
         if (remainingCapacity === 0) {
             return;
         }
-        const { refusal } = await evaluateBookingRules({ memberId, session }, context);
+        const member = await loadMemberEligibility(memberId, context);
+        const { refusal } = evaluateBookingRules({ member, session }, context);
         if (!refusal) {
-            const booking = await bookSession({ memberId, session }, context);
+            const booking = await bookSession({ member, session }, context);
             await notifyBookingChange({ kind: 'waitlistBooked', booking }, context);
             remainingCapacity -= 1;
         }
