@@ -1,9 +1,28 @@
-import { countUsableCredits, isClinician } from '@kettlebook/domain';
+import {
+    countUsableCredits,
+    getMembershipStatus,
+    isClinician,
+    selectCurrentMembership,
+} from '@kettlebook/domain';
 import { findClient } from '../models/clients.js';
 import { findClientPage } from '../models/clientSearch.js';
 import { parseClientSearch } from '../services/clientSearch.js';
 import { serializeCurrentMembership, serializeMembership } from '../services/memberships.js';
 import { authorizeMemberAccess, getProviderScope } from '../services/permissions.js';
+
+const toClientSummary = (member, today) => {
+    const membership = selectCurrentMembership(member.memberships, today);
+    return {
+        id: member.id,
+        name: member.name,
+        phone: member.phone,
+        memberNo: member.memberNo,
+        active: member.active,
+        photoUrl: member.photoUrl,
+        membership: membership && { ...membership, status: getMembershipStatus(membership, today) },
+        usableCredits: countUsableCredits(member.batches, today),
+    };
+};
 
 export const listClients = async ({ q, page }, context) => {
     const { db, caller, settings, today } = context;
@@ -14,11 +33,7 @@ export const listClients = async ({ q, page }, context) => {
 
     const { items, hasMore } = await findClientPage(db, { search, providerId, today, page });
     return {
-        items: items.map(({ memberships, batches, ...member }) => ({
-            ...member,
-            membership: serializeCurrentMembership(memberships, context),
-            usableCredits: countUsableCredits(batches, today),
-        })),
+        items: items.map(member => toClientSummary(member, today)),
         hasMore,
     };
 };

@@ -1,13 +1,18 @@
 import sql from 'sql-template-tag';
 
-export const selectAvailabilityRules = providerId => sql`
-    SELECT id, provider_id AS "providerId", weekday, left(start_time::text, 5) AS "startTime",
-        left(end_time::text, 5) AS "endTime", slot_minutes AS "slotMinutes"
-    FROM availability_rules
-    WHERE provider_id = ${providerId}`;
+const HOURS_COLUMNS = sql`
+    weekday, left(start_time::text, 5) AS "startTime", left(end_time::text, 5) AS "endTime",
+    slot_minutes AS "slotMinutes"`;
+
+/** A provider's rules without their ids. */
+export const selectWeeklyHours = providerId =>
+    sql`SELECT ${HOURS_COLUMNS} FROM availability_rules WHERE provider_id = ${providerId}`;
 
 export const findAvailabilityRules = (db, providerId) =>
-    db.queryRows(sql`${selectAvailabilityRules(providerId)} ORDER BY weekday, start_time`);
+    db.queryRows(sql`
+        SELECT id, provider_id AS "providerId", ${HOURS_COLUMNS} FROM availability_rules
+        WHERE provider_id = ${providerId}
+        ORDER BY weekday, start_time`);
 
 export const replaceAvailabilityRules = async (db, providerId, rules) => {
     await db.execute(sql`DELETE FROM availability_rules WHERE provider_id = ${providerId}`);

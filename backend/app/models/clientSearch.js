@@ -1,5 +1,5 @@
 import sql, { join } from 'sql-template-tag';
-import { selectClientIds } from './clients.js';
+import { loadClientCondition } from './clients.js';
 import { selectUnexpiredBatches } from './creditBatches.js';
 import { aggregateRows, includeIf, queryPage } from './fragments.js';
 import { MEMBERSHIP_STATUS_COLUMNS } from './memberships.js';
@@ -13,10 +13,13 @@ const matchTerm = (term, expression = term) =>
         ? sql`strpos(search_text, (SELECT ${expression})) > 0`
         : sql`search_text LIKE (SELECT '%' || ${expression} || '%')`;
 
+// Nearly every phone has the trigrams of the country code, so this uses a range. ':' sorts after '9'.
+const matchPhonePrefix = prefix => sql`phone COLLATE "C" BETWEEN ${prefix} AND ${`${prefix}:`}`;
+
 const matchSearch = ({ words, digits, phonePrefix }) => {
     const wordConditions = words.map(word => matchTerm(word, sql`normalize_search_text(${word})`));
     const digitCondition = digits
-        ? sql`(${matchTerm(digits)} OR ${matchTerm(phonePrefix)})`
+        ? sql`(${matchTerm(digits)} OR ${matchPhonePrefix(phonePrefix)})`
         : sql`true`;
     return join([...wordConditions, digitCondition], ' AND ');
 };
@@ -39,7 +42,8 @@ const selectMatches = search => sql`
  * Members in name order, each with their memberships and unexpired batches.
  * @param {{search: import('../services/clientSearch.js').ClientSearch, providerId?: string}} query
  */
-export const findClientPage = (db, { search, providerId, today, page }) => {
+export const findClientPage = async (db, { search, providerId, today, page }) => {
+    const isVisible = providerId ? await loadClientCondition(db, providerId) : sql`true`;
     // Materializing stops PostgreSQL from scanning in name order when the trigram index applies.
     const isIndexable = [...search.words, search.digits].some(
         term => term.length >= TRIGRAM_LENGTH,
@@ -52,7 +56,7 @@ export const findClientPage = (db, { search, providerId, today, page }) => {
                 ${aggregateRows(SELECT_MEMBERSHIP_STATUSES)} AS memberships,
                 ${aggregateRows(selectBatchBalances(today))} AS batches
             FROM matches AS users
-            ${includeIf(providerId, sql`WHERE id IN (${selectClientIds(providerId)})`)}
+            WHERE ${isVisible}
             ORDER BY search_text, id`,
         page,
     );

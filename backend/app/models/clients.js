@@ -21,8 +21,20 @@ export const findProviderIdsOfMember = async (db, memberId) => {
     return rows.map(row => row.id);
 };
 
-export const selectClientIds = providerId =>
-    sql`SELECT member_id FROM ${CLIENT_RELATIONS} WHERE provider_id = ${providerId}`;
+const MAX_LISTED_CLIENT_COUNT = 500;
+
+/**
+ * A condition on `users.id`. A provider's few clients are listed by id, because a scan in name order
+ * would read every member to find them. With many clients, that scan soon fills a page.
+ */
+export const loadClientCondition = async (db, providerId) => {
+    const clientIds = sql`SELECT member_id FROM ${CLIENT_RELATIONS} WHERE provider_id = ${providerId}`;
+    const shortList = await db.queryRow(sql`
+        SELECT array_agg(member_id) AS ids
+        FROM (${clientIds} GROUP BY member_id LIMIT ${MAX_LISTED_CLIENT_COUNT + 1}) AS clients
+        HAVING count(*) <= ${MAX_LISTED_CLIENT_COUNT}`);
+    return shortList ? sql`id = ANY(${shortList.ids})` : sql`id IN (${clientIds})`;
+};
 
 const selectMembershipsAndBatches = today => sql`
     ${aggregateRows(selectMemberships(sql`users.id`))} AS memberships,

@@ -5,7 +5,7 @@ import {
     addMilliseconds,
 } from '@kettlebook/domain';
 import sql from 'sql-template-tag';
-import { selectAvailabilityRules } from './availabilityRules.js';
+import { selectWeeklyHours } from './availabilityRules.js';
 import { aggregateRows, matchOverlap, matchStartWithin } from './fragments.js';
 import { matchProviderTimeOff } from './timeOff.js';
 
@@ -19,7 +19,7 @@ import { matchProviderTimeOff } from './timeOff.js';
  */
 
 const selectWeekdayRules = (providerId, weekdays) =>
-    sql`${selectAvailabilityRules(providerId)} AND weekday = ANY(${weekdays})`;
+    sql`${selectWeeklyHours(providerId)} AND weekday = ANY(${weekdays})`;
 
 const MAX_SLOT_MS = Math.max(...SLOT_DURATIONS_MINUTES) * MINUTE_MS;
 

@@ -1,41 +1,45 @@
 import sql from 'sql-template-tag';
-import { selectAvailabilityRules } from './availabilityRules.js';
+import { selectWeeklyHours } from './availabilityRules.js';
 import { selectCountedBookings, selectCountedWindows } from './dashboard.js';
 import { aggregateRows, queryPage } from './fragments.js';
 import { selectMergedTimeOff } from './timeOff.js';
 import { IS_PROVIDER, MEMBER_JSON, selectPhotoUrl } from './users.js';
 
+const selectBookingTotals = interval => sql`
+    SELECT provider_id,
+        count(*) FILTER (WHERE type = 'trainer') AS sessions,
+        sum(ends_at - starts_at) FILTER (WHERE type = 'trainer') AS booked_time,
+        count(*) FILTER (WHERE status = 'attended') AS attended,
+        count(*) FILTER (WHERE status = 'no_show') AS no_shows
+    FROM (${selectCountedBookings({ interval })}) AS counted_bookings
+    GROUP BY provider_id`;
+
+const selectWindowTotals = interval => sql`
+    SELECT provider_id, count(*), sum(ends_at - starts_at), 0, 0
+    FROM (${selectCountedWindows({ interval })}) AS counted_windows
+    GROUP BY provider_id`;
+
 /** One row per provider who is active or has a session within `interval`. */
 export const findProviderActivity = (db, interval) =>
     db.queryRows(sql`
         WITH totals AS (
-            SELECT provider_id,
-                count(*) FILTER (WHERE is_session)::integer AS sessions,
-                count(*) FILTER (WHERE status = 'attended')::integer AS attended,
-                count(*) FILTER (WHERE status = 'no_show')::integer AS no_shows,
-                sum(ends_at - starts_at) FILTER (WHERE is_session) AS booked_time
+            SELECT provider_id, sum(sessions) AS sessions, sum(booked_time) AS booked_time,
+                sum(attended) AS attended, sum(no_shows) AS no_shows
             FROM (
-                SELECT provider_id, starts_at, ends_at, type = 'trainer' AS is_session, status
-                FROM (${selectCountedBookings({ interval })}) AS counted_bookings
+                ${selectBookingTotals(interval)}
                 UNION ALL
-                SELECT provider_id, starts_at, ends_at, true, NULL
-                FROM (${selectCountedWindows({ interval })}) AS counted_windows
+                ${selectWindowTotals(interval)}
+                UNION ALL
+                SELECT id, 0, NULL, 0, 0 FROM users WHERE ${IS_PROVIDER} AND active
             ) AS activity
             GROUP BY provider_id
         )
         SELECT users.id, name, role, ${selectPhotoUrl('users')} AS "photoUrl",
-            coalesce(sessions, 0) AS sessions, coalesce(attended, 0) AS attended,
-            coalesce(no_shows, 0) AS "noShows",
+            sessions, attended, no_shows AS "noShows",
             coalesce(extract(epoch FROM booked_time) / 60, 0) AS "bookedMinutes",
-            ${aggregateRows(selectAvailabilityRules(sql`users.id`))} AS rules,
+            ${aggregateRows(selectWeeklyHours(sql`users.id`))} AS rules,
             ${aggregateRows(selectMergedTimeOff(sql`users.id`, interval))} AS "timeOff"
-        FROM (
-            SELECT provider_id AS id FROM totals
-            UNION
-            SELECT id FROM users WHERE ${IS_PROVIDER} AND active
-        ) AS reported
-        JOIN users USING (id)
-        LEFT JOIN totals ON totals.provider_id = users.id
+        FROM totals JOIN users ON users.id = totals.provider_id
         ORDER BY name, users.id`);
 
 const IS_ACTIVE_MEMBER = sql`member.active AND member.role = 'member'`;
