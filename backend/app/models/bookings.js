@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { includeIf, matchOverlap, matchStartWithin, queryPage } from './fragments.js';
+import { includeIf, matchStartWithin, queryPage } from './fragments.js';
 import { MEMBER_JSON, PROVIDER_JSON } from './users.js';
 
 /**
@@ -33,6 +33,10 @@ const selectBookingsFrom = source => sql`
 
 const SELECT_BOOKINGS = selectBookingsFrom(sql`bookings`);
 
+// Plain comparisons, so that PostgreSQL uses the small indexes of open bookings and not a GiST one.
+const matchOpenOverlap = ({ start, end }) =>
+    sql`bookings.ends_at > ${start} AND bookings.starts_at < ${end ?? 'infinity'}`;
+
 const matchFilter = ({
     memberId,
     providerId,
@@ -50,7 +54,7 @@ const matchFilter = ({
     ${includeIf(type, sql`AND type = ${type}`)}
     ${includeIf(status, sql`AND status = ${status}`)}
     AND ${startsWithin ? matchStartWithin('bookings', startsWithin) : sql`true`}
-    AND ${overlaps ? matchOverlap('bookings', overlaps) : sql`true`}`;
+    AND ${overlaps ? matchOpenOverlap(overlaps) : sql`true`}`;
 
 export const matchScope = (scope, now) =>
     ({

@@ -35,7 +35,6 @@ export const adjustCredits = async ({ batch, delta, reason }, context) => {
         batchId: batch.id,
         kind: 'adjustment',
         delta,
-
         reason,
         actorId: caller.id,
         now,
