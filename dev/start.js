@@ -4,6 +4,8 @@ import { startMailInboxPage } from '../backend/dev/mailInboxPage.js';
 import { serveBrowserApp } from './browserApp.js';
 
 const API_PORT = Number(process.env.PORT ?? 3000);
+// A physical iPhone reaches the API over the network.
+const API_HOST = process.argv.includes('--lan') ? '0.0.0.0' : '127.0.0.1';
 const INBOX_PORT = API_PORT + 1;
 const APP_PORT = 5173;
 
@@ -32,7 +34,7 @@ const shutdownSignal = new Promise(resolve => {
 
 const services = {};
 try {
-    services.backend = await startDevBackend({ port: API_PORT });
+    services.backend = await startDevBackend({ port: API_PORT, host: API_HOST });
     services.inboxPage = await startMailInboxPage(services.backend.messages, INBOX_PORT);
     services.app = await serveBrowserApp(services.backend.url, APP_PORT);
     printInstructions(services);

@@ -75,6 +75,14 @@ export const countWeekdays = (firstDate, lastDate) => {
 export const getTermEndDate = (startDate, monthCount) =>
     parseDate(startDate).add(monthCount, 'months').subtract(1, 'day').format(DATE_FORMAT);
 
+/** The last date of a term that moves to `newStartDate` and keeps its whole months, or else its days. */
+export const moveTermEndDate = ({ startDate, endDate }, newStartDate) => {
+    const monthCount = parseDate(addDays(endDate, 1)).diff(parseDate(startDate), 'months');
+    return getTermEndDate(startDate, monthCount) === endDate
+        ? getTermEndDate(newStartDate, monthCount)
+        : addDays(newStartDate, countDays(startDate, endDate) - 1);
+};
+
 export const getLaterDate = (firstDate, secondDate) =>
     firstDate > secondDate ? firstDate : secondDate;
 

@@ -9,11 +9,12 @@ import { startMailInbox } from './mailInbox.js';
 import { createTemporaryDatabase } from './temporaryDatabase.js';
 
 /** The backend's dev entry: the demo gym in a temporary database, with mail sent to a local inbox. */
-export const startDevBackend = async ({ port, clock = systemClock }) => {
+export const startDevBackend = async ({ port, host = '127.0.0.1', clock = systemClock }) => {
     const database = await createTemporaryDatabase('dev');
     const inbox = await startMailInbox();
     const config = loadConfig({
         ...createLocalEnvironment({ databaseUrl: database.url, smtpUrl: inbox.smtpUrl }),
+        HOST: host,
         PORT: port,
         PUBLIC_URL: `http://localhost:${port}`,
     });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import sql from 'sql-template-tag';
 import { expectError, expectSuccess } from './support/apiClient.js';
 import { cancelBooking } from './support/bookingRequests.js';
 import { expectFields, readItemValues } from './support/responses.js';
@@ -81,4 +82,26 @@ test('a member whose only booking is cancelled is not a client', async () => {
 test("an employee's id is NOT_FOUND as a client", async () => {
     const physio = await gym.createUser('physio');
     await expectError(physio.get(`/clients/${gym.staff.id}`), 404, 'NOT_FOUND');
+});
+
+test('a trainer without bookings lists nobody', async () => {
+    assert.deepEqual(await listNames(await gym.createProvider()), []);
+});
+
+test('a trainer with over 500 clients lists only their own', async () => {
+    const trainer = await createBookedProvider('trainer');
+    await gym.db.execute(sql`
+        WITH members AS (
+            INSERT INTO users (role, name, member_no, created_at)
+            SELECT 'member', 'Cy Reed', number, timestamptz '2026-01-01' + number * interval '1 hour'
+            FROM generate_series(1, 500) AS number
+            RETURNING id, created_at
+        )
+        INSERT INTO bookings
+            (member_id, provider_id, starts_at, ends_at, status, credit_batch_id, updated_at)
+        SELECT id, ${trainer.id}, created_at, created_at + interval '1 hour', 'attended',
+            ${client.batch.id}, created_at
+        FROM members`);
+
+    assert.deepEqual((await listNames(trainer)).slice(0, 2), ['Ana Reed', 'Cy Reed']);
 });

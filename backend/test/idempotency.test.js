@@ -115,3 +115,15 @@ test('a key must be a UUID', async () => {
         'Idempotency-Key',
     );
 });
+
+test('concurrent repeats of a credit adjustment apply it once', async () => {
+    const adjustBatch = () =>
+        gym.staff.post(
+            `/credits/${member.batch.id}/adjustments`,
+            { delta: 2, reason: 'Goodwill' },
+            HEADERS,
+        );
+
+    assert.deepEqual(await countOutcomes(startConcurrently(5, adjustBatch)), { 201: 5 });
+    assert.deepEqual(await gym.getRemainingCredits(member), [12]);
+});

@@ -135,3 +135,21 @@ test("the access log shows that general Staff set a member's sign-in e-mail", as
         ['set_email'],
     );
 });
+
+test("a change of a clinician's e-mail is listed with their role grants", async () => {
+    const { id } = await expectSuccess(
+        gym.staff.post('/users', { role: 'physio', name: 'Pia', phone: '07700 900123' }),
+    );
+    gym.clock.setTime('2027-03-01T09:00:00Z');
+    await expectSuccess(gym.staff.patch(`/users/${id}`, { email: 'pia@example.com' }));
+
+    const { items } = await expectSuccess(gym.staff.get(`/users/${id}/role-grants`));
+
+    assert.deepEqual(
+        items.map(({ action, grantedByName }) => [action, grantedByName]),
+        [
+            ['set_email', 'Front Desk'],
+            ['grant', 'Front Desk'],
+        ],
+    );
+});

@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 test('sign-in returns two tokens and the user', async () => {
     const body = await expectSuccess(auth.signIn(member.email, member.password));
-    assert.deepEqual(Object.keys(body).sort(), ['accessToken', 'refreshToken', 'user']);
+    assert.deepEqual(Object.keys(body).sort(), ['accessToken', 'refreshToken', 'settings', 'user']);
     assertFields(body.user, { id: member.id, role: 'member', onboarded: false });
     assert.deepEqual(await expectSuccess(auth.getProfile(body)), body.user);
 });
@@ -48,4 +48,13 @@ test('a deactivated user gets no tokens', async () => {
 test('the response contains no password hash', async () => {
     const body = await expectSuccess(auth.signIn(member.email, member.password));
     assert.doesNotMatch(JSON.stringify(body), /\$argon2/);
+});
+
+test("sign-in returns the gym's settings, so the app needs no request before its first screen", async () => {
+    const { email, password } = gym.staff;
+    const { settings } = await expectSuccess(
+        gym.anonymous.post('/auth/sign-in', { email, password }),
+    );
+
+    assert.deepEqual(settings, await expectSuccess(gym.staff.get('/settings')));
 });

@@ -106,3 +106,22 @@ test('booking-days without providerId counts the group windows that are not full
         [0, 0, 1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0],
     );
 });
+
+test('booking-days carries the slots of the first available date only', async () => {
+    const { items } = await expectSuccess(member.get('/booking-days', { providerId: trainer.id }));
+    const slots = await expectSuccess(
+        member.get('/slots', { providerId: trainer.id, date: '2027-03-03' }),
+    );
+
+    assert.deepEqual(
+        items.filter(day => day.sessions),
+        [{ date: '2027-03-03', freeCount: 3, sessions: slots.items }],
+    );
+});
+
+test('booking-days carries the group windows of the first available date', async () => {
+    const groupWindow = await gym.createWindow();
+    const { items } = await expectSuccess(member.get('/booking-days'));
+
+    assert.deepEqual(items[2].sessions, [groupWindow]);
+});

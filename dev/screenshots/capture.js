@@ -68,6 +68,10 @@ const pendingScenes = [...MEMBER_SCENES, ...STAFF_SCENES, ...MEDICAL_SCENES].fil
     namePattern.test(scene.name),
 );
 
+if (pendingScenes.length === 0) {
+    throw new Error(`No scene name matches ${namePattern}`);
+}
+
 const browser = await chromium.launch(getLaunchOptions());
 await buildBrowserApp();
 const backend = await startDevBackend({ port: 0 });

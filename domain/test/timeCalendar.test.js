@@ -8,6 +8,7 @@ import {
     getWeekday,
     hasOverlap,
     listDates,
+    moveTermEndDate,
     toGymDate,
 } from '../index.js';
 
@@ -73,3 +74,17 @@ test('an interval excludes its end', () => {
     assert.equal(hasOverlap({ start: 10, end: 20 }, { start: 0, end: 10 }), false);
     assert.equal(hasOverlap({ start: 0, end: 11 }, { start: 10, end: 20 }), true);
 });
+
+for (const [description, endDate, expectedEndDate] of [
+    ['one month', '2027-02-07', '2027-02-28'],
+    ['a year', '2028-01-07', '2028-01-31'],
+    ['one day', '2027-01-08', '2027-02-01'],
+    ['40 days', '2027-02-16', '2027-03-12'],
+]) {
+    test(`a moved term of ${description} keeps its length`, () => {
+        assert.equal(
+            moveTermEndDate({ startDate: '2027-01-08', endDate }, '2027-02-01'),
+            expectedEndDate,
+        );
+    });
+}

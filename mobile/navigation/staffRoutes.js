@@ -13,6 +13,7 @@ import MedicalRecordFormScreen from '../screens/medical/MedicalRecordFormScreen'
 import RecordVersionsScreen from '../screens/medical/RecordVersionsScreen';
 import RetractRecordScreen from '../screens/medical/RetractRecordScreen';
 import AddCreditsScreen from '../screens/staff/AddCreditsScreen';
+import AddToRosterScreen from '../screens/staff/AddToRosterScreen';
 import AdjustBatchScreen from '../screens/staff/AdjustBatchScreen';
 import BookingSeriesScreen from '../screens/staff/BookingSeriesScreen';
 import CancelBookingScreen from '../screens/staff/CancelBookingScreen';
@@ -46,6 +47,7 @@ export const STAFF_SCREENS = {
     CancelBooking: CancelBookingScreen,
     BookingSeries: BookingSeriesScreen,
     Roster: RosterScreen,
+    AddToRoster: AddToRosterScreen,
     CancelWindow: CancelWindowScreen,
     Clients: ClientSearchScreen,
     Member: MemberScreen,

@@ -1,5 +1,6 @@
-import { canBookWithProvider } from '@kettlebook/domain';
+import { canBookWithProvider, isMember } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
+import EligibilityCallout from '../components/booking/EligibilityCallout';
 import Card from '../components/ui/Card';
 import IconBadge from '../components/ui/IconBadge';
 import ItemSummary from '../components/ui/ItemSummary';
@@ -17,7 +18,7 @@ const BookScreen = ({ navigation, route }) => {
     const member = route.params?.member;
     const providersQuery = useProviders();
 
-    const openTimes = provider => navigation.navigate('ChooseTime', { provider, member });
+    const openChooseTime = provider => navigation.navigate('ChooseTime', { provider, member });
 
     return (
         <Screen
@@ -29,11 +30,12 @@ const BookScreen = ({ navigation, route }) => {
                     canBookWithProvider(user, provider.id),
                 )}
                 renderItem={provider => (
-                    <UserCard user={provider} onPress={() => openTimes(provider)} />
+                    <UserCard user={provider} onPress={() => openChooseTime(provider)} />
                 )}
                 header={
                     <>
-                        <Card onPress={() => openTimes(null)}>
+                        {isMember(user) && <EligibilityCallout />}
+                        <Card onPress={() => openChooseTime(null)}>
                             <ItemSummary
                                 leading={<IconBadge icon="account-group-outline" />}
                                 title={t('book.groupWindows')}

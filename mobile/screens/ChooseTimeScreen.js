@@ -11,7 +11,7 @@ const ChooseTimeScreen = ({ navigation, route }) => {
     const { provider, member, date } = route.params;
     const [session, setSession] = useState(null);
     // Loaded with the screen, so that the sheet opens complete.
-    const creditsQuery = useCreditBatches(member?.id);
+    useCreditBatches(member?.id);
 
     const openSeries = () => {
         setSession(null);
@@ -31,8 +31,7 @@ const ChooseTimeScreen = ({ navigation, route }) => {
             {session && (
                 <ConfirmBookingSheet
                     session={session}
-                    memberId={member?.id}
-                    creditsQuery={creditsQuery}
+                    member={member}
                     onRepeat={member && provider ? openSeries : undefined}
                     onClose={() => setSession(null)}
                 />

@@ -1,7 +1,8 @@
 import { isMember, memberDetailsSchema, profileSchema } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../components/forms/FormScreen';
-import PersonalFields, { toPersonalValues } from '../components/profile/PersonalFields';
+import PersonalFields from '../components/profile/PersonalFields';
+import { toPersonalValues } from '../src/forms/personalForm';
 import { useUpdateProfile } from '../src/hooks/profile';
 import { useApiForm } from '../src/hooks/useApiForm';
 import { useCloseScreen } from '../src/hooks/useCloseScreen';

@@ -1,4 +1,4 @@
-import { isMember, isPastCancelDeadline } from '@kettlebook/domain';
+import { canRestoreCredit, isMember, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -18,16 +18,21 @@ const RescheduleScreen = ({ route }) => {
     const reschedule = useRescheduleBooking();
     const closeScreen = useCloseScreen();
 
-    const listMemberWarnings = slot =>
-        [
-            !settings.autoConfirm && t('reschedule.needsConfirming'),
-            isPastCancelDeadline(slot, settings, now) && t('book.deadlinePassed'),
+    const listWarnings = slot => {
+        const needsAnotherBatch = gymTime.toDate(slot.start) > booking.creditValidUntil;
+        const isRefundable = canRestoreCredit(booking, gymTime.toDate(now));
+        return [
+            needsAnotherBatch &&
+                t(isRefundable ? 'reschedule.swapsCredit' : 'reschedule.costsCredit'),
+            isMember(user) && !settings.autoConfirm && t('reschedule.needsConfirming'),
+            isMember(user) && isPastCancelDeadline(slot, settings, now) && t('book.deadlinePassed'),
         ].filter(Boolean);
+    };
 
     const confirmMove = async slot => {
         const isConfirmed = await requestConfirmation({
             title: t('reschedule.question', { time: gymTime.formatDateTime(slot.start) }),
-            message: isMember(user) ? listMemberWarnings(slot).join(' ') : undefined,
+            message: listWarnings(slot).join(' '),
             confirmLabel: t('reschedule.move'),
             isDestructive: false,
         });
@@ -43,7 +48,11 @@ const RescheduleScreen = ({ route }) => {
         <Screen
             title={t('reschedule.title')}
             subtitle={t('reschedule.current', { time: gymTime.formatDateTime(booking.start) })}>
-            <SessionPicker provider={booking.provider} onSelect={confirmMove} />
+            <SessionPicker
+                provider={booking.provider}
+                initialDate={gymTime.toDate(booking.start)}
+                onSelect={confirmMove}
+            />
             {reschedule.isPending && (
                 <ActivityIndicator
                     size="large"

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { BATCH, MEMBER, TRAINER } from './support/records';
-import { advanceTime, emitAppState, renderApp, tapButton, tapTab } from './support/renderApp';
+import { advanceTime, renderApp, returnToForeground, tapButton, tapTab } from './support/renderApp';
 
 const MAX_FIRST_RETRY_DELAY_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 20000;
@@ -49,8 +49,7 @@ test('an unanswered heartbeat replaces the socket', async () => {
 test('a return to the foreground refetches', async () => {
     await renderConnectedHome();
 
-    await emitAppState('background');
-    await emitAppState('active');
+    await returnToForeground();
 
     expect(await screen.findByText('5 credits')).toBeOnTheScreen();
 });

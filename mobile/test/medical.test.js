@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createWeightSeries } from '../src/utils/weightSeries';
-import { createApiError, throwTimeout } from './support/fakeBackend';
+import { createApiError } from './support/fakeBackend';
 import { MEMBER, PHYSIO } from './support/records';
 import {
     advanceTime,
-    emitAppState,
     fillField,
+    goOffline,
+    openMember,
     renderApp,
+    returnToForeground,
     tapButton,
     tapTab,
 } from './support/renderApp';
@@ -16,9 +18,7 @@ const CACHE_THROTTLE_MS = 2000;
 const PICKED_PHOTO = { id: 'picked', uri: 'data:image/jpeg;base64,AA==', formDataPart: 'jpeg' };
 
 const openMedicalTab = async responses => {
-    const app = await renderApp(PHYSIO, responses);
-    await tapTab('Clients');
-    await tapButton(/4 credits/);
+    const app = await openMember(PHYSIO, responses);
     await tapTab('Medical');
     await screen.findByText('Knee pain');
     return app;
@@ -43,9 +43,7 @@ test('nothing medical is in the stored cache after the records were viewed', asy
 test('offline, the records say that they need a connection', async () => {
     const { backend } = await openMedicalTab();
 
-    backend.setResponse('*', throwTimeout);
-    await emitAppState('background');
-    await emitAppState('active');
+    await goOffline(backend);
 
     expect(await screen.findByText('This needs a connection')).toBeOnTheScreen();
     expect(screen.queryByText('Knee pain')).toBeNull();
@@ -111,4 +109,48 @@ test('points are spaced by date', () => {
     }));
 
     expect(createWeightSeries(weights).points.map(point => point.dayOffset)).toEqual([0, 1, 59]);
+});
+
+test('records on a hidden tab are not read again, which would log a view', async () => {
+    const { backend } = await openMedicalTab();
+    await tapTab('Today');
+
+    await returnToForeground();
+
+    expect(backend.getRequests('GET /medical')).toHaveLength(1);
+    expect(backend.getRequests('GET /medical/weights')).toHaveLength(1);
+});
+
+test('a form with 5 photos offers no sixth', async () => {
+    const { services } = await openMedicalTab();
+    const photos = ['1', '2', '3', '4', '5'].map(id => ({ ...PICKED_PHOTO, id }));
+    services.photoPicker.pickPhotos.mockResolvedValue({ photos });
+
+    for (const name of ['New record', 'Add a photo', 'Choose from library']) {
+        await tapButton(name);
+    }
+
+    expect(await screen.findByLabelText('Remove photo 5')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Add a photo')).toBeNull();
+});
+
+test('a record is retracted with its reason', async () => {
+    const { backend } = await openMedicalTab({ 'POST /medical/:id/retract': {} });
+    await tapButton('Retract');
+    await fillField('Reason', 'Wrong member');
+
+    await tapButton('Retract record');
+
+    expect(backend.getRequests('POST /medical/:id/retract')[0].body).toEqual({
+        reason: 'Wrong member',
+    });
+});
+
+test('Profile has no weight chart without records', async () => {
+    await renderApp(MEMBER, { 'GET /medical/weights': { items: [], recordCount: 0 } });
+
+    await tapTab('Profile');
+
+    await screen.findByText('Sign out');
+    expect(screen.queryByText('Weight')).toBeNull();
 });

@@ -3,7 +3,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { createApiError, throwTimeout } from './support/fakeBackend';
 import { MEMBER } from './support/records';
-import { advanceTime, launchApp, renderApp, tapButton, tapTab } from './support/renderApp';
+import {
+    advanceTime,
+    goOffline,
+    launchApp,
+    renderApp,
+    returnToForeground,
+    tapButton,
+    tapTab,
+} from './support/renderApp';
 
 const CACHE_THROTTLE_MS = 2000;
 
@@ -62,4 +70,38 @@ test('a refused refresh returns to Sign in', async () => {
     await renderApp(MEMBER, { '*': createApiError('UNAUTHENTICATED') });
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('the card is readable offline after a refetch failed with a 500', async () => {
+    const { backend, services } = await renderApp(MEMBER);
+    await screen.findByText('Annual');
+    backend.setResponse('*', createApiError('INTERNAL'));
+    await returnToForeground();
+    await advanceTime(CACHE_THROTTLE_MS);
+    await screen.unmountAsync();
+
+    backend.setResponse('*', throwTimeout);
+    await launchApp(services);
+
+    expect(await screen.findByText('Annual')).toBeOnTheScreen();
+});
+
+test('a session cannot be cancelled offline', async () => {
+    await restartOffline();
+
+    await tapButton(/Tentative/);
+
+    expect(await screen.findByRole('button', { name: 'Cancel session' })).toBeDisabled();
+});
+
+test('a write that is confirmed after the connection dropped is refused with a message', async () => {
+    const { backend } = await renderApp(MEMBER);
+    await tapButton(/Tentative/);
+    await tapButton('Cancel session');
+    await goOffline(backend);
+
+    await tapButton('Cancel session');
+
+    expect(await screen.findByText(/couldn’t reach the gym/)).toBeOnTheScreen();
+    expect(backend.getRequests('POST /bookings/:id/cancel')).toEqual([]);
 });

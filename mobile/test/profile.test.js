@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createApiError } from './support/fakeBackend';
-import { MEMBER } from './support/records';
-import { fillField, renderApp, tapButton, tapTab } from './support/renderApp';
+import { MEMBER, STAFF } from './support/records';
+import { fillField, openMember, renderApp, tap, tapButton, tapTab } from './support/renderApp';
 
 const editName = async responses => {
     await renderApp(MEMBER, responses);
@@ -61,4 +62,45 @@ test('a denied photo permission is explained, with a link to Settings', async ()
     await tapButton('Open Settings');
 
     expect(services.photoPicker.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the card shows the status, the dates and the member number', async () => {
+    await renderApp(MEMBER);
+
+    expect(await screen.findByRole('button', { name: /Annual/ })).toHaveTextContent(
+        /Active.*1 Jan 2027.*31 Dec 2027.*100001/,
+    );
+});
+
+test('onboarding requires the name, the date of birth and the phone', async () => {
+    await renderApp({ ...MEMBER, onboarded: false, dob: null, phone: null });
+    await fillField('Full name', '');
+
+    await tapButton('Continue');
+
+    expect(await screen.findAllByText('This is required.')).toHaveLength(3);
+});
+
+test('a password change sends the current and the new password', async () => {
+    const { backend } = await renderApp(MEMBER, { 'POST /users/me/password': {} });
+    await tapTab('Profile');
+    await tapButton('Change password');
+    await fillField('Current password', 'swing clean press');
+    await fillField('New password', 'snatch and jerk');
+
+    await tapButton('Save');
+
+    expect(backend.getRequests('POST /users/me/password')[0].body).toEqual({
+        currentPassword: 'swing clean press',
+        password: 'snatch and jerk',
+    });
+});
+
+test("an employee can call a member from the member's details", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await openMember(STAFF);
+
+    await tap('link', /7700/);
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+447700900100');
 });

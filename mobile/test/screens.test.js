@@ -47,6 +47,7 @@ const SCREEN_CASES = [
     ['Bookings', STAFF, [openTab('Bookings')], 'Cancelled'],
     ['CancelBooking', STAFF, ['Cancel'], 'Restore the credit'],
     ['Roster', STAFF, [/Circuits/], '1 of 8 places booked'],
+    ['AddToRoster', STAFF, [/Circuits/, 'Add member'], '4 credits · No. 100001'],
     ['CancelWindow', STAFF, [/Circuits/, 'Cancel window'], 'Reason'],
     ['Clients', STAFF, [openTab('Clients')], '4 credits · No. 100001'],
     ['Member', STAFF, OPEN_MEMBER, 'Health declaration accepted'],

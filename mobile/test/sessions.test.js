@@ -39,3 +39,16 @@ test('a cancelled session says when an expired batch kept the credit', async () 
         await screen.findByText(/wasn’t returned because its batch had expired/),
     ).toBeOnTheScreen();
 });
+
+test.each(['Past', 'All'])('the %s segment lists that scope', async segment => {
+    const attendedBooking = { ...BOOKING, status: 'attended' };
+    await renderApp(MEMBER, {
+        'GET /bookings': ({ params }) =>
+            params.scope === segment.toLowerCase() ? toList(attendedBooking) : toList(),
+    });
+    await tapTab('Sessions');
+
+    await tapTab(segment);
+
+    expect(await screen.findByText('Attended')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createApiError } from './support/fakeBackend';
-import { MEMBER, STAFF } from './support/records';
+import { MEMBER, SETTINGS, STAFF } from './support/records';
 import { fillField, renderApp, tapButton } from './support/renderApp';
 
 const submitSignIn = async () => {
@@ -10,7 +10,12 @@ const submitSignIn = async () => {
 };
 
 const createSignInResponses = user => ({
-    'POST /auth/sign-in': { accessToken: 'access', refreshToken: 'refresh', user },
+    'POST /auth/sign-in': {
+        accessToken: 'access',
+        refreshToken: 'refresh',
+        user,
+        settings: SETTINGS,
+    },
     'GET /users/me': user,
 });
 
@@ -63,4 +68,17 @@ test('a malformed e-mail shows a field error and sends no request', async () => 
 
     expect(await screen.findByText(/Enter an e-mail address/)).toBeOnTheScreen();
     expect(backend.getRequests('POST /auth/sign-in')).toEqual([]);
+});
+
+test('the first screen does not wait for the profile or the settings', async () => {
+    const neverRespond = () => new Promise(() => {});
+    await renderApp(null, {
+        ...createSignInResponses(MEMBER),
+        'GET /users/me': neverRespond,
+        'GET /settings': neverRespond,
+    });
+
+    await submitSignIn();
+
+    expect(await screen.findByText('Annual')).toBeOnTheScreen();
 });

@@ -1,29 +1,32 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { createApiError } from './support/fakeBackend';
-import { BOOKING, GROUP_WINDOW, MEMBERSHIP, RULE, STAFF, TRAINER } from './support/records';
-import { fillField, renderApp, tap, tapButton, tapTab } from './support/renderApp';
+import {
+    BOOKING,
+    DASHBOARD,
+    GROUP_WINDOW,
+    MEMBER,
+    MEMBERSHIP,
+    RULE,
+    STAFF,
+    TRAINER,
+} from './support/records';
+import {
+    fillField,
+    goOffline,
+    openAdminScreen,
+    openMember,
+    pickValue,
+    renderApp,
+    tap,
+    tapButton,
+    tapTab,
+} from './support/renderApp';
 
 const ACTION_LABELS = ['Confirm', 'Mark attended', 'No-show', 'Cancel'];
 const STARTED = { start: '2027-03-01T07:00:00.000Z', end: '2027-03-01T08:00:00.000Z' };
 
 const listVisibleButtons = labels => labels.filter(name => screen.queryByRole('button', { name }));
-
-const openAdminScreen = async (name, responses) => {
-    const app = await renderApp(STAFF, responses);
-    await tapTab('Profile');
-    await tapButton('Admin');
-    await tapButton(name);
-    return app;
-};
-
-const openMember = async (user, responses) => {
-    const app = await renderApp(user, responses);
-    await tapTab('Clients');
-    await tapButton(/4 credits/);
-    await screen.findByText('Annual');
-    return app;
-};
 
 test.each([
     [{ status: 'tentative' }, ['Confirm', 'Cancel']],
@@ -115,4 +118,84 @@ test('an edit of a window sends only the changed field', async () => {
     await tapButton('Save');
 
     expect(backend.getRequests('PATCH /group-windows/:id')[0].body).toEqual({ title: 'Intervals' });
+});
+
+test("Today shows the day's and the week's figures", async () => {
+    const week = { sessions: 31, attended: 22, noShows: 13 };
+    await renderApp(TRAINER, {
+        'GET /dashboard': { ...DASHBOARD, sessionCount: 7, clientCount: 5, week },
+    });
+
+    await screen.findByText('This week');
+
+    expect(screen.root).toHaveTextContent(
+        /7Sessions today5Clients today.*31Sessions22Attended13No-shows/,
+    );
+});
+
+test('Bookings filters by date and status', async () => {
+    const { backend } = await renderApp(STAFF);
+    await tapTab('Bookings');
+
+    await pickValue('Choose another date', '2027-05-04');
+    await tap('radio', 'No-show');
+
+    expect(backend.getRequests('GET /bookings').at(-1).params).toEqual({
+        date: '2027-05-04',
+        status: 'no_show',
+        page: 1,
+    });
+});
+
+test('Bookings returns to today from a distant date', async () => {
+    await renderApp(STAFF);
+    await tapTab('Bookings');
+    await pickValue('Choose another date', '2027-05-04');
+
+    await tapButton('Go to today');
+
+    expect(screen.getByRole('tab', { name: 'Monday 1 March' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Sunday 28 February' })).toBeOnTheScreen();
+});
+
+test('the actions on a booking are disabled offline', async () => {
+    const { backend } = await renderApp(TRAINER);
+    await screen.findByText('Mia Member');
+
+    await goOffline(backend);
+
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
+describe('adding a member to a roster', () => {
+    const addMember = async () => {
+        const app = await renderApp(STAFF, {
+            'POST /bookings': BOOKING,
+            'POST /bookings/:id/status': { ...BOOKING, status: 'confirmed' },
+        });
+        for (const name of [/Circuits/, 'Add member', /4 credits/, 'Confirm booking']) {
+            await tapButton(name);
+        }
+        return app;
+    };
+
+    test('books the window for that member', async () => {
+        const { backend } = await addMember();
+
+        expect(backend.getRequests('POST /bookings')[0].body).toEqual({
+            memberId: MEMBER.id,
+            groupWindowId: GROUP_WINDOW.id,
+        });
+    });
+
+    test('offers to confirm the tentative booking', async () => {
+        const { backend } = await addMember();
+
+        await tapButton('Confirm now');
+
+        expect(backend.getRequests('POST /bookings/:id/status')[0].body).toEqual({
+            status: 'confirmed',
+        });
+    });
 });

@@ -16,6 +16,7 @@ import { notifyBookingChange } from '../services/notifications.js';
 import { toWindowSession } from '../services/sessions.js';
 import { notifyWaitingMembers } from '../services/waitlist.js';
 import { offerCapacityToWaitlist } from '../services/waitlistPromotion.js';
+import { CANCELLATION_REASONS } from '../storedTexts.js';
 
 const checkEditedWindow = ({ before, after, isMoved }, context) => {
     if (after.capacity < before.bookedCount) {
@@ -103,7 +104,7 @@ export const editGroupWindow = async ({ id, affected, ...changes }, context) => 
         }
     }
     await resolveAffectedBookings(
-        { bookings, affected, reason: 'The timetable has changed.', canKeep: false },
+        { bookings, affected, reason: CANCELLATION_REASONS.windowChanged, canKeep: false },
         context,
     );
     if (toWindowSession(before).conflict) {

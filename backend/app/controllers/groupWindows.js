@@ -31,6 +31,7 @@ import {
 } from '../services/groupWindows.js';
 import { authorizeScheduleAccess } from '../services/permissions.js';
 import { notifyWaitingMembers } from '../services/waitlist.js';
+import { CANCELLATION_REASONS } from '../storedTexts.js';
 
 const MAX_SERIES_WEEKS = 53;
 
@@ -87,7 +88,7 @@ export const createGroupWindow = async (input, context) => {
         {
             bookings,
             affected,
-            reason: 'The provider now leads a group at that time.',
+            reason: CANCELLATION_REASONS.windowAdded,
             canKeep: false,
         },
         context,

@@ -15,6 +15,7 @@ import {
 } from '../models/memberships.js';
 import { setBatchExpiry } from '../services/credits.js';
 import { changeMembership } from '../services/memberships.js';
+import { LEDGER_REASONS } from '../storedTexts.js';
 
 /** The renewals that an extension of `dayCount` days would overlap, directly or in a chain. */
 const findDisplacedRenewalIds = async (membership, dayCount, { db }) => {
@@ -75,7 +76,7 @@ const startDatedFreeze = async (membership, freeze, context) => {
     const batches = memberBatches.filter(
         batch => batch.validFrom <= endDate && batch.validUntil >= startDate,
     );
-    await shiftBatchExpiries({ batches, dayCount, reason: 'Membership frozen' }, context);
+    await shiftBatchExpiries({ batches, dayCount, reason: LEDGER_REASONS.frozen }, context);
 
     await updateMembership(db, membership.id, {
         freezeStartDate: startDate,
@@ -110,7 +111,7 @@ const endDatedFreeze = async (membership, context) => {
     }
     const memberBatches = await findCreditBatches(db, membership.memberId);
     const batches = memberBatches.filter(batch => batchIds.includes(batch.id));
-    await shiftBatchExpiries({ batches, dayCount, reason: 'Freeze ended early' }, context);
+    await shiftBatchExpiries({ batches, dayCount, reason: LEDGER_REASONS.unfrozen }, context);
 
     // The days already frozen stay on record, so that they cannot be extended again.
     const remainingFreeze =

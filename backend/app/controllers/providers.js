@@ -6,6 +6,7 @@ import { lockSchedule } from '../models/scheduleLocks.js';
 import { findActiveProviders } from '../models/users.js';
 import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { requireProvider } from '../services/providers.js';
+import { CANCELLATION_REASONS } from '../storedTexts.js';
 
 export const listProviders = async (input, { db }) => ({ items: await findActiveProviders(db) });
 
@@ -31,7 +32,7 @@ export const setAvailability = async ({ id: providerId, rules, affected }, conte
             !isWithinAvailability(booking, rules, settings.timezone),
     );
     await resolveAffectedBookings(
-        { bookings, affected, reason: "The provider's hours have changed." },
+        { bookings, affected, reason: CANCELLATION_REASONS.hoursChanged },
         context,
     );
 

@@ -1,6 +1,7 @@
 import { BOOKING_DAY_COUNT, getDateRangeInterval, listDates, toGymDate } from '@kettlebook/domain';
 import { findWindowAvailability } from '../models/groupWindows.js';
 import { listProviderSlots, toWindowSessions } from '../services/sessions.js';
+import { listGroupWindows } from './groupWindows.js';
 
 export const listFreeSlots = async ({ providerId, date }, context) => {
     const [slots] = await listProviderSlots({ providerId, dates: [date] }, context);
@@ -34,5 +35,14 @@ export const listBookingDays = async ({ providerId, from }, context) => {
     const freeCounts = providerId
         ? await countFreeSlots({ providerId, dates }, context)
         : await countFreeWindows(dates, context);
-    return { items: dates.map((date, index) => ({ date, freeCount: freeCounts[index] })) };
+    const items = dates.map((date, index) => ({ date, freeCount: freeCounts[index] }));
+
+    // The app requests the first date's sessions in parallel, but opens on the first available date.
+    const firstAvailableDay = items.find(day => day.freeCount > 0);
+    if (firstAvailableDay && firstAvailableDay !== items[0]) {
+        const listSessions = providerId ? listFreeSlots : listGroupWindows;
+        const { date } = firstAvailableDay;
+        firstAvailableDay.sessions = (await listSessions({ providerId, date }, context)).items;
+    }
+    return { items };
 };

@@ -13,6 +13,7 @@ import { resolveAffectedBookings } from '../services/affectedBookings.js';
 import { authorizeScheduleAccess, getProviderScope } from '../services/permissions.js';
 import { requireProvider } from '../services/providers.js';
 import { offerReopenedWindows } from '../services/waitlistPromotion.js';
+import { CANCELLATION_REASONS } from '../storedTexts.js';
 
 export const getTimeOff = async ({ id }, context) => {
     const timeOff = requireRecord(await findTimeOff(context.db, id), 'Time off', id);
@@ -34,9 +35,7 @@ export const createTimeOff = async ({ providerId, start, end, affected }, contex
         {
             bookings: overlappingBookings.filter(booking => booking.end > context.now),
             affected,
-            reason: providerId
-                ? 'The provider is away at that time.'
-                : 'The gym is closed at that time.',
+            reason: providerId ? CANCELLATION_REASONS.providerAway : CANCELLATION_REASONS.gymClosed,
         },
         context,
     );

@@ -13,6 +13,7 @@ import { logMedicalAccess, recordRoleGrant } from '../services/medicalAccess.js'
 import { removeFromWaitlist } from '../services/waitlist.js';
 import { offerReopenedWindows } from '../services/waitlistPromotion.js';
 import { getUser } from './users.js';
+import { CANCELLATION_REASONS } from '../storedTexts.js';
 
 /** True if the user is active and satisfies `hasRole` before the change, but not after it. */
 const isRoleRevoked = ({ before, after }, hasRole) =>
@@ -95,8 +96,8 @@ export const editUser = async ({ id, email, affected, ...changes }, context) => 
             // A member must not be the provider of other members' bookings.
             canKeep: isMember(before) || !isMember(change.after),
             reason: isMember(before)
-                ? 'The member account was closed.'
-                : 'The provider is no longer available.',
+                ? CANCELLATION_REASONS.accountClosed
+                : CANCELLATION_REASONS.providerRemoved,
         },
         context,
     );

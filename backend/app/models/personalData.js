@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { DELETED_MEMBER_NAME } from '../storedTexts.js';
 import { queryPage } from './fragments.js';
 import { replaceProfilePhoto } from './photos.js';
 import { MEMBER_JSON } from './users.js';
@@ -29,7 +30,7 @@ export const eraseMember = async (db, { id, now }) => {
         sql`UPDATE credit_ledger SET reason = NULL
             WHERE batch_id IN (SELECT id FROM credit_batches WHERE member_id = ${id})`,
         sql`UPDATE users
-            SET name = 'Deleted member', phone = NULL, dob = NULL, speciality = NULL, active = false,
+            SET name = ${DELETED_MEMBER_NAME}, phone = NULL, dob = NULL, speciality = NULL, active = false,
                 deletion_requested_at = NULL, deleted_at = ${now}
             WHERE id = ${id}`,
     ];

@@ -9,6 +9,7 @@ import {
     lockAuthSessionByToken,
     markAuthSessionRefreshed,
 } from '../models/authSessions.js';
+import { findSettings } from '../models/settings.js';
 import { findUser } from '../models/users.js';
 import { signAccessToken } from './accessTokens.js';
 
@@ -26,7 +27,8 @@ const issueTokens = async ({ session, parentTokenHash }, { db, config, now }) =>
         parentTokenHash,
     });
     const accessToken = signAccessToken(session, { config, now });
-    return { accessToken, refreshToken, user: await findUser(db, session.userId) };
+    const [user, settings] = await Promise.all([findUser(db, session.userId), findSettings(db)]);
+    return { accessToken, refreshToken, user, settings };
 };
 
 export const startAuthSession = async (userId, context) => {

@@ -11,6 +11,7 @@ import { findOpenBookings } from '../models/bookings.js';
 import { findMembership, findMemberships } from '../models/memberships.js';
 import { lockSchedule } from '../models/scheduleLocks.js';
 import { resolveAffectedBookings } from './affectedBookings.js';
+import { CANCELLATION_REASONS } from '../storedTexts.js';
 
 export const serializeMembership = (membership, { caller, today }) => ({
     ...membership,
@@ -65,7 +66,7 @@ export const changeMembership = async ({ id, version, affected }, applyChange, c
         {
             bookings: await findUncoveredBookings({ memberId, previousMemberships }, context),
             affected,
-            reason: 'The membership is not active on that date.',
+            reason: CANCELLATION_REASONS.membershipInactive,
         },
         context,
     );

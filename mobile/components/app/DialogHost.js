@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { closeDialog, useFeedbackStore } from '../../src/store/feedbackStore';
 import AffectedBookingList from '../staff/AffectedBookingList';
@@ -8,9 +8,13 @@ import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
 
+const MAX_HEIGHT_RATIO = 0.8;
+
 const DialogHost = () => {
     const { t } = useTranslation();
     const dialog = useFeedbackStore(state => state.dialog);
+    // Not a percentage: on iOS, Paper applies it inside a view that is sized by its content.
+    const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
     useEffect(() => {
         if (dialog) {
@@ -22,7 +26,7 @@ const DialogHost = () => {
         return null;
     }
     return (
-        <Dialog visible onDismiss={() => closeDialog()} style={styles.dialog}>
+        <Dialog visible onDismiss={() => closeDialog()} style={[styles.dialog, { maxHeight }]}>
             <Column role="alertdialog" aria-label={dialog.title} style={styles.content}>
                 <AppText variant="titleLarge" role="heading">
                     {dialog.title}
@@ -53,7 +57,7 @@ const DialogHost = () => {
 };
 
 const styles = StyleSheet.create({
-    dialog: { borderRadius: 24, maxHeight: '88%' },
+    dialog: { borderRadius: 24 },
     content: { flexShrink: 1, paddingBottom: 12, paddingHorizontal: 20 },
     body: { gap: 12, paddingBottom: 4 },
 });

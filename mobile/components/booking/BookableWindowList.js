@@ -9,13 +9,25 @@ import QueryList from '../ui/QueryList';
 import GroupWindowCard from './GroupWindowCard';
 import WaitlistControl from './WaitlistControl';
 
-const BookableWindowList = ({ date, memberId, header, onSelect }) => {
+const BookableWindowList = ({
+    date,
+    isDateKnown,
+    preloadedSessions,
+    memberId,
+    header,
+    onSelect,
+}) => {
     const { t } = useTranslation();
     const { user } = useGym();
     const now = useNow();
     const isOffline = useIsOffline();
-    const windowsQuery = useGroupWindows(date);
-    const { data: upcomingBookings = [] } = useBookings({ scope: 'upcoming', memberId });
+    const windowsQuery = useGroupWindows(date, preloadedSessions);
+    const { data: upcomingBookings = [] } = useBookings({
+        scope: 'upcoming',
+        type: 'group',
+        date,
+        memberId,
+    });
 
     const isOffered = groupWindow =>
         !groupWindow.suspended &&
@@ -39,17 +51,19 @@ const BookableWindowList = ({ date, memberId, header, onSelect }) => {
         );
     };
 
+    const emptyState = {
+        icon: 'account-group-outline',
+        title: t('book.noWindows'),
+        message: t('book.pickAnotherDay'),
+    };
+
     return (
         <QueryList
             query={windowsQuery}
             items={windowsQuery.data?.filter(isOffered)}
             renderItem={renderWindow}
             header={header}
-            empty={{
-                icon: 'account-group-outline',
-                title: t('book.noWindows'),
-                message: t('book.pickAnotherDay'),
-            }}
+            empty={isDateKnown ? emptyState : undefined}
         />
     );
 };

@@ -1,19 +1,27 @@
-import { getCancelDeadline, isPastCancelDeadline } from '@kettlebook/domain';
+import { getCancelDeadline, isMember, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
 import { useNow } from '../../src/store/clockStore';
 import { formatDate } from '../../src/utils/formatting';
+import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import DetailRow from '../ui/DetailRow';
 
 /** The batch that will pay for `session`, if there is one, and the cancellation deadline. */
 const BookingTerms = ({ session, batch }) => {
     const { t } = useTranslation();
-    const { settings, gymTime } = useGym();
+    const { user, settings, gymTime } = useGym();
     const now = useNow();
 
     if (!batch) {
-        return <Callout tone="error" message={t('errors.NO_VALID_CREDITS')} />;
+        return (
+            <>
+                <Callout tone="error" message={t('errors.NO_VALID_CREDITS')} />
+                <AppText color="muted">
+                    {t(isMember(user) ? 'credits.askReception' : 'credits.noneForMember')}
+                </AppText>
+            </>
+        );
     }
     const deadline = gymTime.formatDateTime(getCancelDeadline(session, settings));
     return (

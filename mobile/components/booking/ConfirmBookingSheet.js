@@ -1,6 +1,7 @@
 import { isBookingConflict, selectCreditBatch } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCreditBatches } from '../../src/hooks/credits';
 import { useBookSession } from '../../src/hooks/useBookSession';
 import { useGym } from '../../src/hooks/useGym';
 import { useIsMountedRef } from '../../src/hooks/useIsMountedRef';
@@ -11,6 +12,7 @@ import Callout from '../ui/Callout';
 import Column from '../ui/Column';
 import QueryContent from '../ui/QueryContent';
 import Sheet from '../ui/Sheet';
+import BookingResult from './BookingResult';
 import BookingTerms from './BookingTerms';
 import SessionSummary from './SessionSummary';
 
@@ -27,10 +29,12 @@ const getFailureCallout = ({ error, isDisabled }, t) => {
     return error && { tone: 'error', message: describeError(error, t) };
 };
 
-const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onRepeat, onClose }) => {
+/** An employee passes the `member` whom they are booking for. */
+const ConfirmBookingSheet = ({ session, member, onRepeat, onClose }) => {
     const { t } = useTranslation();
     const { gymTime } = useGym();
-    const bookSession = useBookSession({ session, memberId });
+    const creditsQuery = useCreditBatches(member?.id);
+    const bookSession = useBookSession({ session, memberId: member?.id });
     const { booking } = bookSession;
     const [submittedBatch, setSubmittedBatch] = useState(null);
     const isOpenRef = useIsMountedRef();
@@ -38,16 +42,7 @@ const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onRepeat, onClos
     if (booking) {
         return (
             <Sheet title={t('book.booked')} onClose={onClose}>
-                <SessionSummary session={booking} />
-                <Callout
-                    tone="success"
-                    message={t(
-                        booking.status === 'tentative'
-                            ? 'book.awaitingConfirmation'
-                            : 'book.allSet',
-                    )}
-                />
-                <AppButton label={t('common.done')} onPress={onClose} />
+                <BookingResult booking={booking} onClose={onClose} />
             </Sheet>
         );
     }
@@ -76,7 +71,11 @@ const ConfirmBookingSheet = ({ session, memberId, creditsQuery, onRepeat, onClos
     const failureCallout = getFailureCallout(bookSession, t);
 
     return (
-        <Sheet title={t('book.confirmTitle')} onClose={onClose}>
+        <Sheet
+            title={
+                member ? t('book.confirmForTitle', { name: member.name }) : t('book.confirmTitle')
+            }
+            onClose={onClose}>
             <Column>
                 <SessionSummary session={session} />
                 <QueryContent query={creditsQuery} skeletonRowCount={1}>

@@ -1,15 +1,19 @@
 import { MAX_DATE, MIN_DATE } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../src/hooks/useGym';
 import { useServices } from '../../src/services';
 import { formatLongDate } from '../../src/utils/formatting';
+import AppButton from '../ui/AppButton';
 import IconAction from '../ui/IconAction';
+import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
 
-/** The selected date in words. With `onSelect`, it has a button that picks any other date. */
+/** The selected date in words. With `onSelect`, it has buttons for today and for any other date. */
 const DateHeading = ({ date, minDate = MIN_DATE, maxDate = MAX_DATE, onSelect }) => {
     const { t } = useTranslation();
     const { DateTimePicker } = useServices();
+    const today = useToday();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     const selectDate = pickedDate => {
@@ -23,12 +27,23 @@ const DateHeading = ({ date, minDate = MIN_DATE, maxDate = MAX_DATE, onSelect })
                 title={formatLongDate(date)}
                 trailing={
                     onSelect && (
-                        <IconAction
-                            icon="calendar-search"
-                            color="primary"
-                            label={t('bookings.chooseDate')}
-                            onPress={() => setIsPickerOpen(true)}
-                        />
+                        <Row gap={0}>
+                            {date !== today && (
+                                <AppButton
+                                    variant="text"
+                                    isCompact
+                                    label={t('book.today')}
+                                    accessibilityLabel={t('bookings.goToToday')}
+                                    onPress={() => onSelect(today)}
+                                />
+                            )}
+                            <IconAction
+                                icon="calendar-search"
+                                color="primary"
+                                label={t('bookings.chooseDate')}
+                                onPress={() => setIsPickerOpen(true)}
+                            />
+                        </Row>
                     )
                 }
             />

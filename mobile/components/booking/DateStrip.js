@@ -13,15 +13,15 @@ const DAY_GAP = 8;
 const DAYS_BEFORE_SELECTION = 2;
 const MAX_FONT_SCALE = 1.3;
 
-const DayButton = ({ date, hasRoom, isSelected, onPress }) => {
+const DayButton = ({ date, isAvailable, isSelected, onPress }) => {
     const { t } = useTranslation();
     const styles = useThemedStyles(createStyles);
     const isToday = date === useToday();
     const dateText = formatLongDate(date);
     const label =
-        hasRoom === undefined
+        isAvailable === undefined
             ? dateText
-            : t(hasRoom ? 'book.dayWithRoom' : 'book.dayWithoutRoom', { date: dateText });
+            : t(isAvailable ? 'book.availableDay' : 'book.unavailableDay', { date: dateText });
 
     return (
         <TouchableRipple
@@ -47,7 +47,7 @@ const DayButton = ({ date, hasRoom, isSelected, onPress }) => {
                 <View
                     style={[
                         styles.dot,
-                        hasRoom && (isSelected ? styles.selectedDot : styles.roomDot),
+                        isAvailable && (isSelected ? styles.selectedDot : styles.availableDot),
                     ]}
                 />
             </Column>
@@ -55,8 +55,8 @@ const DayButton = ({ date, hasRoom, isSelected, onPress }) => {
     );
 };
 
-/** @param {{datesWithRoom?: string[]}} props These dates get a dot. Undefined while unknown. */
-const DateStrip = ({ dates, datesWithRoom, selectedDate, onSelect }) => {
+/** @param {{availableDates?: string[]}} props These dates get a dot. Undefined while unknown. */
+const DateStrip = ({ dates, availableDates, selectedDate, onSelect }) => {
     const styles = useThemedStyles(createStyles);
     const scrollViewRef = useRef(null);
     const firstVisibleIndex = Math.max(0, dates.indexOf(selectedDate) - DAYS_BEFORE_SELECTION);
@@ -77,7 +77,7 @@ const DateStrip = ({ dates, datesWithRoom, selectedDate, onSelect }) => {
                     <DayButton
                         key={date}
                         date={date}
-                        hasRoom={datesWithRoom?.includes(date)}
+                        isAvailable={availableDates?.includes(date)}
                         isSelected={date === selectedDate}
                         onPress={() => onSelect(date)}
                     />
@@ -105,7 +105,7 @@ const createStyles = ({ colors }) =>
         },
         selectedDay: { backgroundColor: colors.primary, borderColor: colors.primary },
         dot: { borderRadius: 3, height: 6, width: 6 },
-        roomDot: { backgroundColor: colors.success },
+        availableDot: { backgroundColor: colors.success },
         selectedDot: { backgroundColor: colors.onPrimary },
     });
 

@@ -1,4 +1,9 @@
-import { canRestoreCredit, getCancelDeadline, getCancellationError } from '@kettlebook/domain';
+import {
+    canRestoreCredit,
+    getCancelDeadline,
+    getCancellationError,
+    toEpochMs,
+} from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useCancelBooking } from '../../src/hooks/bookings';
 import { useGym } from '../../src/hooks/useGym';
@@ -14,7 +19,7 @@ const MemberBookingActions = ({ booking }) => {
     const cancelBooking = useCancelBooking();
 
     const errorCode = getCancellationError(booking, { user, settings, now });
-    if (errorCode === 'TOO_LATE_TO_CANCEL') {
+    if (errorCode === 'TOO_LATE_TO_CANCEL' && now < toEpochMs(booking.end)) {
         return (
             <Callout
                 tone="muted"

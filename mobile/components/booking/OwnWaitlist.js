@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { useOwnWaitlist } from '../../src/hooks/waitlist';
-import { hasDisplayableData } from '../../src/utils/requestError';
 import Pill from '../ui/Pill';
 import QueryError from '../ui/QueryError';
 import LeaveWaitlistButton from './LeaveWaitlistButton';
@@ -9,11 +9,12 @@ import SessionCard from './SessionCard';
 const OwnWaitlist = () => {
     const { t } = useTranslation();
     const waitlistQuery = useOwnWaitlist();
+    const entries = useDisplayableData(waitlistQuery);
 
-    if (!hasDisplayableData(waitlistQuery)) {
+    if (!entries) {
         return <QueryError query={waitlistQuery} />;
     }
-    return waitlistQuery.data.map(entry => (
+    return entries.map(entry => (
         <SessionCard
             key={entry.id}
             session={entry}

@@ -11,37 +11,40 @@ import SlotList from './SlotList';
 const SessionPicker = ({ provider, initialDate, memberId, onSelect }) => {
     const { user } = useGym();
     const today = useToday();
-    const strip = useDateStrip();
+    const maxDate = getLastBookableDate(user, today);
+    const strip = useDateStrip({ initialDate: initialDate <= maxDate ? initialDate : undefined });
     const date = strip.selectedDate;
 
-    const { data: days } = useBookingDays({ providerId: provider?.id, from: strip.dates[0] });
-    const datesWithRoom = days?.filter(day => day.freeCount > 0).map(day => day.date);
+    const daysQuery = useBookingDays({ providerId: provider?.id, from: strip.dates[0] });
+    const days = daysQuery.data;
+    const availableDates = days?.filter(day => day.freeCount > 0).map(day => day.date);
     // Selected once, so that the list does not jump to another day when the last slot is taken.
-    if (!strip.hasSelection && datesWithRoom?.length > 0) {
-        strip.onSelect(strip.dates.includes(initialDate) ? initialDate : datesWithRoom[0]);
+    if (!strip.hasSelection && availableDates?.length > 0) {
+        strip.onSelect(availableDates[0]);
     }
 
-    const header = (
-        <DateHeading
-            date={date}
-            minDate={today}
-            maxDate={getLastBookableDate(user, today)}
-            onSelect={isMember(user) ? undefined : strip.onSelect}
-        />
-    );
+    const listProps = {
+        date,
+        isDateKnown: strip.hasSelection || !daysQuery.isLoading,
+        preloadedSessions: days?.find(day => day.date === date)?.sessions,
+        onSelect,
+        header: (
+            <DateHeading
+                date={date}
+                minDate={today}
+                maxDate={maxDate}
+                onSelect={isMember(user) ? undefined : strip.onSelect}
+            />
+        ),
+    };
 
     return (
         <>
-            <DateStrip {...strip} datesWithRoom={datesWithRoom} />
+            <DateStrip {...strip} availableDates={availableDates} />
             {provider ? (
-                <SlotList provider={provider} date={date} header={header} onSelect={onSelect} />
+                <SlotList {...listProps} provider={provider} />
             ) : (
-                <BookableWindowList
-                    date={date}
-                    memberId={memberId}
-                    header={header}
-                    onSelect={onSelect}
-                />
+                <BookableWindowList {...listProps} memberId={memberId} />
             )}
         </>
     );

@@ -26,11 +26,11 @@ const groupByPeriod = (slots, gymTime) =>
         }),
     })).filter(period => period.slots.length > 0);
 
-const SlotList = ({ provider, date, header, onSelect }) => {
+const SlotList = ({ provider, date, isDateKnown, preloadedSessions, header, onSelect }) => {
     const { t } = useTranslation();
     const { gymTime } = useGym();
     const isOffline = useIsOffline();
-    const slotsQuery = useSlots({ providerId: provider.id, date });
+    const slotsQuery = useSlots({ providerId: provider.id, date }, preloadedSessions);
     const now = useNow();
     const slots = slotsQuery.data?.filter(slot => !hasStarted(slot, now)) ?? [];
 
@@ -55,17 +55,19 @@ const SlotList = ({ provider, date, header, onSelect }) => {
         </Card>
     );
 
+    const emptyState = {
+        icon: 'calendar-blank-outline',
+        title: t('book.noSlots'),
+        message: t('book.pickAnotherDay'),
+    };
+
     return (
         <QueryList
             query={slotsQuery}
             items={groupByPeriod(slots, gymTime)}
             renderItem={renderPeriod}
             header={header}
-            empty={{
-                icon: 'calendar-blank-outline',
-                title: t('book.noSlots'),
-                message: t('book.pickAnotherDay'),
-            }}
+            empty={isDateKnown ? emptyState : undefined}
         />
     );
 };

@@ -1,7 +1,8 @@
-import { getCancelDeadline } from '@kettlebook/domain';
+import { getCancelDeadline, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
 import { useJoinWaitlist, useWaitlistEntry } from '../../src/hooks/waitlist';
+import { useNow } from '../../src/store/clockStore';
 import ConfirmButton from '../ui/ConfirmButton';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
@@ -11,6 +12,7 @@ import LeaveWaitlistButton from './LeaveWaitlistButton';
 const WaitlistControl = ({ groupWindow, memberId }) => {
     const { t } = useTranslation();
     const { settings, gymTime } = useGym();
+    const isLate = isPastCancelDeadline(groupWindow, settings, useNow());
     const joinWaitlist = useJoinWaitlist();
     const entry = useWaitlistEntry({ groupWindowId: groupWindow.id, memberId });
 
@@ -28,7 +30,7 @@ const WaitlistControl = ({ groupWindow, memberId }) => {
             variables={{ id: groupWindow.id, memberId }}
             question={{
                 title: t('waitlist.joinTitle'),
-                message: t('waitlist.joinMessage', {
+                message: t(isLate ? 'waitlist.joinLateMessage' : 'waitlist.joinMessage', {
                     deadline: gymTime.formatDateTime(getCancelDeadline(groupWindow, settings)),
                 }),
             }}

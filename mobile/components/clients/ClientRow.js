@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../src/utils/formatting';
@@ -10,12 +9,11 @@ import ItemSummary from '../ui/ItemSummary';
 import Row from '../ui/Row';
 import UserAvatar from '../ui/UserAvatar';
 
-const ClientRow = ({ client }) => {
+const ClientRow = ({ client, onSelect }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
 
     return (
-        <Card onPress={() => navigation.navigate('Member', { member: client })}>
+        <Card onPress={() => onSelect(client)}>
             <ItemSummary
                 leading={<UserAvatar user={client} />}
                 title={client.name}

@@ -1,16 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../forms/DateTimeField';
 import FieldRow from '../forms/FieldRow';
+import StartDateField from '../forms/StartDateField';
 import TextField from '../forms/TextField';
 
-const MembershipFields = () => {
+/** Correcting the start of a saved membership leaves its end alone. */
+const MembershipFields = ({ isNew = false }) => {
     const { t } = useTranslation();
 
     return (
         <>
             <TextField name="planName" label={t('membership.plan')} autoCapitalize="words" />
             <FieldRow>
-                <DateTimeField name="startDate" label={t('membership.from')} />
+                {isNew ? (
+                    <StartDateField
+                        name="startDate"
+                        endName="endDate"
+                        label={t('membership.from')}
+                    />
+                ) : (
+                    <DateTimeField name="startDate" label={t('membership.from')} />
+                )}
                 <DateTimeField name="endDate" label={t('membership.until')} />
             </FieldRow>
             <TextField

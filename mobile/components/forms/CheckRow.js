@@ -11,6 +11,7 @@ const CheckRow = ({ label, hint, isChecked, disabled = false, onChange }) => (
         borderless
         role="checkbox"
         aria-label={label}
+        accessibilityHint={hint}
         aria-checked={isChecked}
         disabled={disabled}
         onPress={() => onChange(!isChecked)}

@@ -23,8 +23,8 @@ const DateTimeField = ({
     mode = 'date',
     isEndTime = false,
     initialValue,
-
     maxDate = MAX_DATE,
+    onChange,
     ...frameProps
 }) => {
     const { t } = useTranslation();
@@ -36,7 +36,9 @@ const DateTimeField = ({
 
     const confirmValue = value => {
         setIsPickerOpen(false);
+        onChange?.(value, field.value);
         field.onChange(isEndTime ? toEndTime(value) : value);
+        field.onBlur();
     };
 
     return (

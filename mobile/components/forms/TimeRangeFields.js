@@ -7,12 +7,12 @@ const TimeRangeFields = ({ namePrefix = '' }) => {
 
     return (
         <FieldRow minFieldWidth={100}>
-            <DateTimeField name={`${namePrefix}startTime`} mode="time" label={t('hours.from')} />
+            <DateTimeField name={`${namePrefix}startTime`} mode="time" label={t('common.from')} />
             <DateTimeField
                 name={`${namePrefix}endTime`}
                 mode="time"
                 isEndTime
-                label={t('hours.to')}
+                label={t('common.to')}
             />
         </FieldRow>
     );

@@ -2,8 +2,8 @@ import { isClinician } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMedicalRecords, useWeights } from '../../src/hooks/medical';
+import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { useGym } from '../../src/hooks/useGym';
-import { hasDisplayableData } from '../../src/utils/requestError';
 import AppButton from '../ui/AppButton';
 import ButtonRow from '../ui/ButtonRow';
 import QueryContent from '../ui/QueryContent';
@@ -18,11 +18,12 @@ const MedicalSection = ({ member, tabs }) => {
     const { user } = useGym();
     const recordsQuery = useMedicalRecords(member.id);
     const weightsQuery = useWeights(member.id);
+    const records = useDisplayableData(recordsQuery);
 
     const header = (
         <>
             {tabs}
-            {hasDisplayableData(recordsQuery) && recordsQuery.data.length > 0 && (
+            {records?.length > 0 && (
                 <QueryContent query={weightsQuery} skeletonRowCount={2}>
                     {({ items }) => <WeightCard weights={items} />}
                 </QueryContent>

@@ -12,7 +12,7 @@ import Row from '../ui/Row';
 import PhotoTile from './PhotoTile';
 
 /** Holds `photos`: each is a PickedPhoto or, if it is already saved, `{id, url}`. */
-const PhotosField = ({ photoPicker: { pickPhotos, isPicking } }) => {
+const PhotosField = ({ photoPicker: { pickPhotos, isPicking }, isLocked }) => {
     const { t } = useTranslation();
     const { field, fieldState } = useController({ name: 'photos' });
     const photos = field.value;
@@ -43,7 +43,7 @@ const PhotosField = ({ photoPicker: { pickPhotos, isPicking } }) => {
                     <PhotoTile
                         key={photo.id}
                         label={t('medical.removePhoto', { number: index + 1 })}
-                        disabled={isPicking}
+                        disabled={isPicking || isLocked}
                         onPress={() => confirmRemoval(photo)}>
                         {photo.url ? (
                             <ApiPhoto url={photo.url} />
@@ -56,7 +56,10 @@ const PhotosField = ({ photoPicker: { pickPhotos, isPicking } }) => {
                     </PhotoTile>
                 ))}
                 {remainingCount > 0 && (
-                    <PhotoTile label={t('photos.add')} disabled={isPicking} onPress={addPhotos}>
+                    <PhotoTile
+                        label={t('photos.add')}
+                        disabled={isPicking || isLocked}
+                        onPress={addPhotos}>
                         {isPicking ? (
                             <ActivityIndicator aria-label={t('common.loading')} />
                         ) : (

@@ -32,10 +32,4 @@ const PersonalFields = ({ isDobOptional = false, isOwnProfile = true }) => {
     );
 };
 
-export const toPersonalValues = user => ({
-    name: user?.name ?? '',
-    dob: user?.dob ?? '',
-    phone: user?.phone ?? '',
-});
-
 export default PersonalFields;

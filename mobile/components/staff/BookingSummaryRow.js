@@ -8,7 +8,7 @@ import Row from '../ui/Row';
 import UserAvatar from '../ui/UserAvatar';
 
 /** A booking as employees see it: the member first. */
-const BookingSummaryRow = ({ booking, hasDate = true }) => {
+const BookingSummaryRow = ({ booking, showsDate = true }) => {
     const { t } = useTranslation();
     const { gymTime } = useGym();
 
@@ -18,7 +18,7 @@ const BookingSummaryRow = ({ booking, hasDate = true }) => {
             <Column gap={2} fill>
                 <Row gap={4} justify="space-between" wrap>
                     <AppText variant="labelMedium" color="muted">
-                        {hasDate
+                        {showsDate
                             ? gymTime.formatDateTime(booking.start)
                             : gymTime.formatTimeRange(booking)}
                     </AppText>

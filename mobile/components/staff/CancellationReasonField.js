@@ -6,7 +6,7 @@ const CancellationReasonField = () => {
     return (
         <TextField
             name="reason"
-            label={t('bookings.reason')}
+            label={t('common.reason')}
             hint={t('bookings.reasonHint')}
             multiline
         />

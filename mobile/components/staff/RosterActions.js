@@ -1,4 +1,9 @@
-import { getStatusChangeError, hasStarted, isGeneralStaff } from '@kettlebook/domain';
+import {
+    getRemainingCapacity,
+    getStatusChangeError,
+    hasStarted,
+    isGeneralStaff,
+} from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useChangeRosterStatus } from '../../src/hooks/groupWindows';
@@ -16,6 +21,10 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
     const confirmAll = useChangeRosterStatus();
     const markAll = useChangeRosterStatus();
     const { id } = groupWindow;
+    const isBookable =
+        !hasStarted(groupWindow, now) &&
+        !groupWindow.suspended &&
+        getRemainingCapacity(groupWindow) > 0;
 
     const canApplyStatus = status =>
         bookingsQuery.hasNextPage ||
@@ -36,6 +45,15 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
                     mutation={markAll}
                     variables={{ id, status: 'attended' }}
                     question={{ title: t('windows.markAll'), message: t('windows.markAllMessage') }}
+                />
+            )}
+            {isBookable && (
+                <AppButton
+                    variant="tonal"
+                    isCompact
+                    icon="plus"
+                    label={t('windows.addMember')}
+                    onPress={() => navigation.navigate('AddToRoster', { groupWindow })}
                 />
             )}
             <ButtonRow>

@@ -1,45 +1,13 @@
 import { getStatusChangeError } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useChangeBookingStatus } from '../../src/hooks/bookings';
 import { useNow } from '../../src/store/clockStore';
 import { useIsOffline } from '../../src/store/connectionStore';
-import { requestConfirmation } from '../../src/store/feedbackStore';
 import AppButton from '../ui/AppButton';
 import Row from '../ui/Row';
+import BookingStatusButton from './BookingStatusButton';
 
 const TARGET_STATUSES = ['confirmed', 'attended', 'no_show'];
-
-const StatusButton = ({ booking, status }) => {
-    const { t } = useTranslation();
-    const changeStatus = useChangeBookingStatus();
-    const label = t(`bookings.action.${status}`);
-
-    const applyStatus = async () => {
-        // Attended and no-show are final, so they ask first.
-        const isConfirmed =
-            status === 'confirmed' ||
-            (await requestConfirmation({
-                title: t(`bookings.question.${status}`, { name: booking.member.name }),
-                message: t('bookings.attendanceIsFinal'),
-                confirmLabel: label,
-                isDestructive: status === 'no_show',
-            }));
-        if (isConfirmed) {
-            await changeStatus.submit({ id: booking.id, status });
-        }
-    };
-
-    return (
-        <AppButton
-            variant={status === 'no_show' ? 'text' : 'tonal'}
-            isCompact
-            label={label}
-            mutation={changeStatus}
-            onPress={applyStatus}
-        />
-    );
-};
 
 /** The actions that the booking allows now, or nothing. */
 const StaffBookingActions = ({ booking, style }) => {
@@ -55,7 +23,7 @@ const StaffBookingActions = ({ booking, style }) => {
         <Row gap={4} justify="flex-end" wrap style={style}>
             {TARGET_STATUSES.filter(status => !getStatusChangeError(booking, status, now)).map(
                 status => (
-                    <StatusButton key={status} booking={booking} status={status} />
+                    <BookingStatusButton key={status} booking={booking} status={status} />
                 ),
             )}
             <AppButton

@@ -3,14 +3,14 @@ import { memo } from 'react';
 import BookingActionCard from './BookingActionCard';
 import BookingSummaryRow from './BookingSummaryRow';
 
-const StaffBookingCard = ({ booking, hasDate = false }) => {
+const StaffBookingCard = ({ booking, showsDate = false }) => {
     const navigation = useNavigation();
 
     return (
         <BookingActionCard
             booking={booking}
             onPress={() => navigation.push('Booking', { id: booking.id, booking })}>
-            <BookingSummaryRow booking={booking} hasDate={hasDate} />
+            <BookingSummaryRow booking={booking} showsDate={showsDate} />
         </BookingActionCard>
     );
 };

@@ -1,8 +1,8 @@
 import { isGeneralStaff } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
+import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { useGym } from '../../src/hooks/useGym';
 import { useWindowWaitlist } from '../../src/hooks/waitlist';
-import { hasDisplayableData } from '../../src/utils/requestError';
 import LeaveWaitlistButton from '../booking/LeaveWaitlistButton';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
@@ -13,9 +13,9 @@ const WindowWaitlist = ({ groupWindowId }) => {
     const { t } = useTranslation();
     const { user } = useGym();
     const waitlistQuery = useWindowWaitlist(groupWindowId);
-    const entries = waitlistQuery.data;
+    const entries = useDisplayableData(waitlistQuery);
 
-    if (!hasDisplayableData(waitlistQuery) || entries.length === 0) {
+    if (!entries?.length) {
         return <QueryError query={waitlistQuery} />;
     }
     return (

@@ -5,7 +5,6 @@ import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../src/theme';
 const PAPER_MODES = {
     primary: 'contained',
     tonal: 'contained-tonal',
-
     text: 'text',
 };
 // Paper truncates a button's label to one line.

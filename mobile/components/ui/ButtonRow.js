@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Row from './Row';
 
 /** Buttons that share the width, and wrap when their labels do not fit. */
-const ButtonRow = ({ children, style }) => (
-    <Row gap={8} wrap style={style}>
+const ButtonRow = ({ children }) => (
+    <Row gap={8} wrap>
         {Children.map(children, button => button && <View style={styles.cell}>{button}</View>)}
     </Row>
 );

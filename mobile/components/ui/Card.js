@@ -3,21 +3,16 @@ import { TouchableRipple } from 'react-native-paper';
 import { CARD_RADIUS, useThemedStyles } from '../../src/theme';
 
 /** A button if `onPress` is set. `isFlush` removes the padding, for rows that have their own. */
-const Card = ({ children, onPress, isFlush = false, style, ...props }) => {
+const Card = ({ children, onPress, isFlush = false, ...props }) => {
     const styles = useThemedStyles(createStyles);
     const content = <View style={!isFlush && styles.content}>{children}</View>;
 
     return onPress ? (
-        <TouchableRipple
-            borderless
-            role="button"
-            onPress={onPress}
-            style={[styles.card, style]}
-            {...props}>
+        <TouchableRipple borderless role="button" onPress={onPress} style={styles.card} {...props}>
             {content}
         </TouchableRipple>
     ) : (
-        <View style={[styles.card, style]} {...props}>
+        <View style={styles.card} {...props}>
             {content}
         </View>
     );

@@ -1,20 +1,21 @@
 import AppText from './AppText';
-import Column from './Column';
 import Icon from './Icon';
 import Row from './Row';
+import TrailingRow from './TrailingRow';
 
-const DetailRow = ({ icon, text, caption, trailing }) => (
+const DetailRow = ({ icon, text, caption, color, trailing }) => (
     <Row align="flex-start">
         <Icon name={icon} />
-        <Column gap={0} fill>
-            <AppText variant="titleSmall">{text}</AppText>
+        <TrailingRow trailing={trailing}>
+            <AppText variant="titleSmall" color={color}>
+                {text}
+            </AppText>
             {caption ? (
                 <AppText variant="bodySmall" color="muted">
                     {caption}
                 </AppText>
             ) : null}
-        </Column>
-        {trailing}
+        </TrailingRow>
     </Row>
 );
 

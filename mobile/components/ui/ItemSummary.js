@@ -1,7 +1,7 @@
 import AppText from './AppText';
-import Column from './Column';
 import Icon from './Icon';
 import Row from './Row';
+import TrailingRow from './TrailingRow';
 
 /** The common layout of a row: a leading visual, a title over a subtitle, and a trailing element. */
 const ItemSummary = ({
@@ -15,7 +15,7 @@ const ItemSummary = ({
 }) => (
     <Row>
         {leading}
-        <Column gap={2} fill>
+        <TrailingRow trailing={trailing}>
             <AppText variant="titleMedium" color={isMuted ? 'muted' : 'text'}>
                 {title}
             </AppText>
@@ -25,8 +25,7 @@ const ItemSummary = ({
                 </AppText>
             ) : null}
             {children}
-        </Column>
-        {trailing}
+        </TrailingRow>
         {hasChevron && <Icon name="chevron-right" />}
     </Row>
 );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { useIsOffline } from '../../src/store/connectionStore';
-import { describeError, hasDisplayableData } from '../../src/utils/requestError';
+import { describeError } from '../../src/utils/requestError';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
 
@@ -8,9 +9,10 @@ import Skeleton from './Skeleton';
 const QueryContent = ({ query, skeletonRowCount, children }) => {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
+    const data = useDisplayableData(query);
 
-    if (hasDisplayableData(query)) {
-        return children(query.data);
+    if (data !== undefined) {
+        return children(data);
     }
     if (isOffline) {
         return (

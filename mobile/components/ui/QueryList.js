@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { usePullToRefresh } from '../../src/hooks/usePullToRefresh';
 import { PAGE_PADDING } from '../../src/theme';
-import { hasDisplayableData } from '../../src/utils/requestError';
 import Column from './Column';
 import EmptyState from './EmptyState';
 import QueryContent from './QueryContent';
+import Skeleton from './Skeleton';
 
 // In screen heights. The default of 21 mounts about 150 rows.
 const RENDER_WINDOW_SIZE = 7;
@@ -17,10 +18,11 @@ const ItemGap = () => <Column style={styles.gap} />;
  * A virtualized list of a query's items, with its states, pull to refresh and paging.
  * @param {object} props
  * @param {object[]} [props.items] Defaults to `query.data`.
- * @param {object} [props.empty] EmptyState props. Omitted for a list that always has an item.
+ * @param {object} [props.empty] EmptyState props. Without them, an empty list shows as loading.
  */
 const QueryList = ({ query, items = query.data, renderItem, header, footer, empty }) => {
     const { t } = useTranslation();
+    const hasData = useDisplayableData(query) !== undefined;
     const refreshProps = usePullToRefresh();
 
     const loadNextPage = async () => {
@@ -33,12 +35,14 @@ const QueryList = ({ query, items = query.data, renderItem, header, footer, empt
 
     return (
         <FlatList
-            data={hasDisplayableData(query) ? items : []}
+            data={hasData ? items : []}
             renderItem={({ item }) => renderItem(item)}
             ItemSeparatorComponent={ItemGap}
             ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
             ListEmptyComponent={
-                <QueryContent query={query}>{() => <EmptyState {...empty} />}</QueryContent>
+                <QueryContent query={query}>
+                    {() => (empty ? <EmptyState {...empty} /> : <Skeleton />)}
+                </QueryContent>
             }
             ListFooterComponent={
                 <Column style={styles.footer}>

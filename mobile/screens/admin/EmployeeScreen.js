@@ -37,12 +37,12 @@ const EmployeeScreen = ({ route }) => {
                     />
                     <Divider />
                     <ContactDetails user={employee} />
-                    {roleGrants.map(({ id, role, grantedByName, createdAt }) => (
+                    {roleGrants.map(({ id, action, role, grantedByName, createdAt }) => (
                         <DetailRow
                             key={id}
                             icon="shield-key-outline"
-                            text={t('accessLog.roleGranted', {
-                                role: t(`roles.${role}`),
+                            text={t(`accessLog.employee.${action}`, {
+                                role: role && t(`roles.${role}`),
                                 name: grantedByName,
                             })}
                             caption={gymTime.formatFullDateTime(createdAt)}

@@ -40,8 +40,8 @@ const ReportsScreen = () => {
                 onSelect={selectSubject}
             />
             <FieldRow>
-                <DateTimeField name="from" label={t('hours.from')} />
-                <DateTimeField name="to" label={t('hours.to')} />
+                <DateTimeField name="from" label={t('common.from')} />
+                <DateTimeField name="to" label={t('common.to')} />
             </FieldRow>
         </FormProvider>
     );

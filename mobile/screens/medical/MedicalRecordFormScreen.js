@@ -3,35 +3,21 @@ import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../components/forms/DateTimeField';
 import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
+import NewerVersionCard from '../../components/forms/NewerVersionCard';
 import TextField from '../../components/forms/TextField';
 import PhotosField from '../../components/medical/PhotosField';
 import RecordContent from '../../components/medical/RecordContent';
 import AppText from '../../components/ui/AppText';
 import Callout from '../../components/ui/Callout';
-import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import Meter from '../../components/ui/Meter';
+import { mergePhotos, toMedicalFormValues } from '../../src/forms/medicalRecordForm';
 import { useSaveMedicalRecord } from '../../src/hooks/medical';
 import { usePhotoPicker } from '../../src/hooks/photos';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
 import { useEditVersion } from '../../src/hooks/useEditVersion';
 import { useToday } from '../../src/hooks/useGym';
-
-const toSavedPhoto = url => ({ id: url, url });
-
-const toFormValues = ({ note, date, weightKg, photoUrls }) => ({
-    note,
-    date,
-    weightKg: String(weightKg ?? ''),
-    photos: photoUrls.map(toSavedPhoto),
-});
-
-/** Applies another clinician's photo changes, from `record` to `newerRecord`, to this form's photos. */
-const mergePhotos = (photos, record, newerRecord) => [
-    ...photos.filter(({ url }) => !url || newerRecord.photoUrls.includes(url)),
-    ...newerRecord.photoUrls.filter(url => !record.photoUrls.includes(url)).map(toSavedPhoto),
-];
 
 /** Edits `record`, or adds one for `member`. */
 const MedicalRecordFormScreen = ({ route }) => {
@@ -43,7 +29,7 @@ const MedicalRecordFormScreen = ({ route }) => {
     const { version, newerRecord } = useEditVersion(record, saveRecord);
     const form = useApiForm({
         schema: medicalFormSchema,
-        defaultValues: toFormValues(record),
+        defaultValues: toMedicalFormValues(record),
         mutation: { ...saveRecord, isDisabled: saveRecord.isDisabled || photoPicker.isPicking },
         toVariables: (allValues, { photos, ...changedValues }) =>
             record.id
@@ -57,30 +43,31 @@ const MedicalRecordFormScreen = ({ route }) => {
         onSuccess: useCloseScreen(),
     });
 
+    // An upload can take minutes, and the screen closes after it, so later input would be lost.
+    const isLocked = saveRecord.isPending;
+
     return (
         <FormScreen
             form={form}
             title={t(record.id ? 'medical.editRecord' : 'medical.newRecord')}
             subtitle={member.name}>
             <Callout message={t('medical.memberCanRead', { name: member.name })} />
-            <TextField name="note" label={t('medical.note')} multiline />
+            <TextField name="note" label={t('medical.note')} multiline editable={!isLocked} />
             <FieldRow>
                 <DateTimeField name="date" label={t('medical.date')} maxDate={today} />
                 <TextField
                     name="weightKg"
                     label={t('medical.weightKg')}
                     inputMode="decimal"
+                    editable={!isLocked}
                     isOptional
                 />
             </FieldRow>
-            <PhotosField photoPicker={photoPicker} />
+            <PhotosField photoPicker={photoPicker} isLocked={isLocked} />
             {newerRecord && (
-                <Card>
-                    <AppText variant="labelMedium" color="warning">
-                        {t('common.newerVersion')}
-                    </AppText>
+                <NewerVersionCard>
                     <RecordContent content={newerRecord} subtitle={newerRecord.editorName} />
-                </Card>
+                </NewerVersionCard>
             )}
             {saveRecord.isPending && (
                 <Column gap={4}>

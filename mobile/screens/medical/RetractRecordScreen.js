@@ -28,7 +28,7 @@ const RetractRecordScreen = ({ route }) => {
             <Callout tone="warning" message={t('medical.retractHint')} />
             <TextField
                 name="reason"
-                label={t('bookings.reason')}
+                label={t('common.reason')}
                 hint={t('medical.retractReasonHint')}
                 multiline
             />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import OnboardingProgress from '../../components/profile/OnboardingProgress';
 import ProfilePhotoEditor from '../../components/profile/ProfilePhotoEditor';
 import AppButton from '../../components/ui/AppButton';
@@ -20,11 +21,13 @@ const OnboardingPhotoScreen = ({ navigation, route }) => {
                 <Card>
                     <ProfilePhotoEditor size={128} />
                 </Card>
-                <AppButton
-                    variant={hasPhoto ? 'primary' : 'tonal'}
-                    label={t(hasPhoto ? 'onboarding.continue' : 'onboarding.skip')}
-                    onPress={() => navigation.navigate('OnboardingDeclaration', route.params)}
-                />
+                <SafeAreaView edges={['bottom']}>
+                    <AppButton
+                        variant={hasPhoto ? 'primary' : 'tonal'}
+                        label={t(hasPhoto ? 'onboarding.continue' : 'onboarding.skip')}
+                        onPress={() => navigation.navigate('OnboardingDeclaration', route.params)}
+                    />
+                </SafeAreaView>
             </ScrollContent>
         </Screen>
     );

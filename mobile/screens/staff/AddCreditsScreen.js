@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../components/forms/DateTimeField';
 import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
+import StartDateField from '../../components/forms/StartDateField';
 import TextField from '../../components/forms/TextField';
 import { useCreateCreditBatch } from '../../src/hooks/credits';
 import { useApiForm } from '../../src/hooks/useApiForm';
@@ -31,7 +32,11 @@ const AddCreditsScreen = ({ route }) => {
         <FormScreen form={form} title={t('credits.add')} subtitle={member.name}>
             <TextField name="total" label={t('credits.total')} inputMode="numeric" />
             <FieldRow>
-                <DateTimeField name="validFrom" label={t('credits.validFrom')} />
+                <StartDateField
+                    name="validFrom"
+                    endName="validUntil"
+                    label={t('credits.validFrom')}
+                />
                 <DateTimeField name="validUntil" label={t('credits.validUntil')} />
             </FieldRow>
         </FormScreen>

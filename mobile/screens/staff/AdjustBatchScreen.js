@@ -26,7 +26,7 @@ const AdjustBatchScreen = ({ route }) => {
             subtitle={t('credits.remaining', { remaining, total })}>
             <StepperField name="delta" label={t('credits.delta')} minValue={-remaining} />
             <DateTimeField name="validUntil" label={t('credits.validUntil')} />
-            <TextField name="reason" label={t('bookings.reason')} hint={t('credits.reasonHint')} />
+            <TextField name="reason" label={t('common.reason')} hint={t('credits.reasonHint')} />
         </FormScreen>
     );
 };

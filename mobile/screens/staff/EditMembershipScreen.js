@@ -4,8 +4,7 @@ import MembershipFields from '../../components/clients/MembershipFields';
 import MembershipSummary from '../../components/clients/MembershipSummary';
 import ChoiceField from '../../components/forms/ChoiceField';
 import FormScreen from '../../components/forms/FormScreen';
-import AppText from '../../components/ui/AppText';
-import Card from '../../components/ui/Card';
+import NewerVersionCard from '../../components/forms/NewerVersionCard';
 import { useUpdateMembership } from '../../src/hooks/memberships';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
@@ -47,12 +46,9 @@ const EditMembershipScreen = ({ route }) => {
                 }))}
             />
             {newerRecord && (
-                <Card>
-                    <AppText variant="labelMedium" color="warning">
-                        {t('common.newerVersion')}
-                    </AppText>
+                <NewerVersionCard>
                     <MembershipSummary membership={newerRecord} />
-                </Card>
+                </NewerVersionCard>
             )}
         </FormScreen>
     );

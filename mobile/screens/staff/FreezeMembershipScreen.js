@@ -6,6 +6,7 @@ import CheckField from '../../components/forms/CheckField';
 import DateTimeField from '../../components/forms/DateTimeField';
 import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
+import StartDateField from '../../components/forms/StartDateField';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
@@ -66,8 +67,12 @@ const FreezeMembershipScreen = ({ route }) => {
             {mode === 'dated' && (
                 <>
                     <FieldRow>
-                        <DateTimeField name="startDate" label={t('timeOff.firstDay')} />
-                        <DateTimeField name="endDate" label={t('timeOff.lastDay')} />
+                        <StartDateField
+                            name="startDate"
+                            endName="endDate"
+                            label={t('common.firstDay')}
+                        />
+                        <DateTimeField name="endDate" label={t('common.lastDay')} />
                     </FieldRow>
                     <Column gap={0}>
                         <CheckField name="extendMembership" label={t('freeze.extendMembership')} />

@@ -27,7 +27,7 @@ const NewMembershipScreen = ({ route }) => {
             form={form}
             title={t(member.membership ? 'membership.renew' : 'membership.add')}
             subtitle={member.name}>
-            <MembershipFields />
+            <MembershipFields isNew />
         </FormScreen>
     );
 };

@@ -6,6 +6,7 @@ import WindowWaitlist from '../../components/staff/WindowWaitlist';
 import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
 import DetailRow from '../../components/ui/DetailRow';
+import QueryError from '../../components/ui/QueryError';
 import QueryList from '../../components/ui/QueryList';
 import Screen from '../../components/ui/Screen';
 import { useBookings } from '../../src/hooks/bookings';
@@ -13,7 +14,8 @@ import { useGroupWindow } from '../../src/hooks/groupWindows';
 
 const RosterScreen = ({ route }) => {
     const { t } = useTranslation();
-    const { data: groupWindow } = useGroupWindow(route.params.groupWindow);
+    const windowQuery = useGroupWindow(route.params.groupWindow);
+    const groupWindow = windowQuery.data;
     const { id, bookedCount, capacity, cancelled, suspended } = groupWindow;
     // A booking links here with only the fields that it shares with its window.
     const isLoaded = capacity !== undefined;
@@ -28,6 +30,7 @@ const RosterScreen = ({ route }) => {
                     text={t('windows.booked', { bookedCount, capacity })}
                 />
             )}
+            <QueryError query={windowQuery} />
             {suspended && <Callout tone="warning" message={t('windows.suspendedHint')} />}
             {cancelled && <Callout tone="warning" message={t('windows.isCancelled')} />}
             {isLoaded && !cancelled && (

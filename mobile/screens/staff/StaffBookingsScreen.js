@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES } from '@kettlebook/domain';
+import { BOOKING_STATUSES, DAYS_PER_WEEK } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,15 +8,15 @@ import StaffBookingCard from '../../components/staff/StaffBookingCard';
 import ChoiceChips from '../../components/ui/ChoiceChips';
 import QueryList from '../../components/ui/QueryList';
 import Screen from '../../components/ui/Screen';
-import { useBookings } from '../../src/hooks/bookings';
+import { useStaffBookings } from '../../src/hooks/bookings';
 import { useDateStrip } from '../../src/hooks/useDateStrip';
 import { PAGE_PADDING } from '../../src/theme';
 
 const StaffBookingsScreen = () => {
     const { t } = useTranslation();
-    const strip = useDateStrip();
+    const strip = useDateStrip({ pastDayCount: DAYS_PER_WEEK });
     const [status, setStatus] = useState(undefined);
-    const bookingsQuery = useBookings({ date: strip.selectedDate, status });
+    const bookingsQuery = useStaffBookings({ date: strip.selectedDate, status });
 
     const statusOptions = [
         { value: undefined, label: t('bookings.anyStatus') },

@@ -4,6 +4,7 @@ import ProviderField from '../../components/admin/ProviderField';
 import DateTimeField from '../../components/forms/DateTimeField';
 import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
+import StartDateField from '../../components/forms/StartDateField';
 import { timeOffFormSchema, toTimeOffVariables } from '../../src/forms/timeOffForm';
 import { useCreateTimeOff } from '../../src/hooks/timeOff';
 import { useApiForm } from '../../src/hooks/useApiForm';
@@ -34,12 +35,12 @@ const TimeOffFormScreen = () => {
                 <ProviderField label={t('timeOff.who')} nullLabel={t('timeOff.gymClosed')} />
             )}
             <FieldRow>
-                <DateTimeField name="startDate" label={t('timeOff.firstDay')} />
-                <DateTimeField name="startTime" mode="time" label={t('hours.from')} />
+                <StartDateField name="startDate" endName="endDate" label={t('common.firstDay')} />
+                <DateTimeField name="startTime" mode="time" label={t('common.from')} />
             </FieldRow>
             <FieldRow>
-                <DateTimeField name="endDate" label={t('timeOff.lastDay')} />
-                <DateTimeField name="endTime" mode="time" isEndTime label={t('hours.to')} />
+                <DateTimeField name="endDate" label={t('common.lastDay')} />
+                <DateTimeField name="endTime" mode="time" isEndTime label={t('common.to')} />
             </FieldRow>
         </FormScreen>
     );

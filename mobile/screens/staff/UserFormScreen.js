@@ -5,11 +5,13 @@ import ChoiceField from '../../components/forms/ChoiceField';
 import EmailField from '../../components/forms/EmailField';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
-import PersonalFields, { toPersonalValues } from '../../components/profile/PersonalFields';
+import PersonalFields from '../../components/profile/PersonalFields';
+import { toPersonalValues } from '../../src/forms/personalForm';
 import { useApiForm } from '../../src/hooks/useApiForm';
-import { useCloseScreen, useScreenDispatch } from '../../src/hooks/useCloseScreen';
+import { useCloseScreen } from '../../src/hooks/useCloseScreen';
 import { useGym } from '../../src/hooks/useGym';
 import { useCreateUser, useUpdateUser } from '../../src/hooks/users';
+import { useScreenDispatch } from '../../src/hooks/useScreenDispatch';
 
 /** Edits `user`, or adds a person whose role starts as `role`. */
 const UserFormScreen = ({ route }) => {

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { useAuthStore } from '../store/authStore';
 import { publicClient } from './http';
 
@@ -11,36 +12,35 @@ import { publicClient } from './http';
 /** @type {AuthSession | null} */
 let currentSession = null;
 let credentialStore;
-let lastStoreWrite = Promise.resolve();
+// A slow save must not overwrite the clear that follows it.
+const storeMutex = new Mutex();
 
-// Sequential, so that a slow save cannot overwrite the clear that follows it.
-const enqueueStoreWrite = write => {
-    lastStoreWrite = lastStoreWrite.then(write, write);
-    return lastStoreWrite;
-};
+const saveCredentials = credentials =>
+    storeMutex.runExclusive(() => credentialStore.save(credentials));
 
-const publishIdentity = credentials =>
+const publishIdentity = (credentials, initialData = {}) =>
     useAuthStore.setState({
         isRestoring: false,
         userId: credentials?.userId ?? null,
         role: credentials?.role ?? null,
+        initialData,
     });
 
-const replaceSession = credentials => {
+const replaceSession = (credentials, initialData) => {
     currentSession?.abortController.abort();
     currentSession = credentials && {
         credentials,
         abortController: new AbortController(),
         pendingRefresh: null,
     };
-    publishIdentity(credentials);
+    publishIdentity(credentials, initialData);
 };
 
 const updateCredentials = changes => {
     const credentials = { ...currentSession.credentials, ...changes };
     currentSession.credentials = credentials;
     publishIdentity(credentials);
-    return enqueueStoreWrite(() => credentialStore.save(credentials));
+    return saveCredentials(credentials);
 };
 
 const toCredentials = ({ accessToken, refreshToken, user }) => ({
@@ -65,13 +65,13 @@ export const restoreAuthSession = async store => {
 
 export const startAuthSession = async signInResponse => {
     const credentials = toCredentials(signInResponse);
-    await enqueueStoreWrite(() => credentialStore.save(credentials));
-    replaceSession(credentials);
+    await saveCredentials(credentials);
+    replaceSession(credentials, { user: signInResponse.user, settings: signInResponse.settings });
 };
 
 export const endAuthSession = () => {
     replaceSession(null);
-    return enqueueStoreWrite(() => credentialStore.clear());
+    return storeMutex.runExclusive(() => credentialStore.clear());
 };
 
 export const synchronizeRole = async role => {

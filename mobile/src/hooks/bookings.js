@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
     cancelBooking,
     changeBookingStatus,
@@ -19,6 +20,9 @@ export const useBookings = (params, options) =>
         persistence: 'recent',
         ...options,
     });
+
+/** General Staff receive an event for every booking, so their long lists refetch only while in view. */
+export const useStaffBookings = params => useBookings(params, { subscribed: useIsFocused() });
 
 export const useBooking = (id, listedBooking) =>
     useRecordQuery({ resource: 'booking', request: fetchBooking, id, listedRecord: listedBooking });

@@ -1,9 +1,9 @@
 import { canManageSchedule } from '@kettlebook/domain';
 import { fetchDashboard, fetchSetupProgress } from '../api/dashboard';
-import { hasDisplayableData } from '../utils/requestError';
 import { useBookings } from './bookings';
 import { useGroupWindows } from './groupWindows';
 import { useApiQuery } from './useApiQuery';
+import { useDisplayableData } from './useDisplayableData';
 import { useGym } from './useGym';
 
 // The date is part of the key, so that the figures reload at midnight.
@@ -23,18 +23,20 @@ export const useAgenda = date => {
     const { user } = useGym();
     const bookingsQuery = useBookings({ date, type: 'trainer' });
     const windowsQuery = useGroupWindows(date);
-    if (!hasDisplayableData(windowsQuery)) {
+    const bookings = useDisplayableData(bookingsQuery);
+    const groupWindows = useDisplayableData(windowsQuery);
+    if (!groupWindows) {
         return windowsQuery;
     }
-    if (!hasDisplayableData(bookingsQuery)) {
+    if (!bookings) {
         return bookingsQuery;
     }
 
-    const { data: bookings, hasNextPage } = bookingsQuery;
+    const { hasNextPage } = bookingsQuery;
     const isInLoadedRange = ({ start }) => !hasNextPage || start <= bookings.at(-1).start;
     const sessions = [
         ...bookings.filter(booking => booking.status !== 'cancelled'),
-        ...windowsQuery.data.filter(
+        ...groupWindows.filter(
             groupWindow =>
                 canManageSchedule(user, groupWindow.providerId) && isInLoadedRange(groupWindow),
         ),

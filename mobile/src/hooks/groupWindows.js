@@ -11,11 +11,12 @@ import { SCHEDULE_CHANGES } from '../sync/invalidation';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery, useRecordQuery } from './useApiQuery';
 
-export const useGroupWindows = date =>
+export const useGroupWindows = (date, placeholderData) =>
     useApiQuery({
         resource: 'groupWindows',
         request: fetchGroupWindows,
         params: { date },
+        placeholderData,
         persistence: 'recent',
         subscribed: useIsFocused(),
     });

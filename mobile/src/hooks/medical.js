@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@kettlebook/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import {
     fetchAccessLog,
@@ -14,8 +15,9 @@ import { RequestError } from '../utils/requestError';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 
-// No query here sets `persistence`, because AsyncStorage is not encrypted.
-const MEMORY_ONLY = { gcTime: 5 * MINUTE_MS };
+// No query here sets `persistence`, because AsyncStorage is not encrypted. The server logs each read
+// for the member, so a screen that is not in view must not refetch.
+const useMedicalQueryOptions = () => ({ gcTime: 5 * MINUTE_MS, subscribed: useIsFocused() });
 
 // Offline, the app cannot know that a record was retracted or that access was withdrawn.
 const useOnlineOnly = query => (useIsOffline() ? { ...query, data: undefined } : query);
@@ -26,7 +28,7 @@ export const useMedicalRecords = memberId =>
             resource: 'medicalRecords',
             request: fetchMedicalRecords,
             params: { memberId },
-            ...MEMORY_ONLY,
+            ...useMedicalQueryOptions(),
         }),
     );
 
@@ -36,7 +38,7 @@ export const useWeights = memberId =>
             resource: 'weights',
             request: fetchWeights,
             params: { memberId },
-            ...MEMORY_ONLY,
+            ...useMedicalQueryOptions(),
         }),
     );
 
@@ -46,7 +48,7 @@ export const useRecordVersions = id =>
             resource: 'recordVersions',
             request: fetchRecordVersions,
             params: { id },
-            ...MEMORY_ONLY,
+            ...useMedicalQueryOptions(),
         }),
     );
 

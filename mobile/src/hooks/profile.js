@@ -7,11 +7,17 @@ import {
     saveProfilePhoto,
     updateProfile,
 } from '../api/profile';
+import { useAuthStore } from '../store/authStore';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
 export const useProfile = () =>
-    useApiQuery({ resource: 'profile', request: fetchProfile, persistence: 'always' });
+    useApiQuery({
+        resource: 'profile',
+        request: fetchProfile,
+        persistence: 'always',
+        initialData: useAuthStore(state => state.initialData.user),
+    });
 
 export const useProfileMutation = (request, successKey) =>
     useApiMutation({

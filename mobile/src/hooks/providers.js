@@ -14,11 +14,12 @@ export const useProviders = () =>
     useApiQuery({ resource: 'providers', request: fetchProviders, persistence: 'always' });
 
 // Every device receives an event for every booked slot, so only the screen in view refetches.
-export const useSlots = ({ providerId, date }) =>
+export const useSlots = ({ providerId, date }, placeholderData) =>
     useApiQuery({
         resource: 'slots',
         request: fetchSlots,
         params: { providerId, date },
+        placeholderData,
         persistence: 'recent',
         subscribed: useIsFocused(),
     });

@@ -2,10 +2,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { useIsOffline } from '../store/connectionStore';
+import { useConnectionStore, useIsOffline } from '../store/connectionStore';
 import { displayToast } from '../store/feedbackStore';
 import { invalidateChanges } from '../sync/invalidation';
-import { describeError } from '../utils/requestError';
+import { RequestError, describeError } from '../utils/requestError';
 import { useAffectedBookingsPrompt } from './useAffectedBookingsPrompt';
 
 /**
@@ -36,7 +36,8 @@ const useIdempotentRequest = request => {
 };
 
 /**
- * Every write goes through this hook, which is what disables them all while offline.
+ * Every write goes through this hook, which disables them all while offline and asks what to do with
+ * the bookings that a change affects.
  * @param {object} options
  * @param {(variables: object, options: {idempotencyKey: string}) => Promise<unknown>} options.request
  * @param {string[]} [options.changes] What it outdates; see sync/invalidation.js.
@@ -71,7 +72,12 @@ export const useApiMutation = ({ request, changes = [], successKey, updateCache 
     const displayError = failure => displayToast(describeError(failure, t));
 
     const submit = async (variables = {}, { onSuccess, onError = displayError } = {}) => {
-        if (isOffline || isSubmittingRef.current) {
+        if (isSubmittingRef.current) {
+            return;
+        }
+        // Read from the store, because the connection can drop while the caller waits for a dialog.
+        if (useConnectionStore.getState().isOffline) {
+            onError(new RequestError('OFFLINE'));
             return;
         }
         isSubmittingRef.current = true;

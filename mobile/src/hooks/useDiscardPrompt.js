@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../store/feedbackStore';
+import { displayToast, requestConfirmation } from '../store/feedbackStore';
 
 /** Asks before the screen closes with unsaved changes in `form`, a result of useApiForm. */
 export const useDiscardPrompt = form => {
@@ -8,6 +8,11 @@ export const useDiscardPrompt = form => {
     const navigation = useNavigation();
 
     usePreventRemove(form.formState.isDirty, async ({ data }) => {
+        // A request in flight cannot be discarded.
+        if (form.mutation.isPending && !form.isSavedRef.current) {
+            displayToast(t('common.stillSaving'));
+            return;
+        }
         const canLeave =
             form.isSavedRef.current ||
             (await requestConfirmation({

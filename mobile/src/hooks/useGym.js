@@ -1,6 +1,5 @@
-import { toGymDate } from '@kettlebook/domain';
 import { createContext, useContext } from 'react';
-import { useNow } from '../store/clockStore';
+import { useCurrentDate } from '../store/clockStore';
 
 export const GymContext = createContext(null);
 
@@ -14,4 +13,4 @@ export const GymContext = createContext(null);
  */
 export const useGym = () => useContext(GymContext);
 
-export const useToday = () => toGymDate(useNow(), useGym().settings.timezone);
+export const useToday = () => useCurrentDate(useGym().settings.timezone);

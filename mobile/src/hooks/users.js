@@ -1,5 +1,7 @@
 import { MINUTE_MS, canBeInvited } from '@kettlebook/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
 import {
     createUser,
     fetchClient,
@@ -12,20 +14,20 @@ import {
 import { useIsOffline } from '../store/connectionStore';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
-import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
 export const useClients = searchText => {
     const isOffline = useIsOffline();
-    const q = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+    const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
     return usePagedQuery({
         resource: 'clients',
         request: fetchClients,
-        params: { q },
+        params: { q: debouncedText },
+        subscribed: useIsFocused(),
         // Offline, the previous results would stay on screen as if they matched.
         placeholderData: isOffline ? undefined : keepPreviousData,
-        ...(q ? { gcTime: MINUTE_MS } : { persistence: 'always' }),
+        ...(debouncedText ? { gcTime: 5 * MINUTE_MS } : { persistence: 'always' }),
     });
 };
 

@@ -1,3 +1,4 @@
+import { toGymDate } from '@kettlebook/domain';
 import { create } from 'zustand';
 
 const TICK_INTERVAL_MS = 10000;
@@ -24,3 +25,6 @@ export const startClock = () => {
 };
 
 export const useNow = () => useClockStore(state => state.now);
+
+/** Re-renders at midnight only, not on every tick. */
+export const useCurrentDate = timezone => useClockStore(state => toGymDate(state.now, timezone));

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { useAuthStore } from '../store/authStore';
-import { hasDisplayableData } from '../utils/requestError';
+import { hasOfflineData } from '../utils/requestError';
 
 const KEY_PREFIX = 'kettlebook.cache.';
 // Increment when a cached record changes shape. An older cache is then discarded.
@@ -57,7 +57,7 @@ export const createPersistOptions = ({ userId, role }) => ({
     maxAge: Infinity,
     dehydrateOptions: {
         shouldDehydrateQuery: query =>
-            Boolean(query.meta?.persistence) && hasDisplayableData(query.state),
+            Boolean(query.meta?.persistence) && hasOfflineData(query.state),
         shouldDehydrateMutation: () => false,
     },
 });

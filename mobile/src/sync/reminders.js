@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 
 const STORAGE_KEY = 'kettlebook.reminderIds';
 
-let lastUpdate = Promise.resolve();
+const updateMutex = new Mutex();
 
 // The ids are stored, because a booking can be cancelled while the app is closed.
 const applyReminders = async (pushService, reminders) => {
@@ -20,8 +21,5 @@ const applyReminders = async (pushService, reminders) => {
  * Makes `reminders` the only scheduled ones. Calls run in order, so a sync cannot outlast a sign-out.
  * @param {import('../services/pushService').PushNotification[]} reminders
  */
-export const replaceReminders = (pushService, reminders) => {
-    const runUpdate = () => applyReminders(pushService, reminders);
-    lastUpdate = lastUpdate.then(runUpdate, runUpdate);
-    return lastUpdate;
-};
+export const replaceReminders = (pushService, reminders) =>
+    updateMutex.runExclusive(() => applyReminders(pushService, reminders));

@@ -31,6 +31,8 @@ export const describeError = (error, t) => {
         : t([`errors.${error.code}`, 'errors.INTERNAL']);
 };
 
-/** Synced data stays on screen offline. After any other failure it may be wrong, so it does not. */
-export const hasDisplayableData = ({ data, error }) =>
-    data !== undefined && (!error || error.code === 'OFFLINE');
+const ACCESS_ERROR_CODES = ['FORBIDDEN', 'NOT_FOUND'];
+
+/** The last synced data of a query stays readable offline, unless the server has since refused it. */
+export const hasOfflineData = ({ data, error }) =>
+    data !== undefined && !ACCESS_ERROR_CODES.includes(error?.code);

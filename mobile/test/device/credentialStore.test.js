@@ -1,5 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NativeModules } from 'react-native';
+
+const mockFiles = new Map();
+jest.mock('react-native-file-access', () => ({
+    Dirs: { DocumentDir: '/app/documents' },
+    FileSystem: {
+        exists: async path => mockFiles.has(path),
+        writeFile: async (path, text) => mockFiles.set(path, text),
+    },
+}));
 
 // Only the native module is replaced, so the library's own JavaScript and constants are used.
 const entries = new Map();
@@ -21,9 +29,9 @@ const CREDENTIALS = {
     role: 'member',
 };
 
-beforeEach(async () => {
+beforeEach(() => {
     entries.clear();
-    await AsyncStorage.clear();
+    mockFiles.clear();
 });
 
 test('a new installation has no credentials', async () => {
@@ -53,16 +61,15 @@ test('the entry is bound to the device and needs no biometric prompt', async () 
     });
 });
 
-test('no token is written to AsyncStorage', async () => {
+test('no token is written outside the keystore', async () => {
     await keychainCredentialStore.save(CREDENTIALS);
 
-    const storedValues = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
-    expect(storedValues).toEqual({ hasSavedCredentials: 'true' });
+    expect([...mockFiles.values()]).toEqual(['']);
 });
 
 test('an entry that outlived an uninstall is deleted', async () => {
     await keychainCredentialStore.save(CREDENTIALS);
-    await AsyncStorage.clear();
+    mockFiles.clear();
 
     expect(await keychainCredentialStore.load()).toBeNull();
     expect(entries.size).toBe(0);

@@ -1,4 +1,4 @@
-import DeviceDateTimePicker from '../../src/services/device/DeviceDateTimePicker';
+export const FakeDateTimePicker = () => null;
 
 export const createFakeCredentialStore = user => {
     let storedCredentials = user
@@ -20,6 +20,6 @@ export const createFakeServices = user => ({
     apiUrl: 'https://gym.example.com',
     credentialStore: createFakeCredentialStore(user),
     photoPicker: { pickPhotos: jest.fn(), openSettings: jest.fn() },
-    DateTimePicker: DeviceDateTimePicker,
+    DateTimePicker: FakeDateTimePicker,
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
 });

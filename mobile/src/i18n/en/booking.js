@@ -1,12 +1,14 @@
 export const book = {
     forMember: 'For {{name}}',
+    needsMembership: 'You need an active membership to book. Please ask at reception.',
+    needsCredits: 'You have no credits to book with. Please ask at reception.',
     groupWindows: 'Group windows',
     groupWindowsHint: 'Classes and open sessions with others',
     oneToOne: 'One-to-one',
-    noProviders: 'No providers yet',
+    noProviders: 'No trainers yet',
     noProvidersHint: 'Trainers and clinicians appear here once the gym adds them.',
-    dayWithRoom: '{{date}}, has room',
-    dayWithoutRoom: '{{date}}, nothing free',
+    availableDay: '{{date}}, has room',
+    unavailableDay: '{{date}}, nothing free',
     today: 'Today',
     period: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
     noSlots: 'No free slots on this day',
@@ -18,6 +20,7 @@ export const book = {
     alreadyBooked: 'Booked',
     suspended: 'On hold',
     confirmTitle: 'Confirm your booking',
+    confirmForTitle: 'Book for {{name}}',
     confirm: 'Confirm booking',
     usesCredit: 'Uses 1 credit',
     batch: 'From the batch that expires {{expiry}} ({{remaining}} of {{total}} left)',
@@ -29,8 +32,17 @@ export const book = {
         'The connection dropped. We’ll check this booking when you’re back online, and you won’t be charged twice.',
     retryIsSafe: 'We didn’t get an answer. It’s safe to try again: you won’t be charged twice.',
     booked: 'Session booked',
-    awaitingConfirmation: 'The time is held, and the gym will confirm it.',
-    allSet: 'All set. See you there.',
+    result: {
+        member: {
+            tentative: 'The time is held, and the gym will confirm it.',
+            confirmed: 'All set. See you there.',
+        },
+        employee: {
+            tentative: 'The time is held. The booking still needs confirming.',
+            confirmed: 'The booking is confirmed.',
+        },
+    },
+    confirmNow: 'Confirm now',
 };
 
 export const sessions = {
@@ -70,6 +82,8 @@ export const waitlist = {
     joinTitle: 'Join the waitlist?',
     joinMessage:
         'If a place frees before {{deadline}}, the first in line is booked and 1 credit is used. After that, we only send word that a place is open.',
+    joinLateMessage:
+        'If a place frees, we send word to everyone in line, and the first to book gets it.',
     joined: 'Added to the waitlist',
     position: 'No. {{position}} in line',
     leave: 'Leave waitlist',
@@ -83,6 +97,8 @@ export const reschedule = {
     current: 'Now {{time}}',
     question: 'Move to {{time}}?',
     needsConfirming: 'The gym will need to confirm the new time.',
+    swapsCredit: 'Its credit expires before then, so it goes back and a later batch pays.',
+    costsCredit: 'Its credit has expired and won’t come back, so this uses another credit.',
     move: 'Move session',
     moved: 'Session moved',
 };

@@ -75,6 +75,7 @@ export const validation = {
     adjustment: { empty: 'Change the credits or the date.' },
     provider: { busy: 'That time is taken on {{date}}, by another group, time off or a closure.' },
     capacity: { belowBooked: 'Enter {{limit}} or more: that many are already booked.' },
+    waitlist: { full: 'The waitlist is full.' },
     series: { length: 'A series can run for up to {{limit}} weeks.' },
     phone: { invalid: 'Enter a whole phone number. Start with + for another country.' },
     date: {

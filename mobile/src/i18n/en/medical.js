@@ -53,5 +53,8 @@ export const accessLog = {
         retract: 'Retracted a record',
         set_email: 'Set the sign-in e-mail',
     },
-    roleGranted: '{{role}} role granted by {{name}}',
+    employee: {
+        grant: '{{role}} role granted by {{name}}',
+        set_email: 'Sign-in e-mail set by {{name}}',
+    },
 };

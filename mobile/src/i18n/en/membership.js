@@ -65,7 +65,7 @@ export const credits = {
     expiredOn: 'Expired {{date}}',
     expired: 'Expired',
     notStarted: 'Not started',
-    history: 'Batch history',
+    history: 'Credit history',
     recordedOn: 'Recorded {{date}}',
     changes: 'Changes',
     add: 'Add credits',

@@ -33,6 +33,7 @@ export const setup = {
 export const bookings = {
     anyStatus: 'All',
     status: 'Status',
+    goToToday: 'Go to today',
     chooseDate: 'Choose another date',
     empty: 'No bookings',
     emptyHint: 'Try another day or status.',
@@ -46,7 +47,6 @@ export const bookings = {
     attendanceIsFinal: 'The credit stays spent, and this can’t be undone.',
     cancel: 'Cancel',
     cancelBooking: 'Cancel booking',
-    reason: 'Reason',
     reasonHint: 'Members see this, in the app and by e-mail.',
     restoreCredit: 'Restore the credit',
 };
@@ -63,10 +63,17 @@ export const affected = {
     goBack: 'Go back',
 };
 
+const CLINICIAN_EMPTY_HINT = 'Members who book with you appear here. Search to find anyone else.';
+
 export const clients = {
     search: 'Name, phone or number',
     empty: 'No clients yet',
-    emptyHint: 'Members appear here once they are added or book with you.',
+    emptyHint: {
+        staff: 'Add your first member above.',
+        trainer: 'Members appear here once they book with you.',
+        doctor: CLINICIAN_EMPTY_HINT,
+        physio: CLINICIAN_EMPTY_HINT,
+    },
     noMatch: 'Nobody found',
     noMatchHint: 'Check the spelling, or try part of the phone number.',
     memberNo: 'No. {{memberNo}}',

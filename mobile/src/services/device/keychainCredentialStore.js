@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Dirs, FileSystem } from 'react-native-file-access';
 import {
     ACCESSIBLE,
     STORAGE_TYPE,
@@ -9,14 +9,14 @@ import {
 
 const service = 'app.kettlebook.credentials';
 
-// The iOS keychain outlives an uninstall and AsyncStorage does not, so an entry without this key
-// belongs to an earlier installation.
-const INSTALLATION_KEY = 'hasSavedCredentials';
+// The iOS keychain outlives an uninstall and files do not, so an entry without this file belongs to
+// an earlier installation.
+const INSTALLATION_MARKER_PATH = `${Dirs.DocumentDir}/.installed`;
 
 /** @type {import('../credentialStore').CredentialStore} */
 export const keychainCredentialStore = {
     load: async () => {
-        if (!(await AsyncStorage.getItem(INSTALLATION_KEY))) {
+        if (!(await FileSystem.exists(INSTALLATION_MARKER_PATH))) {
             await resetGenericPassword({ service });
             return null;
         }
@@ -34,7 +34,7 @@ export const keychainCredentialStore = {
         if (!result) {
             throw new Error(`setGenericPassword returned false for service "${service}".`);
         }
-        await AsyncStorage.setItem(INSTALLATION_KEY, 'true');
+        await FileSystem.writeFile(INSTALLATION_MARKER_PATH, '');
     },
     clear: () => resetGenericPassword({ service }),
 };

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+import { BATCH, BOOKING, GROUP_WINDOW, MEMBERSHIP, STAFF } from './support/records';
+import {
+    fillField,
+    openAdminScreen,
+    openMember,
+    pickValue,
+    renderApp,
+    tap,
+    tapButton,
+    tapTab,
+} from './support/renderApp';
+
+describe('cancelling a booking', () => {
+    const ROUTE = 'POST /bookings/:id/cancel';
+
+    const openForm = async () => {
+        const app = await renderApp(STAFF, { [ROUTE]: { ...BOOKING, status: 'cancelled' } });
+        await tapButton('Cancel');
+        return app;
+    };
+
+    test('requires a reason', async () => {
+        const { backend } = await openForm();
+
+        await tapButton('Cancel booking');
+
+        expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+        expect(backend.getRequests(ROUTE)).toEqual([]);
+    });
+
+    test('restores the credit by default', async () => {
+        const { backend } = await openForm();
+        await fillField('Reason', 'Unwell');
+
+        await tapButton('Cancel booking');
+
+        expect(backend.getRequests(ROUTE)[0].body).toEqual({
+            reason: 'Unwell',
+            restoreCredit: true,
+        });
+    });
+
+    test('can keep the credit', async () => {
+        const { backend } = await openForm();
+        await fillField('Reason', 'Too late');
+        await tap('checkbox', 'Restore the credit');
+
+        await tapButton('Cancel booking');
+
+        expect(backend.getRequests(ROUTE)[0].body.restoreCredit).toBe(false);
+    });
+});
+
+test("a new group window is sent as instants of the gym's summer time", async () => {
+    const { backend } = await openAdminScreen('Group windows', {
+        'POST /group-windows': GROUP_WINDOW,
+    });
+    await tapButton('New group window');
+    await fillField('Title', 'Yoga');
+    await fillField('Places', '12');
+    await pickValue('Date', '2027-06-01');
+    await pickValue('From', '18:00');
+    await pickValue('To', '19:30');
+
+    await tapButton('Save');
+
+    expect(backend.getRequests('POST /group-windows')[0].body).toMatchObject({
+        title: 'Yoga',
+        capacity: 12,
+        start: '2027-06-01T17:00:00.000Z',
+        end: '2027-06-01T18:30:00.000Z',
+    });
+});
+
+test('a window is cancelled with its reason', async () => {
+    const { backend } = await renderApp(STAFF, { 'POST /group-windows/:id/cancel': GROUP_WINDOW });
+    await tapButton(/Circuits/);
+    await tapButton('Cancel window');
+    await fillField('Reason', 'Studio closed');
+
+    await tapButton('Cancel window');
+
+    expect(backend.getRequests('POST /group-windows/:id/cancel')[0].body).toEqual({
+        reason: 'Studio closed',
+        includeFollowing: false,
+    });
+});
+
+test('a freeze lasts a week from its first day by default', async () => {
+    const { backend } = await openMember(STAFF, { 'POST /memberships/:id/freeze': MEMBERSHIP });
+    await tapButton('Freeze');
+    await pickValue('First day', '2027-04-05');
+
+    await tapButton('Freeze');
+
+    expect(backend.getRequests('POST /memberships/:id/freeze')[0].body).toEqual({
+        version: 1,
+        startDate: '2027-04-05',
+        endDate: '2027-04-11',
+        extendMembership: true,
+        extendCredits: true,
+    });
+});
+
+test('an adjustment sends its change and reason', async () => {
+    const { backend } = await openMember(STAFF, { 'POST /credits/:id/adjustments': BATCH });
+    await tapTab('Credits');
+    for (const name of [/4 of 10 left/, 'Adjust or extend', /^Increase/]) {
+        await tapButton(name);
+    }
+    await fillField('Reason', 'Goodwill');
+
+    await tapButton('Save');
+
+    expect(backend.getRequests('POST /credits/:id/adjustments')[0].body).toEqual({
+        delta: 1,
+        reason: 'Goodwill',
+    });
+});
+
+describe('adding credits', () => {
+    const openForm = async responses => {
+        await openMember(STAFF, responses);
+        await tapButton('Add credits');
+    };
+
+    test('the end date follows the start date', async () => {
+        await openForm();
+
+        await pickValue('Valid from', '2027-06-01');
+
+        expect(screen.getByText('31 Aug 2027')).toBeOnTheScreen();
+    });
+
+    test('an end date that was picked stays', async () => {
+        await openForm();
+        await pickValue('Valid until', '2027-12-24');
+
+        await pickValue('Valid from', '2027-06-01');
+
+        expect(screen.getByText('24 Dec 2027')).toBeOnTheScreen();
+    });
+
+    test('a save in flight cannot be discarded', async () => {
+        await openForm({ 'POST /credits': () => new Promise(() => {}) });
+        await fillField('Number of credits', '5');
+        await tapButton('Save');
+
+        await tapButton('Back');
+
+        expect(await screen.findByText(/Still saving/)).toBeOnTheScreen();
+        expect(screen.queryByText('Discard your changes?')).toBeNull();
+    });
+});
