@@ -34,7 +34,7 @@ export const toGymDate = (instant, timezone) => {
     return toUtcDate(epochMs - moment.tz.zone(timezone).utcOffset(epochMs) * MINUTE_MS);
 };
 
-export const toMinutesOfDay = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+export const toMinutesOfDay = time => Number(time.slice(0, -3)) * 60 + Number(time.slice(-2));
 
 /**
  * A time that daylight saving skips moves forward; a repeated one resolves to its first occurrence.
