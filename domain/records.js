@@ -139,3 +139,16 @@
  * @property {string} editorName Who saved this version.
  * @property {Instant} editedAt
  */
+
+/**
+ * @typedef {object} WaitlistEntry
+ * @property {string} id
+ * @property {number} position Starts at 1.
+ * @property {string} memberId
+ * @property {Booking['member']} member
+ * @property {string} groupWindowId
+ * @property {string} title The window's, like the fields below.
+ * @property {Instant} start
+ * @property {Instant} end
+ * @property {?Provider} provider
+ */
