@@ -127,3 +127,27 @@ test('a sick day cancels three bookings, returns the credits and leaves no slot'
         (await gym.readMail(member.email)).filter(({ subject }) => subject.includes('cancelled')),
     ).toHaveLength(3);
 });
+
+test('the desk adds a walk-in to a roster and confirms them', async ({ gym, openApp }) => {
+    await gym.createWindow({ start: SESSION_START, end: '2027-03-01T10:00:00Z' });
+    const app = await openApp(gym.staff);
+
+    await app.tapButton(/Circuits/);
+    await app.tapButton('Add member');
+    await app.tapButton(/^Inés Díaz/);
+    await app.tapButton('Confirm booking');
+    await app.tapButton('Confirm now');
+    await app.tapButton('Back');
+
+    await expect(app.getButton(/Inés Díaz.*Confirmed/)).toBeVisible();
+    expect(await gym.getRemainingCredits(member)).toEqual([4]);
+});
+
+test('a role change replaces the open screens', async ({ gym, openApp }) => {
+    const app = await openApp(trainer);
+    await expect(app.getText('Your day')).toBeVisible();
+
+    await gym.staff.patch(`/users/${trainer.id}`, { role: 'staff' });
+
+    await expect(app.getText('The whole gym')).toBeVisible();
+});

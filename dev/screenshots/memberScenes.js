@@ -64,6 +64,7 @@ export const MEMBER_SCENES = [
         ],
     },
     { name: 'home-frozen', login: 'felix', steps: [] },
+    { name: 'book-frozen', login: 'felix', steps: [tapTab('Book')] },
     { name: 'state-empty', login: 'felix', steps: [tapTab('Sessions')] },
     {
         name: 'book-done',

@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { BATCH, BOOKING, GROUP_WINDOW, MEMBERSHIP, STAFF } from './support/records';
+import { toList } from './support/defaultResponses';
+import {
+    BATCH,
+    BOOKING,
+    CLOSURE,
+    GROUP_WINDOW,
+    MEMBERSHIP,
+    STAFF,
+    TRAINER,
+} from './support/records';
 import {
     fillField,
     openAdminScreen,
@@ -152,4 +161,20 @@ describe('adding credits', () => {
         expect(await screen.findByText(/Still saving/)).toBeOnTheScreen();
         expect(screen.queryByText('Discard your changes?')).toBeNull();
     });
+});
+
+test('a gym with many providers searches for the one who is away', async () => {
+    const otherProviders = [...'ABCDEFGH'].map(id => ({ ...TRAINER, id, name: `Coach ${id}` }));
+    const { backend } = await openAdminScreen('Time off and closures', {
+        'GET /providers': toList(...otherProviders, TRAINER),
+        'POST /time-off': CLOSURE,
+    });
+    await tapButton('Add time off');
+
+    await tapButton(/^Who is away/);
+    await fillField('Type to search', 'theo');
+    await tapButton('Theo Trainer');
+    await tapButton('Save');
+
+    expect(backend.getRequests('POST /time-off')[0].body.providerId).toBe(TRAINER.id);
 });

@@ -29,7 +29,7 @@ const drawKneePhoto = async kneeAngle => {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1200">
         <rect width="1200" height="1200" fill="#DCE9F2"/>
         <circle cx="760" cy="440" r="220" fill="none" stroke="#14568F" stroke-width="8" stroke-dasharray="8 22"/>
-        <g stroke="#B9805A" stroke-linecap="round">
+        <g stroke="#8FB0CC" stroke-linecap="round">
             <path d="M200 440H760" stroke-width="170"/>
             <path d="M760 440H1280" stroke-width="130" transform="rotate(${kneeAngle} 760 440)"/>
         </g>

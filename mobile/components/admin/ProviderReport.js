@@ -3,11 +3,11 @@ import { useProviderReport } from '../../src/hooks/reports';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
-import Figure from '../ui/Figure';
+import EqualColumns from '../ui/EqualColumns';
+import Figure, { MIN_FIGURE_WIDTH } from '../ui/Figure';
 import ItemSummary from '../ui/ItemSummary';
 import Meter from '../ui/Meter';
 import QueryList from '../ui/QueryList';
-import Row from '../ui/Row';
 import UserAvatar from '../ui/UserAvatar';
 
 const formatPercent = ratio => (ratio === null ? '–' : `${Math.round(ratio * 100)}%`);
@@ -29,11 +29,11 @@ const ProviderReportCard = ({ row }) => {
                 title={row.name}
                 subtitle={t(`roles.${row.role}`)}
             />
-            <Row align="flex-start">
+            <EqualColumns minColumnWidth={MIN_FIGURE_WIDTH}>
                 <Figure value={row.sessions} label={t('today.weekSessions')} />
                 <Figure value={row.attended} label={t('today.attended')} />
                 <Figure value={formatPercent(row.noShowRate)} label={t('reports.noShowRate')} />
-            </Row>
+            </EqualColumns>
             <Column gap={4}>
                 <AppText variant="bodySmall" color="muted">
                     {row.utilization === null

@@ -14,9 +14,9 @@ import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import IconAction from '../ui/IconAction';
 import ItemSummary from '../ui/ItemSummary';
-import Row from '../ui/Row';
+import SectionTitle from '../ui/SectionTitle';
 
-const ShiftFields = ({ index, onRemove }) => {
+const ShiftFields = ({ index, number, onRemove }) => {
     const { t } = useTranslation();
     const slotOptions = SLOT_DURATIONS_MINUTES.map(minutes => ({
         value: minutes,
@@ -25,17 +25,18 @@ const ShiftFields = ({ index, onRemove }) => {
 
     return (
         <>
-            <Row gap={4} align="flex-end">
-                <Column fill>
-                    <TimeRangeFields namePrefix={`rules.${index}.`} />
-                </Column>
-                <IconAction
-                    icon="trash-can-outline"
-                    color="error"
-                    label={t('hours.removeShift')}
-                    onPress={onRemove}
-                />
-            </Row>
+            <SectionTitle
+                title={t('hours.shift', { number })}
+                trailing={
+                    <IconAction
+                        icon="trash-can-outline"
+                        color="error"
+                        label={t('hours.removeShift')}
+                        onPress={onRemove}
+                    />
+                }
+            />
+            <TimeRangeFields namePrefix={`rules.${index}.`} />
             <ChoiceField
                 name={`rules.${index}.slotMinutes`}
                 label={t('hours.slotLength')}
@@ -65,8 +66,13 @@ const WeekdayHoursCard = ({ weekday, shifts, isExpanded, onToggle, onAdd, onRemo
             </TouchableRipple>
             {isExpanded && (
                 <Column style={styles.editor}>
-                    {shifts.map(({ key, index }) => (
-                        <ShiftFields key={key} index={index} onRemove={() => onRemove(index)} />
+                    {shifts.map(({ key, index }, shiftIndex) => (
+                        <ShiftFields
+                            key={key}
+                            index={index}
+                            number={shiftIndex + 1}
+                            onRemove={() => onRemove(index)}
+                        />
                     ))}
                     {hasOverlappingRules(shifts) && (
                         <Callout tone="error" message={t('validation.rules.overlap')} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { closeDialog, useFeedbackStore } from '../../src/store/feedbackStore';
+import { useThemedStyles } from '../../src/theme';
 import AffectedBookingList from '../staff/AffectedBookingList';
 import AppButton from '../ui/AppButton';
 import AppText from '../ui/AppText';
@@ -12,6 +13,7 @@ const MAX_HEIGHT_RATIO = 0.8;
 
 const DialogHost = () => {
     const { t } = useTranslation();
+    const styles = useThemedStyles(createStyles);
     const dialog = useFeedbackStore(state => state.dialog);
     // Not a percentage: on iOS, Paper applies it inside a view that is sized by its content.
     const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
@@ -56,10 +58,11 @@ const DialogHost = () => {
     );
 };
 
-const styles = StyleSheet.create({
-    dialog: { borderRadius: 24 },
-    content: { flexShrink: 1, paddingBottom: 12, paddingHorizontal: 20 },
-    body: { gap: 12, paddingBottom: 4 },
-});
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        dialog: { borderColor: colors.hairline, borderRadius: 24, borderWidth: 1 },
+        content: { flexShrink: 1, paddingBottom: 12, paddingHorizontal: 20 },
+        body: { gap: 12, paddingBottom: 4 },
+    });
 
 export default DialogHost;

@@ -5,13 +5,13 @@ import AppText from '../ui/AppText';
 
 const DateBadge = ({ date, tone = 'primary' }) => (
     <View style={[styles.badge, useTintStyle(tone)]}>
-        <AppText variant="labelSmall" color={tone}>
+        <AppText variant="labelSmall" color={tone} isSingleLine>
             {formatDate(date, 'ddd')}
         </AppText>
-        <AppText variant="titleLarge" color={tone}>
+        <AppText variant="titleLarge" color={tone} isSingleLine>
             {formatDate(date, 'D')}
         </AppText>
-        <AppText variant="labelSmall" color={tone}>
+        <AppText variant="labelSmall" color={tone} isSingleLine>
             {formatDate(date, 'MMM')}
         </AppText>
     </View>

@@ -11,7 +11,6 @@ import Column from '../ui/Column';
 const DAY_WIDTH = 56;
 const DAY_GAP = 8;
 const DAYS_BEFORE_SELECTION = 2;
-const MAX_FONT_SCALE = 1.3;
 
 const DayButton = ({ date, isAvailable, isSelected, onPress }) => {
     const { t } = useTranslation();
@@ -35,13 +34,13 @@ const DayButton = ({ date, isAvailable, isSelected, onPress }) => {
                 <AppText
                     variant="labelSmall"
                     color={isSelected ? 'onPrimary' : 'muted'}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    isSingleLine>
                     {isToday ? t('book.today') : formatDate(date, 'ddd')}
                 </AppText>
                 <AppText
                     variant="titleLarge"
                     color={isSelected ? 'onPrimary' : 'text'}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    isSingleLine>
                     {formatDate(date, 'D')}
                 </AppText>
                 <View
@@ -60,10 +59,14 @@ const DateStrip = ({ dates, availableDates, selectedDate, onSelect }) => {
     const styles = useThemedStyles(createStyles);
     const scrollViewRef = useRef(null);
     const firstVisibleIndex = Math.max(0, dates.indexOf(selectedDate) - DAYS_BEFORE_SELECTION);
+    const scrollOffset = firstVisibleIndex * (DAY_WIDTH + DAY_GAP);
 
     useEffect(() => {
-        scrollViewRef.current.scrollTo({ x: firstVisibleIndex * (DAY_WIDTH + DAY_GAP) });
-    }, [firstVisibleIndex]);
+        scrollViewRef.current.scrollTo({ x: scrollOffset });
+    }, [scrollOffset]);
+    // A phone ignores scrollTo until the content has been laid out.
+    const jumpToSelection = () =>
+        scrollViewRef.current.scrollTo({ x: scrollOffset, animated: false });
 
     return (
         <View>
@@ -72,6 +75,7 @@ const DateStrip = ({ dates, availableDates, selectedDate, onSelect }) => {
                 horizontal
                 role="tablist"
                 showsHorizontalScrollIndicator={false}
+                onContentSizeChange={jumpToSelection}
                 contentContainerStyle={styles.strip}>
                 {dates.map(date => (
                     <DayButton

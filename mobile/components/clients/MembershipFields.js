@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../forms/DateTimeField';
-import FieldRow from '../forms/FieldRow';
 import StartDateField from '../forms/StartDateField';
 import TextField from '../forms/TextField';
+import EqualColumns from '../ui/EqualColumns';
 
 /** Correcting the start of a saved membership leaves its end alone. */
 const MembershipFields = ({ isNew = false }) => {
@@ -11,7 +11,7 @@ const MembershipFields = ({ isNew = false }) => {
     return (
         <>
             <TextField name="planName" label={t('membership.plan')} autoCapitalize="words" />
-            <FieldRow>
+            <EqualColumns>
                 {isNew ? (
                     <StartDateField
                         name="startDate"
@@ -22,7 +22,7 @@ const MembershipFields = ({ isNew = false }) => {
                     <DateTimeField name="startDate" label={t('membership.from')} />
                 )}
                 <DateTimeField name="endDate" label={t('membership.until')} />
-            </FieldRow>
+            </EqualColumns>
             <TextField
                 name="notes"
                 label={t('membership.notes')}

@@ -45,6 +45,7 @@ const createStyles = ({ colors }) =>
             minHeight: 52,
             paddingLeft: 15,
             paddingRight: 12,
+            paddingVertical: 12,
         },
         invalidField: { borderColor: colors.error, borderWidth: 2 },
         text: { flexShrink: 1 },

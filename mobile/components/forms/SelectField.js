@@ -35,7 +35,7 @@ const OptionList = ({ options, onSelect }) => {
             </View>
             <FlatList
                 data={matchingOptions}
-                keyExtractor={option => option.value}
+                keyExtractor={option => String(option.value)}
                 renderItem={renderOption}
                 ListEmptyComponent={
                     <EmptyState

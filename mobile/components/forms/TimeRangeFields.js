@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import EqualColumns from '../ui/EqualColumns';
 import DateTimeField from './DateTimeField';
-import FieldRow from './FieldRow';
 
 const TimeRangeFields = ({ namePrefix = '' }) => {
     const { t } = useTranslation();
 
     return (
-        <FieldRow minFieldWidth={100}>
+        <EqualColumns minColumnWidth={100}>
             <DateTimeField name={`${namePrefix}startTime`} mode="time" label={t('common.from')} />
             <DateTimeField
                 name={`${namePrefix}endTime`}
@@ -14,7 +14,7 @@ const TimeRangeFields = ({ namePrefix = '' }) => {
                 isEndTime
                 label={t('common.to')}
             />
-        </FieldRow>
+        </EqualColumns>
     );
 };
 

@@ -21,7 +21,7 @@ const BookingActionCard = ({ booking, onPress, children }) => {
 const createStyles = ({ colors }) =>
     StyleSheet.create({
         summary: { paddingHorizontal: 16, paddingVertical: 12 },
-        actions: { borderTopColor: colors.hairline, borderTopWidth: 1, padding: 4 },
+        actions: { borderTopColor: colors.hairline, borderTopWidth: 1, padding: 8 },
     });
 
 export default BookingActionCard;

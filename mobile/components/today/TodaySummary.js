@@ -4,9 +4,9 @@ import { useGym } from '../../src/hooks/useGym';
 import { formatLongDate } from '../../src/utils/formatting';
 import AppText from '../ui/AppText';
 import Column from '../ui/Column';
-import Figure from '../ui/Figure';
+import EqualColumns from '../ui/EqualColumns';
+import Figure, { MIN_FIGURE_WIDTH } from '../ui/Figure';
 import HeroCard from '../ui/HeroCard';
-import Row from '../ui/Row';
 
 const TodaySummary = ({ dashboard }) => {
     const { t } = useTranslation();
@@ -23,7 +23,7 @@ const TodaySummary = ({ dashboard }) => {
                     {t(isGeneralStaff(user) ? 'today.wholeGym' : 'today.ownSchedule')}
                 </AppText>
             </Column>
-            <Row align="flex-start">
+            <EqualColumns minColumnWidth={MIN_FIGURE_WIDTH}>
                 <Figure
                     value={sessionCount}
                     label={t('today.sessions', { count: sessionCount })}
@@ -36,7 +36,7 @@ const TodaySummary = ({ dashboard }) => {
                     color="onHero"
                     labelColor="onHeroMuted"
                 />
-            </Row>
+            </EqualColumns>
         </HeroCard>
     );
 };

@@ -5,7 +5,8 @@ import { formatDate } from '../../src/utils/formatting';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
-import Figure from '../ui/Figure';
+import EqualColumns from '../ui/EqualColumns';
+import Figure, { MIN_FIGURE_WIDTH } from '../ui/Figure';
 import Row from '../ui/Row';
 
 const MAX_BAR_HEIGHT = 44;
@@ -27,11 +28,11 @@ const DayBar = ({ day, maxSessions, isToday }) => {
                 day: formatDate(day.date, 'dddd'),
                 count: day.sessions,
             })}>
-            <AppText variant="labelSmall" color={color} align="center">
+            <AppText variant="labelSmall" color={color} align="center" isSingleLine>
                 {day.sessions}
             </AppText>
             <View style={[styles.bar, isToday && styles.todayBar, { height }]} />
-            <AppText variant="labelSmall" color={color} align="center">
+            <AppText variant="labelSmall" color={color} align="center" isSingleLine>
                 {formatDate(day.date, 'dd')}
             </AppText>
         </Column>
@@ -47,7 +48,7 @@ const WeekSummary = ({ dashboard: { date, week, days } }) => {
             <AppText variant="titleMedium" role="heading" aria-level={2}>
                 {t('today.thisWeek')}
             </AppText>
-            <Row align="flex-start">
+            <EqualColumns minColumnWidth={MIN_FIGURE_WIDTH}>
                 <Figure value={week.sessions} label={t('today.weekSessions')} />
                 <Figure value={week.attended} label={t('today.attended')} color="success" />
                 <Figure
@@ -55,7 +56,7 @@ const WeekSummary = ({ dashboard: { date, week, days } }) => {
                     label={t('today.noShows')}
                     color={week.noShows > 0 ? 'error' : 'text'}
                 />
-            </Row>
+            </EqualColumns>
             <Row gap={8} align="flex-end">
                 {days.map(day => (
                     <DayBar

@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Button, useTheme } from 'react-native-paper';
-import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../src/theme';
+import { CONTROL_RADIUS, MIN_TOUCH_SIZE, SINGLE_LINE_MAX_FONT_SCALE } from '../../src/theme';
 
 const PAPER_MODES = {
     primary: 'contained',
     tonal: 'contained-tonal',
     text: 'text',
 };
-// Paper truncates a button's label to one line.
-const MAX_FONT_SCALE = 1.4;
 
 /**
  * @param {object} props Also takes Paper's Button props.
@@ -43,7 +41,7 @@ const AppButton = ({
             loading={mutation?.isPending}
             disabled={disabled || mutation?.isDisabled || mutation?.isPending}
             theme={isDestructive ? { colors: destructiveColors } : undefined}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
             style={[styles.button, style]}
             contentStyle={isCompact ? styles.compactContent : styles.content}
             labelStyle={isCompact && !props.icon && !mutation?.isPending && styles.compactLabel}

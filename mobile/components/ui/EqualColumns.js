@@ -1,16 +1,21 @@
 import { Children } from 'react';
-import Column from '../ui/Column';
-import Row from '../ui/Row';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Row from './Row';
 
-/** Fields side by side, or stacked on a narrow screen. */
-const FieldRow = ({ minFieldWidth = 160, children }) => (
-    <Row align="flex-start" wrap>
-        {Children.map(children, field => (
-            <Column fill style={{ minWidth: minFieldWidth }}>
-                {field}
-            </Column>
-        ))}
-    </Row>
-);
+/** Children side by side. They wrap on a narrow screen or with large text. */
+const EqualColumns = ({ minColumnWidth = 160, children }) => {
+    const { fontScale } = useWindowDimensions();
+    const columnStyle = [styles.column, { flexBasis: minColumnWidth * fontScale }];
 
-export default FieldRow;
+    return (
+        <Row align="flex-start" wrap>
+            {Children.map(children, child => (
+                <View style={columnStyle}>{child}</View>
+            ))}
+        </Row>
+    );
+};
+
+const styles = StyleSheet.create({ column: { flexGrow: 1, flexShrink: 1 } });
+
+export default EqualColumns;

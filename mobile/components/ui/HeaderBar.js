@@ -34,12 +34,11 @@ const HeaderBar = ({ title, subtitle }) => {
                     <AppText
                         variant={subtitle ? 'titleMedium' : 'titleLarge'}
                         role="heading"
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={1.4}>
+                        isSingleLine>
                         {title}
                     </AppText>
                     {subtitle ? (
-                        <AppText variant="bodySmall" color="muted" numberOfLines={1}>
+                        <AppText variant="bodySmall" color="muted" isSingleLine>
                             {subtitle}
                         </AppText>
                     ) : null}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Searchbar, useTheme } from 'react-native-paper';
-import { CONTROL_RADIUS, useThemedStyles } from '../../src/theme';
+import { CONTROL_RADIUS, SINGLE_LINE_MAX_FONT_SCALE, useThemedStyles } from '../../src/theme';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -21,6 +21,7 @@ const SearchField = ({ label, value, onChangeText }) => {
             onChangeText={onChangeText}
             autoCapitalize="none"
             autoCorrect={false}
+            maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
             maxLength={MAX_SEARCH_LENGTH}
             searchAccessibilityLabel={t('common.search')}
             clearAccessibilityLabel={t('common.clearSearch')}

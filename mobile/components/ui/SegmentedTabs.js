@@ -22,7 +22,7 @@ const SegmentedTabs = ({ values, selectedValue, getLabel, onSelect }) => {
                             variant="labelMedium"
                             color={isSelected ? 'onPrimary' : 'muted'}
                             align="center"
-                            maxFontSizeMultiplier={1.4}>
+                            isSingleLine>
                             {getLabel(value)}
                         </AppText>
                     </TouchableRipple>

@@ -1,20 +1,26 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Column from './Column';
 import Row from './Row';
 
+const MIN_TEXT_WIDTH = 100;
+
 /** Fills a row with `children`, then `trailing`, which wraps below them if large text leaves no space. */
-const TrailingRow = ({ trailing, children }) => (
-    <Row gap={8} wrap style={styles.row}>
-        <Column gap={2} style={styles.text}>
-            {children}
-        </Column>
-        {trailing}
-    </Row>
-);
+const TrailingRow = ({ trailing, children }) => {
+    const { fontScale } = useWindowDimensions();
+
+    return (
+        <Row gap={8} wrap style={styles.row}>
+            <Column gap={2} style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+                {children}
+            </Column>
+            {trailing}
+        </Row>
+    );
+};
 
 const styles = StyleSheet.create({
     row: { flex: 1 },
-    text: { flexBasis: 120, flexGrow: 1, flexShrink: 1 },
+    text: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default TrailingRow;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import ExpiringReport from '../../components/admin/ExpiringReport';
 import ProviderReport from '../../components/admin/ProviderReport';
 import DateTimeField from '../../components/forms/DateTimeField';
-import FieldRow from '../../components/forms/FieldRow';
+import EqualColumns from '../../components/ui/EqualColumns';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import { useToday } from '../../src/hooks/useGym';
@@ -39,10 +39,10 @@ const ReportsScreen = () => {
                 getLabel={value => t(`reports.subject.${value}`)}
                 onSelect={selectSubject}
             />
-            <FieldRow>
+            <EqualColumns>
                 <DateTimeField name="from" label={t('common.from')} />
                 <DateTimeField name="to" label={t('common.to')} />
-            </FieldRow>
+            </EqualColumns>
         </FormProvider>
     );
     const Report = subject === 'providers' ? ProviderReport : ExpiringReport;

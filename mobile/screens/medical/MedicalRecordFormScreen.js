@@ -1,7 +1,6 @@
 import { medicalFormSchema } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../components/forms/DateTimeField';
-import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
 import NewerVersionCard from '../../components/forms/NewerVersionCard';
 import TextField from '../../components/forms/TextField';
@@ -10,6 +9,7 @@ import RecordContent from '../../components/medical/RecordContent';
 import AppText from '../../components/ui/AppText';
 import Callout from '../../components/ui/Callout';
 import Column from '../../components/ui/Column';
+import EqualColumns from '../../components/ui/EqualColumns';
 import Meter from '../../components/ui/Meter';
 import { mergePhotos, toMedicalFormValues } from '../../src/forms/medicalRecordForm';
 import { useSaveMedicalRecord } from '../../src/hooks/medical';
@@ -53,7 +53,7 @@ const MedicalRecordFormScreen = ({ route }) => {
             subtitle={member.name}>
             <Callout message={t('medical.memberCanRead', { name: member.name })} />
             <TextField name="note" label={t('medical.note')} multiline editable={!isLocked} />
-            <FieldRow>
+            <EqualColumns>
                 <DateTimeField name="date" label={t('medical.date')} maxDate={today} />
                 <TextField
                     name="weightKg"
@@ -62,7 +62,7 @@ const MedicalRecordFormScreen = ({ route }) => {
                     editable={!isLocked}
                     isOptional
                 />
-            </FieldRow>
+            </EqualColumns>
             <PhotosField photoPicker={photoPicker} isLocked={isLocked} />
             {newerRecord && (
                 <NewerVersionCard>

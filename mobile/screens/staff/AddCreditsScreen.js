@@ -1,10 +1,10 @@
 import { createCreditBatchSchema, getTermEndDate } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../components/forms/DateTimeField';
-import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
 import StartDateField from '../../components/forms/StartDateField';
 import TextField from '../../components/forms/TextField';
+import EqualColumns from '../../components/ui/EqualColumns';
 import { useCreateCreditBatch } from '../../src/hooks/credits';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
@@ -31,14 +31,14 @@ const AddCreditsScreen = ({ route }) => {
     return (
         <FormScreen form={form} title={t('credits.add')} subtitle={member.name}>
             <TextField name="total" label={t('credits.total')} inputMode="numeric" />
-            <FieldRow>
+            <EqualColumns>
                 <StartDateField
                     name="validFrom"
                     endName="validUntil"
                     label={t('credits.validFrom')}
                 />
                 <DateTimeField name="validUntil" label={t('credits.validUntil')} />
-            </FieldRow>
+            </EqualColumns>
         </FormScreen>
     );
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import SessionSummary from '../../components/booking/SessionSummary';
 import RosterActions from '../../components/staff/RosterActions';
-import StaffBookingCard from '../../components/staff/StaffBookingCard';
+import RosterCard from '../../components/staff/RosterCard';
 import WindowWaitlist from '../../components/staff/WindowWaitlist';
 import Callout from '../../components/ui/Callout';
 import Card from '../../components/ui/Card';
@@ -43,7 +43,7 @@ const RosterScreen = ({ route }) => {
         <Screen title={t('windows.roster')}>
             <QueryList
                 query={bookingsQuery}
-                renderItem={booking => <StaffBookingCard booking={booking} />}
+                renderItem={booking => <RosterCard booking={booking} />}
                 header={header}
                 footer={<WindowWaitlist groupWindowId={id} />}
                 empty={{

@@ -2,9 +2,9 @@ import { isGeneralStaff, isProvider } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import ProviderField from '../../components/admin/ProviderField';
 import DateTimeField from '../../components/forms/DateTimeField';
-import FieldRow from '../../components/forms/FieldRow';
 import FormScreen from '../../components/forms/FormScreen';
 import StartDateField from '../../components/forms/StartDateField';
+import EqualColumns from '../../components/ui/EqualColumns';
 import { timeOffFormSchema, toTimeOffVariables } from '../../src/forms/timeOffForm';
 import { useCreateTimeOff } from '../../src/hooks/timeOff';
 import { useApiForm } from '../../src/hooks/useApiForm';
@@ -34,14 +34,14 @@ const TimeOffFormScreen = () => {
             {isGeneralStaff(user) && (
                 <ProviderField label={t('timeOff.who')} nullLabel={t('timeOff.gymClosed')} />
             )}
-            <FieldRow>
+            <EqualColumns>
                 <StartDateField name="startDate" endName="endDate" label={t('common.firstDay')} />
                 <DateTimeField name="startTime" mode="time" label={t('common.from')} />
-            </FieldRow>
-            <FieldRow>
+            </EqualColumns>
+            <EqualColumns>
                 <DateTimeField name="endDate" label={t('common.lastDay')} />
                 <DateTimeField name="endTime" mode="time" isEndTime label={t('common.to')} />
-            </FieldRow>
+            </EqualColumns>
         </FormScreen>
     );
 };

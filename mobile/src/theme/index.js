@@ -10,6 +10,8 @@ export const CARD_RADIUS = 14;
 export const CONTROL_RADIUS = 12;
 export const MIN_TOUCH_SIZE = 44;
 export const TAB_BAR_HEIGHT = 60;
+/** The limit on the phone's text size for a label that cannot wrap. */
+export const SINGLE_LINE_MAX_FONT_SCALE = 1.4;
 
 const createTheme = (paperTheme, palette) => ({
     ...paperTheme,

@@ -9,6 +9,7 @@ export const admin = {
 export const hours = {
     title: 'Weekly hours',
     notWorking: 'Not working',
+    shift: 'Shift {{number}}',
     slotLength: 'Slot length',
     minutes: '{{minutes}} min',
     addShift: 'Add hours',

@@ -24,7 +24,7 @@ export const medical = {
     retract: 'Retract',
     retractRecord: 'Retract record',
     retractHint:
-        'Use this for a record that was put on the wrong member. It leaves their records and chart, photos too. This can’t be undone.',
+        'Use this for a record that was put on the wrong member. It is removed from their records and chart, with its photos. This can’t be undone.',
     retractReasonHint: 'Only doctors and physios see the reason.',
     retracted: 'Record retracted',
 };
