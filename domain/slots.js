@@ -75,3 +75,11 @@ export const isIntervalFree = ({ start, end }, busyIntervals) =>
     !busyIntervals.some(busy => busy.start < end && start < busy.end);
 
 export const getRemainingCapacity = groupWindow => groupWindow.capacity - groupWindow.bookedCount;
+
+/** @returns {'SLOT_TAKEN' | 'WINDOW_FULL' | null} Null if the window can take another booking. */
+export const getWindowConflict = groupWindow => {
+    if (groupWindow.suspended) {
+        return 'SLOT_TAKEN';
+    }
+    return getRemainingCapacity(groupWindow) > 0 ? null : 'WINDOW_FULL';
+};

@@ -37,8 +37,7 @@ const preparedStatementsByText = new Map();
 const getPreparedStatement = text => {
     let statement = preparedStatementsByText.get(text);
     if (!statement) {
-        // Inherited, because pg copies a query's own properties on every call.
-        statement = Object.create({ name: `statement_${preparedStatementsByText.size}`, text });
+        statement = { name: `statement_${preparedStatementsByText.size}`, text };
         preparedStatementsByText.set(text, statement);
     }
     return statement;

@@ -2,11 +2,12 @@ import { DAY_MS } from '@kettlebook/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { createApiError, throwTimeout } from './support/fakeBackend';
-import { MEMBER } from './support/records';
+import { MEMBER, TRAINER } from './support/records';
 import {
     advanceTime,
     goOffline,
     launchApp,
+    openMember,
     renderApp,
     returnToForeground,
     tapButton,
@@ -104,4 +105,26 @@ test('a write that is confirmed after the connection dropped is refused with a m
 
     expect(await screen.findByText(/couldn’t reach the gym/)).toBeOnTheScreen();
     expect(backend.getRequests('POST /bookings/:id/cancel')).toEqual([]);
+});
+
+test('a roster whose refetch failed is readable offline', async () => {
+    const { backend } = await renderApp(TRAINER, {
+        'GET /group-windows/:id': createApiError('INTERNAL'),
+    });
+    await tapButton(/Circuits/);
+    await screen.findByText('Couldn’t load this');
+
+    await goOffline(backend);
+
+    expect(screen.getByText('1 of 8 places booked')).toBeOnTheScreen();
+});
+
+test('a member whom the server refused is not shown offline', async () => {
+    const { backend } = await openMember(TRAINER);
+    backend.setResponse('GET /clients/:id', createApiError('FORBIDDEN'));
+    await returnToForeground();
+
+    await goOffline(backend);
+
+    expect(screen.queryByText('Annual')).toBeNull();
 });

@@ -89,7 +89,7 @@ const startDatedFreeze = async (membership, freeze, context) => {
     });
 };
 
-/** Takes back the extension for the days that are no longer frozen. */
+/** Reverts the extension for the days that are no longer frozen. */
 const endDatedFreeze = async (membership, context) => {
     const { db, today } = context;
     const dayCount = -countDays(

@@ -3,21 +3,29 @@ import { findWindowAvailability } from '../models/groupWindows.js';
 import { listProviderSlots, toWindowSessions } from '../services/sessions.js';
 import { listGroupWindows } from './groupWindows.js';
 
+const listFreeSlotsByDate = async (query, context) =>
+    (await listProviderSlots(query, context)).map(slots => slots.filter(slot => slot.isFree));
+
+const serializeSlot = ({ start, end }) => ({ start: new Date(start), end: new Date(end) });
+
 export const listFreeSlots = async ({ providerId, date }, context) => {
-    const [slots] = await listProviderSlots({ providerId, dates: [date] }, context);
-    return {
-        items: slots
-            .filter(slot => slot.isFree)
-            .map(({ start, end }) => ({ start: new Date(start), end: new Date(end) })),
-    };
+    const [slots] = await listFreeSlotsByDate({ providerId, dates: [date] }, context);
+    return { items: slots.map(serializeSlot) };
 };
 
-const countFreeSlots = async (query, context) =>
-    (await listProviderSlots(query, context)).map(
-        slots => slots.filter(slot => slot.isFree).length,
-    );
+const findFirstAvailableIndex = days => days.findIndex(day => day.freeCount > 0);
 
-const countFreeWindows = async (dates, context) => {
+const listProviderDays = async ({ providerId, dates }, context) => {
+    const slotsByDate = await listFreeSlotsByDate({ providerId, dates }, context);
+    const days = dates.map((date, index) => ({ date, freeCount: slotsByDate[index].length }));
+    const availableIndex = findFirstAvailableIndex(days);
+    if (availableIndex > 0) {
+        days[availableIndex].sessions = slotsByDate[availableIndex].map(serializeSlot);
+    }
+    return days;
+};
+
+const listWindowDays = async (dates, context) => {
     const { timezone } = context.settings;
     const groupWindows = await findWindowAvailability(
         context.db,
@@ -26,23 +34,27 @@ const countFreeWindows = async (dates, context) => {
     const freeDates = toWindowSessions(groupWindows, context)
         .filter(session => !session.conflict)
         .map(session => toGymDate(session.start, timezone));
-    return dates.map(date => freeDates.filter(freeDate => freeDate === date).length);
+    const days = dates.map(date => ({
+        date,
+        freeCount: freeDates.filter(freeDate => freeDate === date).length,
+    }));
+    const availableIndex = findFirstAvailableIndex(days);
+    if (availableIndex > 0) {
+        days[availableIndex].sessions = (
+            await listGroupWindows({ date: dates[availableIndex] }, context)
+        ).items;
+    }
+    return days;
 };
 
-/** For the date strip: each date's free slots or, without `providerId`, its free group windows. */
+/**
+ * For the date strip: counts each date's free slots or, without `providerId`, its free group windows.
+ * The app opens on the first available date, so if that is not `from`, it includes its `sessions`.
+ */
 export const listBookingDays = async ({ providerId, from }, context) => {
     const dates = listDates(from ?? context.today, BOOKING_DAY_COUNT);
-    const freeCounts = providerId
-        ? await countFreeSlots({ providerId, dates }, context)
-        : await countFreeWindows(dates, context);
-    const items = dates.map((date, index) => ({ date, freeCount: freeCounts[index] }));
-
-    // The app requests the first date's sessions in parallel, but opens on the first available date.
-    const firstAvailableDay = items.find(day => day.freeCount > 0);
-    if (firstAvailableDay && firstAvailableDay !== items[0]) {
-        const listSessions = providerId ? listFreeSlots : listGroupWindows;
-        const { date } = firstAvailableDay;
-        firstAvailableDay.sessions = (await listSessions({ providerId, date }, context)).items;
-    }
+    const items = providerId
+        ? await listProviderDays({ providerId, dates }, context)
+        : await listWindowDays(dates, context);
     return { items };
 };

@@ -1,5 +1,6 @@
 import { idField } from '@kettlebook/domain';
 import Joi from 'joi';
+import { DatabaseUnavailableError } from '../../database/connection.js';
 import { runInTransaction } from '../context.js';
 import { createFieldError, validateInput } from '../errors.js';
 import { findIdempotencyKey, insertIdempotencyKey } from '../models/idempotencyKeys.js';
@@ -27,6 +28,9 @@ export const createIdempotently = async ({ route, input, idempotencyKey }, conte
             return record;
         });
     } catch (error) {
+        if (error instanceof DatabaseUnavailableError) {
+            throw error;
+        }
         const firstRequest = await findIdempotencyKey(context.db, primaryKey);
         if (!firstRequest) {
             throw error;

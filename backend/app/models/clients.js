@@ -29,11 +29,11 @@ const MAX_LISTED_CLIENT_COUNT = 500;
  */
 export const loadClientCondition = async (db, providerId) => {
     const clientIds = sql`SELECT member_id FROM ${CLIENT_RELATIONS} WHERE provider_id = ${providerId}`;
-    const shortList = await db.queryRow(sql`
+    const clientIdRow = await db.queryRow(sql`
         SELECT array_agg(member_id) AS ids
         FROM (${clientIds} GROUP BY member_id LIMIT ${MAX_LISTED_CLIENT_COUNT + 1}) AS clients
         HAVING count(*) <= ${MAX_LISTED_CLIENT_COUNT}`);
-    return shortList ? sql`id = ANY(${shortList.ids})` : sql`id IN (${clientIds})`;
+    return clientIdRow ? sql`id = ANY(${clientIdRow.ids})` : sql`id IN (${clientIds})`;
 };
 
 const selectMembershipsAndBatches = today => sql`

@@ -5,7 +5,7 @@ export const insertRoleGrant = (db, { userId, role, actorId, now }) =>
         INSERT INTO clinical_role_grants (user_id, role, granted_by, created_at)
         VALUES (${userId}, ${role}, ${actorId}, ${now})`);
 
-/** Includes each change of the user's sign-in e-mail, which hands their role to that address. */
+/** Includes each change of the user's sign-in e-mail, which gives that address their role. */
 export const findRoleGrants = (db, userId) =>
     db.queryRows(sql`
         SELECT action || ':' || entry.id AS id, action, entry.role, name AS "grantedByName",

@@ -35,7 +35,7 @@ const createBusyError = (groupWindow, { settings }) => {
 /**
  * @param {object} groupWindow A window being created, or the new values of one being edited.
  * @param {boolean} [groupWindow.allowsTimeOff] Lets the window be saved as suspended.
- * @returns {Promise<object[]>} The one-to-one bookings in the way. Throws if anything else is.
+ * @returns {Promise<object[]>} The overlapping one-to-one bookings. Throws on any other overlap.
  */
 export const findDisplacedBookings = async ({ allowsTimeOff = false, ...groupWindow }, context) => {
     const { db } = context;

@@ -1,8 +1,8 @@
 import {
     getBookingHorizon,
     getDateRangeInterval,
-    getRemainingCapacity,
     getWeekday,
+    getWindowConflict,
     isIntervalFree,
     isWithinHorizon,
     listScheduledSlots,
@@ -75,13 +75,6 @@ export const requireSlotSession = async ({ providerId, start, ignoredBookingId }
         providerId,
         conflict: slot.isFree ? null : 'SLOT_TAKEN',
     };
-};
-
-const getWindowConflict = groupWindow => {
-    if (groupWindow.suspended) {
-        return 'SLOT_TAKEN';
-    }
-    return getRemainingCapacity(groupWindow) > 0 ? null : 'WINDOW_FULL';
 };
 
 /** @returns {Session} */

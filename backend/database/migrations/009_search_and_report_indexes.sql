@@ -1,6 +1,6 @@
 -- Up Migration
 
--- The dashboard and the provider report aggregate a date range from this index alone.
+-- The week's figures and the provider report aggregate a date range from this index alone.
 DROP INDEX bookings_starts_at_id_idx;
 CREATE INDEX bookings_by_start ON bookings (starts_at, id)
 INCLUDE (ends_at, provider_id, type, status);

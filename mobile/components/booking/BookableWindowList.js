@@ -25,7 +25,6 @@ const BookableWindowList = ({
     const { data: upcomingBookings = [] } = useBookings({
         scope: 'upcoming',
         type: 'group',
-        date,
         memberId,
     });
 

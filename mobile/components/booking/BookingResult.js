@@ -2,6 +2,7 @@ import { isMember } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useChangeBookingStatus } from '../../src/hooks/bookings';
 import { useGym } from '../../src/hooks/useGym';
+import { useIsMountedRef } from '../../src/hooks/useIsMountedRef';
 import { describeError } from '../../src/utils/requestError';
 import AppButton from '../ui/AppButton';
 import Callout from '../ui/Callout';
@@ -12,11 +13,14 @@ const BookingResult = ({ booking, onClose }) => {
     const { t } = useTranslation();
     const { user } = useGym();
     const changeStatus = useChangeBookingStatus();
+    const isOpenRef = useIsMountedRef();
     const isTentative = booking.status === 'tentative';
     const messageKey = `book.result.${isMember(user) ? 'member' : 'employee'}`;
 
+    // A late response must not close the next sheet.
+    const closeIfOpen = () => isOpenRef.current && onClose();
     const confirmBooking = () =>
-        changeStatus.submit({ id: booking.id, status: 'confirmed' }, { onSuccess: onClose });
+        changeStatus.submit({ id: booking.id, status: 'confirmed' }, { onSuccess: closeIfOpen });
 
     return (
         <>

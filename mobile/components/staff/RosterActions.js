@@ -1,6 +1,6 @@
 import {
-    getRemainingCapacity,
     getStatusChangeError,
+    getWindowConflict,
     hasStarted,
     isGeneralStaff,
 } from '@kettlebook/domain';
@@ -21,10 +21,7 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
     const confirmAll = useChangeRosterStatus();
     const markAll = useChangeRosterStatus();
     const { id } = groupWindow;
-    const isBookable =
-        !hasStarted(groupWindow, now) &&
-        !groupWindow.suspended &&
-        getRemainingCapacity(groupWindow) > 0;
+    const isBookable = !hasStarted(groupWindow, now) && !getWindowConflict(groupWindow);
 
     const canApplyStatus = status =>
         bookingsQuery.hasNextPage ||

@@ -11,6 +11,8 @@ import Skeleton from './Skeleton';
 
 // In screen heights. The default of 21 mounts about 150 rows.
 const RENDER_WINDOW_SIZE = 7;
+// About one screen of rows. The default of 10 delays the first content and stalls scrolling.
+const RENDER_BATCH_SIZE = 5;
 
 const ItemGap = () => <Column style={styles.gap} />;
 
@@ -57,6 +59,8 @@ const QueryList = ({ query, items = query.data, renderItem, header, footer, empt
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             windowSize={RENDER_WINDOW_SIZE}
+            initialNumToRender={RENDER_BATCH_SIZE}
+            maxToRenderPerBatch={RENDER_BATCH_SIZE}
             contentContainerStyle={styles.content}
         />
     );

@@ -20,7 +20,8 @@ const TrailingRow = ({ trailing, children }) => {
 
 const styles = StyleSheet.create({
     row: { flex: 1 },
-    text: { flexGrow: 1, flexShrink: 1 },
+    // No flexShrink, because Yoga ignores the flexBasis of a row's only child that grows and shrinks.
+    text: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default TrailingRow;

@@ -1,9 +1,9 @@
 import { useIsOffline } from '../store/connectionStore';
-import { hasOfflineData } from '../utils/requestError';
+import { hasQueryFailed, isAccessError } from '../utils/requestError';
 
 /** The query's data or undefined. Online, data whose refetch failed may be wrong, so it is withheld. */
 export const useDisplayableData = query => {
     const isOffline = useIsOffline();
-    const hasFailed = query.error && query.error.code !== 'OFFLINE';
-    return hasOfflineData(query) && (isOffline || !hasFailed) ? query.data : undefined;
+    const isWithheld = isOffline ? isAccessError(query.error) : hasQueryFailed(query);
+    return isWithheld ? undefined : query.data;
 };

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { useAuthStore } from '../store/authStore';
-import { hasOfflineData } from '../utils/requestError';
 
 const KEY_PREFIX = 'kettlebook.cache.';
 // Increment when a cached record changes shape. An older cache is then discarded.
@@ -57,7 +56,7 @@ export const createPersistOptions = ({ userId, role }) => ({
     maxAge: Infinity,
     dehydrateOptions: {
         shouldDehydrateQuery: query =>
-            Boolean(query.meta?.persistence) && hasOfflineData(query.state),
+            Boolean(query.meta?.persistence) && query.state.data !== undefined,
         shouldDehydrateMutation: () => false,
     },
 });

@@ -1,19 +1,27 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { RequestError } from '../utils/requestError';
+import { RequestError, isAccessError } from '../utils/requestError';
 
 // Live events mark data stale sooner. This bounds what only the passing of time changes.
 const STALE_TIME_MS = 60000;
 
 export const createQueryClient = crashReporter => {
-    const onError = error => {
+    const reportError = error => {
         if (!(error instanceof RequestError) || error.code === 'INTERNAL') {
             crashReporter.recordError(error);
         }
     };
 
+    const handleQueryError = (error, query) => {
+        reportError(error);
+        // Data that the server now refuses must not stay readable offline.
+        if (isAccessError(error) && query.meta?.persistence) {
+            query.setState({ data: undefined });
+        }
+    };
+
     return new QueryClient({
-        queryCache: new QueryCache({ onError }),
-        mutationCache: new MutationCache({ onError }),
+        queryCache: new QueryCache({ onError: handleQueryError }),
+        mutationCache: new MutationCache({ onError: reportError }),
         defaultOptions: {
             queries: {
                 staleTime: STALE_TIME_MS,

@@ -31,8 +31,6 @@ export const describeError = (error, t) => {
         : t([`errors.${error.code}`, 'errors.INTERNAL']);
 };
 
-const ACCESS_ERROR_CODES = ['FORBIDDEN', 'NOT_FOUND'];
+export const isAccessError = error => ['FORBIDDEN', 'NOT_FOUND'].includes(error?.code);
 
-/** The last synced data of a query stays readable offline, unless the server has since refused it. */
-export const hasOfflineData = ({ data, error }) =>
-    data !== undefined && !ACCESS_ERROR_CODES.includes(error?.code);
+export const hasQueryFailed = ({ error }) => Boolean(error) && error.code !== 'OFFLINE';
