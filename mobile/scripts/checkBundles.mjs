@@ -1,9 +1,10 @@
 // Checks everything about the phone builds that needs no Android SDK or Xcode.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { minifySync } from 'vite';
 
 const PLATFORMS = ['android', 'ios'];
 const MAX_BUNDLE_SIZE_MB = 6.5;
@@ -45,6 +46,8 @@ const buildBundle = (platform, entryFile, bundlePath, extraOptions = []) =>
         `--entry-file=${entryFile}`,
         `--bundle-output=${bundlePath}`,
         '--dev=false',
+        // As in the native builds, which leave minification to Hermes.
+        '--minify=false',
         ...extraOptions,
     ]);
 
@@ -56,8 +59,10 @@ const checkSources = bundlePath => {
 };
 
 const checkSize = filePath => {
-    const sizeMb = statSync(filePath).size / 1e6;
-    console.log(`${filePath} is ${sizeMb.toFixed(2)} MB`);
+    const { code, errors } = minifySync('bundle.js', readFileSync(filePath, 'utf8'));
+    assert.deepEqual(errors, []);
+    const sizeMb = Buffer.byteLength(code) / 1e6;
+    console.log(`${filePath} is ${sizeMb.toFixed(2)} MB when minified`);
     assert(sizeMb < MAX_BUNDLE_SIZE_MB, `${filePath} exceeds ${MAX_BUNDLE_SIZE_MB} MB.`);
 };
 
