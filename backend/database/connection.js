@@ -15,6 +15,8 @@ import pg from 'pg';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10000;
+// With pg's default of 10 seconds, a quiet gym's requests would each reconnect and plan again.
+const IDLE_TIMEOUT_MS = 180000;
 // SQLSTATE: connection exception, insufficient resources, lock timeout, operator intervention.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|55P03|57)/;
 
@@ -102,6 +104,7 @@ export const createPool = (databaseUrl, { logger, size = POOL_SIZE, ...options }
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        idleTimeoutMillis: IDLE_TIMEOUT_MS,
         keepAlive: true,
         max: size,
         ...options,
