@@ -4,7 +4,7 @@ import AppButton from '../ui/AppButton';
 import ConfirmButton from '../ui/ConfirmButton';
 
 /** Sets the booking to `status`. Attended and no-show are final, so they ask first. */
-const BookingStatusButton = ({ booking, status }) => {
+const BookingStatusButton = ({ booking, status, style }) => {
     const { t } = useTranslation();
     const changeStatus = useChangeBookingStatus();
     const variables = { id: booking.id, status };
@@ -13,6 +13,7 @@ const BookingStatusButton = ({ booking, status }) => {
         isCompact: true,
         label: t(`bookings.action.${status}`),
         mutation: changeStatus,
+        style,
     };
 
     return status === 'confirmed' ? (

@@ -1,6 +1,7 @@
 import { getStatusChangeError } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../src/store/clockStore';
 import { useIsOffline } from '../../src/store/connectionStore';
 import AppButton from '../ui/AppButton';
@@ -20,10 +21,15 @@ const StaffBookingActions = ({ booking, style }) => {
         return null;
     }
     return (
-        <Row gap={4} justify="flex-end" wrap style={style}>
+        <Row gap={0} wrap style={style}>
             {TARGET_STATUSES.filter(status => !getStatusChangeError(booking, status, now)).map(
                 status => (
-                    <BookingStatusButton key={status} booking={booking} status={status} />
+                    <BookingStatusButton
+                        key={status}
+                        booking={booking}
+                        status={status}
+                        style={styles.button}
+                    />
                 ),
             )}
             <AppButton
@@ -33,9 +39,13 @@ const StaffBookingActions = ({ booking, style }) => {
                 label={t('bookings.cancel')}
                 disabled={isOffline}
                 onPress={() => navigation.navigate('CancelBooking', { booking })}
+                style={styles.button}
             />
         </Row>
     );
 };
+
+// Spare width pads the buttons, so that three also fit one line at 320 points.
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export default StaffBookingActions;

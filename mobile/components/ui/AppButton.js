@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     button: { borderRadius: CONTROL_RADIUS },
     content: { minHeight: 50 },
     compactContent: { minHeight: MIN_TOUCH_SIZE },
-    compactLabel: { fontSize: 14, marginHorizontal: 12 },
+    compactLabel: { fontSize: 14, marginHorizontal: 8 },
 });
 
 export default AppButton;
