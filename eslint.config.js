@@ -4,13 +4,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const NON_PRODUCT_FILES = [
-    '**/dev/**',
-    '**/test/**',
-    '**/bench/**',
-    '**/scripts/**',
-    '**/*.config.{js,mjs}',
-];
+const NON_PRODUCT_FILES = ['**/dev/**', '**/test/**', '**/bench/**', '**/*.config.{js,mjs}'];
 const MOBILE_UI_DIRECTORIES = ['mobile/screens', 'mobile/components', 'mobile/navigation'];
 
 /** Builds zones that forbid each of `layers` (ordered top to bottom) to import a layer above it. */

@@ -4,8 +4,16 @@ import { DEMO_LOGINS, DEMO_PASSWORD, toDemoEmail } from '../dev/demoGym/people.j
 import { startDevBackend } from '../dev/devBackend.js';
 import { createApiClient, expectSuccess } from './support/apiClient.js';
 
-// A weekday afternoon, and the hour in which daylight saving starts.
-const START_TIMES = ['2027-03-25T14:10Z', '2027-03-28T01:30Z'];
+// One for each weekday, at different hours, across a daylight saving change.
+const START_TIMES = [
+    '2027-03-22T00:05Z',
+    '2027-03-23T06:30Z',
+    '2027-03-24T10:00Z',
+    '2027-03-25T14:10Z',
+    '2027-03-26T18:30Z',
+    '2027-03-27T23:55Z',
+    '2027-03-28T01:30Z',
+];
 
 for (const startTime of START_TIMES) {
     test(`the demo gym seeded at ${startTime} has a login for every role`, async testContext => {

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { createApiError, throwTimeout } from './support/fakeBackend';
+import { advanceTime, tapButton, tapTab } from './support/inputSteps';
 import { BOOKING, MEMBER, SLOT } from './support/records';
-import { advanceTime, renderApp, tapButton, tapTab } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 const NEW_BOOKING = { ...BOOKING, ...SLOT };
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { createApiError } from './support/fakeBackend';
+import { tapButton } from './support/inputSteps';
 import { BATCH, MEMBER } from './support/records';
-import { renderApp, tapButton } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 test('the crash reporter gets the user id and nothing else', async () => {
     const { services } = await renderApp(MEMBER);

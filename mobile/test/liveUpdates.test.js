@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
+import { returnToForeground } from './support/deviceSteps';
+import { advanceTime, tapButton, tapTab } from './support/inputSteps';
 import { BATCH, MEMBER, TRAINER } from './support/records';
-import { advanceTime, renderApp, returnToForeground, tapButton, tapTab } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 const MAX_FIRST_RETRY_DELAY_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 20000;

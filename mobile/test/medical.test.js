@@ -1,20 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createWeightSeries } from '../src/utils/weightSeries';
+import { flushOfflineCache, goOffline, returnToForeground } from './support/deviceSteps';
 import { createApiError } from './support/fakeBackend';
+import { fillField, tapButton, tapTab } from './support/inputSteps';
+import { openMember } from './support/navigationSteps';
 import { MEMBER, PHYSIO } from './support/records';
-import {
-    advanceTime,
-    fillField,
-    goOffline,
-    openMember,
-    renderApp,
-    returnToForeground,
-    tapButton,
-    tapTab,
-} from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
-const CACHE_THROTTLE_MS = 2000;
 const PICKED_PHOTO = { id: 'picked', uri: 'data:image/jpeg;base64,AA==', formDataPart: 'jpeg' };
 
 const openMedicalTab = async responses => {
@@ -31,7 +24,7 @@ const renderOwnChart = async items => {
 
 test('nothing medical is in the stored cache after the records were viewed', async () => {
     await openMedicalTab();
-    await advanceTime(CACHE_THROTTLE_MS);
+    await flushOfflineCache();
 
     const [cacheKey] = await AsyncStorage.getAllKeys();
     const storedCache = await AsyncStorage.getItem(cacheKey);

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
+import { advanceTime, tapButton, tapTab } from './support/inputSteps';
 import { BOOKING, MEMBER, NOTIFICATION } from './support/records';
-import { advanceTime, launchApp, renderApp, tapButton, tapTab } from './support/renderApp';
+import { launchApp, renderApp } from './support/renderApp';
 
 const REMINDER_ID = `reminder-${BOOKING.id}`;
 

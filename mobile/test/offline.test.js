@@ -1,25 +1,17 @@
 import { DAY_MS } from '@kettlebook/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { flushOfflineCache, goOffline, returnToForeground } from './support/deviceSteps';
 import { createApiError, throwTimeout } from './support/fakeBackend';
+import { tapButton, tapTab } from './support/inputSteps';
+import { openMember } from './support/navigationSteps';
 import { MEMBER, TRAINER } from './support/records';
-import {
-    advanceTime,
-    goOffline,
-    launchApp,
-    openMember,
-    renderApp,
-    returnToForeground,
-    tapButton,
-    tapTab,
-} from './support/renderApp';
-
-const CACHE_THROTTLE_MS = 2000;
+import { launchApp, renderApp } from './support/renderApp';
 
 const restartOffline = async (offlineDurationMs = 0) => {
     const app = await renderApp(MEMBER);
     await screen.findByText('Annual');
-    await advanceTime(CACHE_THROTTLE_MS);
+    await flushOfflineCache();
     await screen.unmountAsync();
 
     jest.setSystemTime(Date.now() + offlineDurationMs);
@@ -38,7 +30,7 @@ test('the card is readable after a month offline', async () => {
 
 test('the card survives a second offline start', async () => {
     const { services } = await restartOffline();
-    await advanceTime(CACHE_THROTTLE_MS);
+    await flushOfflineCache();
     await screen.unmountAsync();
 
     await launchApp(services);
@@ -61,7 +53,7 @@ test('signing out offline clears the tokens and the cache', async () => {
     await tapTab('Profile');
     await tapButton('Sign out');
     await tapButton('Sign out');
-    await advanceTime(CACHE_THROTTLE_MS);
+    await flushOfflineCache();
 
     expect(await services.credentialStore.load()).toBeNull();
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
@@ -78,7 +70,7 @@ test('the card is readable offline after a refetch failed with a 500', async () 
     await screen.findByText('Annual');
     backend.setResponse('*', createApiError('INTERNAL'));
     await returnToForeground();
-    await advanceTime(CACHE_THROTTLE_MS);
+    await flushOfflineCache();
     await screen.unmountAsync();
 
     backend.setResponse('*', throwTimeout);

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createApiError } from './support/fakeBackend';
+import { fillField, tap, tapButton, tapTab } from './support/inputSteps';
+import { openMember } from './support/navigationSteps';
 import { MEMBER, STAFF } from './support/records';
-import { fillField, openMember, renderApp, tap, tapButton, tapTab } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 const editName = async responses => {
     await renderApp(MEMBER, responses);

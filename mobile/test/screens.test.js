@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { MEMBER_SCREENS, ONBOARDING_SCREENS } from '../navigation/memberRoutes';
 import { SIGNED_OUT_SCREENS } from '../navigation/sharedRoutes';
 import { STAFF_SCREENS } from '../navigation/staffRoutes';
+import { fillField, tapButton, tapTab } from './support/inputSteps';
 import { MEMBER, PHYSIO, STAFF, TRAINER } from './support/records';
-import { fillField, renderApp, tapButton, tapTab } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 const openTab = name => () => tapTab(name);
 const enterEmail = () => fillField('E-mail', 'mia@example.com');

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
+import { neverRespond } from './support/fakeBackend';
+import { tapButton, tapTab } from './support/inputSteps';
 import { BATCH, BOOKING, MEMBER, MEMBERSHIP, SLOT } from './support/records';
-import { renderApp, tapButton, tapTab } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 const TUESDAY_SLOT = { start: '2027-03-02T09:00:00.000Z', end: '2027-03-02T10:00:00.000Z' };
-
-const neverRespond = () => new Promise(() => {});
 
 const openSlots = async responses => {
     await renderApp(MEMBER, responses);

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { createApiError } from './support/fakeBackend';
+import { tapButton, tapTab } from './support/inputSteps';
 import { BOOKING, GROUP_WINDOW, MEMBER } from './support/records';
-import { renderApp, tapButton, tapTab } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 test('a failed load shows an error, and Retry loads the list', async () => {
     const { backend } = await renderApp(MEMBER, { 'GET /bookings': createApiError('INTERNAL') });

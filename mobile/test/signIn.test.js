@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createApiError } from './support/fakeBackend';
+import { createApiError, neverRespond } from './support/fakeBackend';
+import { fillField, tapButton } from './support/inputSteps';
 import { MEMBER, SETTINGS, STAFF } from './support/records';
-import { fillField, renderApp, tapButton } from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 const submitSignIn = async () => {
     await fillField('E-mail', ' Mia@Example.com ');
@@ -71,7 +72,6 @@ test('a malformed e-mail shows a field error and sends no request', async () => 
 });
 
 test('the first screen does not wait for the profile or the settings', async () => {
-    const neverRespond = () => new Promise(() => {});
     await renderApp(null, {
         ...createSignInResponses(MEMBER),
         'GET /users/me': neverRespond,

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
+import { goOffline } from './support/deviceSteps';
 import { createApiError } from './support/fakeBackend';
+import { fillField, pickValue, tap, tapButton, tapTab } from './support/inputSteps';
+import { openAdminScreen, openMember } from './support/navigationSteps';
 import {
     BOOKING,
     DASHBOARD,
@@ -11,17 +14,7 @@ import {
     STAFF,
     TRAINER,
 } from './support/records';
-import {
-    fillField,
-    goOffline,
-    openAdminScreen,
-    openMember,
-    pickValue,
-    renderApp,
-    tap,
-    tapButton,
-    tapTab,
-} from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 const ACTION_LABELS = ['Confirm', 'Mark attended', 'No-show', 'Cancel'];
 const STARTED = { start: '2027-03-01T07:00:00.000Z', end: '2027-03-01T08:00:00.000Z' };

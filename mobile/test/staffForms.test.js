@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
+import { neverRespond } from './support/fakeBackend';
+import { fillField, pickValue, tap, tapButton, tapTab } from './support/inputSteps';
+import { openAdminScreen, openMember } from './support/navigationSteps';
 import {
     BATCH,
     BOOKING,
@@ -9,16 +12,7 @@ import {
     STAFF,
     TRAINER,
 } from './support/records';
-import {
-    fillField,
-    openAdminScreen,
-    openMember,
-    pickValue,
-    renderApp,
-    tap,
-    tapButton,
-    tapTab,
-} from './support/renderApp';
+import { renderApp } from './support/renderApp';
 
 describe('cancelling a booking', () => {
     const ROUTE = 'POST /bookings/:id/cancel';
@@ -152,7 +146,7 @@ describe('adding credits', () => {
     });
 
     test('a save in flight cannot be discarded', async () => {
-        await openForm({ 'POST /credits': () => new Promise(() => {}) });
+        await openForm({ 'POST /credits': neverRespond });
         await fillField('Number of credits', '5');
         await tapButton('Save');
 

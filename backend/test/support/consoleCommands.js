@@ -62,9 +62,9 @@ export const expectNoChange = async work => {
 };
 
 export const expectImportRefusal = async (content, expectedMessage) => {
-    const error = await expectNoChange(() => applyImport(content).catch(reason => reason));
-    assert.ok(error instanceof Error, 'Expected the import to be refused');
-    assert.match([...printedLines, error.message].join('\n'), expectedMessage);
+    const { exitCode, stderr } = await expectNoChange(() => runImport(content, '--apply'));
+    assert.equal(exitCode, 1);
+    assert.match(stderr, expectedMessage);
 };
 
 export const findMembers = () =>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NativeModules } from 'react-native';
 
 const mockFiles = new Map();
@@ -65,6 +66,7 @@ test('no token is written outside the keystore', async () => {
     await keychainCredentialStore.save(CREDENTIALS);
 
     expect([...mockFiles.values()]).toEqual(['']);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test('an entry that outlived an uninstall is deleted', async () => {

@@ -25,6 +25,8 @@ export const throwTimeout = () => {
     throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
 };
 
+export const neverRespond = () => new Promise(() => {});
+
 /** Replaces the app's network with an axios adapter. A route is written `GET /bookings/:id`. */
 export const installFakeBackend = () => {
     const responses = { ...DEFAULT_RESPONSES };

@@ -1,4 +1,4 @@
-export const FakeDateTimePicker = () => null;
+import DeviceDateTimePicker from '../../src/services/device/DeviceDateTimePicker';
 
 export const createFakeCredentialStore = user => {
     let storedCredentials = user
@@ -20,6 +20,6 @@ export const createFakeServices = user => ({
     apiUrl: 'https://gym.example.com',
     credentialStore: createFakeCredentialStore(user),
     photoPicker: { pickPhotos: jest.fn(), openSettings: jest.fn() },
-    DateTimePicker: FakeDateTimePicker,
+    DateTimePicker: DeviceDateTimePicker,
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
 });
