@@ -1,3 +1,4 @@
+import { addDays, toGymDate } from '../../domain/index.js';
 import { fillFields, tapTab, waitForText } from './steps.js';
 
 const OPEN_MEMBER = [tapTab('Clients'), /Amara Cole/];
@@ -5,6 +6,12 @@ const OPEN_ADMIN = [tapTab('Profile'), 'Admin'];
 const OPEN_ROSTER = [...OPEN_ADMIN, 'Group windows', /places left/];
 const OPEN_HOURS = [...OPEN_ADMIN, 'Weekly hours', /Marcus Bell/, /Monday/];
 const OPEN_TIME_OFF = [...OPEN_ADMIN, 'Time off and closures'];
+
+const pickDistantDate = async app => {
+    await app.tapButton('Choose another date');
+    await app.fillFields({ 'Picker value': addDays(toGymDate(Date.now(), 'UTC'), 200) });
+    await app.tapButton('OK');
+};
 
 const STEPS_BY_NAME = {
     today: [],
@@ -32,6 +39,15 @@ const STEPS_BY_NAME = {
     deletion: [...OPEN_ADMIN, 'Deletion requests', /Ruth Adler/],
     employees: [...OPEN_ADMIN, 'Staff accounts'],
     employee: [...OPEN_ADMIN, 'Staff accounts', /Marcus Bell/],
+    'employee-clinician': [...OPEN_ADMIN, 'Staff accounts', /Helen Achebe/],
+    'book-no-credits': [
+        ...OPEN_MEMBER,
+        'Book a session',
+        /Marcus Bell/,
+        pickDistantDate,
+        tapTab(/has room/),
+        /^\d\d:\d\d$/,
+    ],
     'employee-new': [...OPEN_ADMIN, 'Staff accounts', 'New staff account'],
     'hours-providers': [...OPEN_ADMIN, 'Weekly hours'],
     hours: OPEN_HOURS,

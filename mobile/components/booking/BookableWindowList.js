@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../src/hooks/bookings';
 import { useGroupWindows } from '../../src/hooks/groupWindows';
 import { useGym } from '../../src/hooks/useGym';
+import { useOwnWaitlist } from '../../src/hooks/waitlist';
 import { useNow } from '../../src/store/clockStore';
 import { useIsOffline } from '../../src/store/connectionStore';
 import QueryList from '../ui/QueryList';
@@ -27,6 +28,9 @@ const BookableWindowList = ({
         type: 'group',
         memberId,
     });
+
+    // Loaded with the windows, so that a full one shows the member's position at once.
+    useOwnWaitlist();
 
     const isOffered = groupWindow =>
         !groupWindow.suspended &&

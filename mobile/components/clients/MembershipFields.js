@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import DateTimeField from '../forms/DateTimeField';
-import StartDateField from '../forms/StartDateField';
+import DateRangeFields from '../forms/DateRangeFields';
 import TextField from '../forms/TextField';
-import EqualColumns from '../ui/EqualColumns';
 
 /** Correcting the start of a saved membership leaves its end alone. */
 const MembershipFields = ({ isNew = false }) => {
@@ -11,18 +9,11 @@ const MembershipFields = ({ isNew = false }) => {
     return (
         <>
             <TextField name="planName" label={t('membership.plan')} autoCapitalize="words" />
-            <EqualColumns>
-                {isNew ? (
-                    <StartDateField
-                        name="startDate"
-                        endName="endDate"
-                        label={t('membership.from')}
-                    />
-                ) : (
-                    <DateTimeField name="startDate" label={t('membership.from')} />
-                )}
-                <DateTimeField name="endDate" label={t('membership.until')} />
-            </EqualColumns>
+            <DateRangeFields
+                start={{ name: 'startDate', label: t('membership.from') }}
+                end={{ name: 'endDate', label: t('membership.until') }}
+                isEndFixed={!isNew}
+            />
             <TextField
                 name="notes"
                 label={t('membership.notes')}

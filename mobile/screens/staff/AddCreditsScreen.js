@@ -1,10 +1,8 @@
 import { createCreditBatchSchema, getTermEndDate } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
-import DateTimeField from '../../components/forms/DateTimeField';
+import DateRangeFields from '../../components/forms/DateRangeFields';
 import FormScreen from '../../components/forms/FormScreen';
-import StartDateField from '../../components/forms/StartDateField';
 import TextField from '../../components/forms/TextField';
-import EqualColumns from '../../components/ui/EqualColumns';
 import { useCreateCreditBatch } from '../../src/hooks/credits';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
@@ -31,14 +29,10 @@ const AddCreditsScreen = ({ route }) => {
     return (
         <FormScreen form={form} title={t('credits.add')} subtitle={member.name}>
             <TextField name="total" label={t('credits.total')} inputMode="numeric" />
-            <EqualColumns>
-                <StartDateField
-                    name="validFrom"
-                    endName="validUntil"
-                    label={t('credits.validFrom')}
-                />
-                <DateTimeField name="validUntil" label={t('credits.validUntil')} />
-            </EqualColumns>
+            <DateRangeFields
+                start={{ name: 'validFrom', label: t('credits.validFrom') }}
+                end={{ name: 'validUntil', label: t('credits.validUntil') }}
+            />
         </FormScreen>
     );
 };

@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import MembershipSummary from '../../components/clients/MembershipSummary';
 import CheckField from '../../components/forms/CheckField';
-import DateTimeField from '../../components/forms/DateTimeField';
+import DateRangeFields from '../../components/forms/DateRangeFields';
 import FormScreen from '../../components/forms/FormScreen';
-import StartDateField from '../../components/forms/StartDateField';
 import AppText from '../../components/ui/AppText';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
-import EqualColumns from '../../components/ui/EqualColumns';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import { useFreezeMembership } from '../../src/hooks/memberships';
 import { useApiForm } from '../../src/hooks/useApiForm';
@@ -66,14 +64,10 @@ const FreezeMembershipScreen = ({ route }) => {
             <AppText color="muted">{t(`freeze.hint.${mode}`)}</AppText>
             {mode === 'dated' && (
                 <>
-                    <EqualColumns>
-                        <StartDateField
-                            name="startDate"
-                            endName="endDate"
-                            label={t('common.firstDay')}
-                        />
-                        <DateTimeField name="endDate" label={t('common.lastDay')} />
-                    </EqualColumns>
+                    <DateRangeFields
+                        start={{ name: 'startDate', label: t('common.firstDay') }}
+                        end={{ name: 'endDate', label: t('common.lastDay') }}
+                    />
                     <Column gap={0}>
                         <CheckField name="extendMembership" label={t('freeze.extendMembership')} />
                         <CheckField name="extendCredits" label={t('freeze.extendCredits')} />
