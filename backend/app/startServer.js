@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { applyServerSessionSettings, connectDatabase } from '../database/connection.js';
+import { connectDatabase } from '../database/connection.js';
+import { applyServerSessionSettings } from '../database/pool.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { createApp } from './createApp.js';
 import { closeHttpServer, createHttpServer } from './httpServer.js';

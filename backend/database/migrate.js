@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { PG_MIGRATE_LOCK_ID, runner as runSqlMigrations } from 'node-pg-migrate';
-import { DatabaseUnavailableError, createPool } from './connection.js';
+import { DatabaseUnavailableError } from './connection.js';
+import { createPool } from './pool.js';
 
 /** Applies pending migrations. One lock covers both schemas, so processes can start together. */
 export const migrateDatabase = async (databaseUrl, logger) => {

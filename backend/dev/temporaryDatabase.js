@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { createLogger } from '../app/logger.js';
-import { createPool } from '../database/connection.js';
+import { createPool } from '../database/pool.js';
 
 // Debian and Fedora accept a local role without a password only on this socket.
 const LINUX_SOCKET_DIRECTORY = '/var/run/postgresql';

@@ -1,28 +1,20 @@
-import {
-    countUsableCredits,
-    getMembershipStatus,
-    isClinician,
-    selectCurrentMembership,
-} from '@kettlebook/domain';
+import { countUsableCredits, isClinician } from '@kettlebook/domain';
 import { findClient } from '../models/clients.js';
 import { findClientPage } from '../models/clientSearch.js';
 import { parseClientSearch } from '../services/clientSearch.js';
 import { serializeCurrentMembership, serializeMembership } from '../services/memberships.js';
 import { authorizeMemberAccess, getProviderScope } from '../services/permissions.js';
 
-const toClientSummary = (member, today) => {
-    const membership = selectCurrentMembership(member.memberships, today);
-    return {
-        id: member.id,
-        name: member.name,
-        phone: member.phone,
-        memberNo: member.memberNo,
-        active: member.active,
-        photoUrl: member.photoUrl,
-        membership: membership && { ...membership, status: getMembershipStatus(membership, today) },
-        usableCredits: countUsableCredits(member.batches, today),
-    };
-};
+const toClientSummary = (member, context) => ({
+    id: member.id,
+    name: member.name,
+    phone: member.phone,
+    memberNo: member.memberNo,
+    active: member.active,
+    photoUrl: member.photoUrl,
+    membership: serializeCurrentMembership(member.memberships, context),
+    usableCredits: countUsableCredits(member.batches, context.today),
+});
 
 export const listClients = async ({ q, page }, context) => {
     const { db, caller, settings, today } = context;
@@ -33,7 +25,7 @@ export const listClients = async ({ q, page }, context) => {
 
     const { items, hasMore } = await findClientPage(db, { search, providerId, today, page });
     return {
-        items: items.map(member => toClientSummary(member, today)),
+        items: items.map(member => toClientSummary(member, context)),
         hasMore,
     };
 };

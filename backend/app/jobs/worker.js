@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run as runJobQueue } from 'graphile-worker';
-import { createPool } from '../../database/connection.js';
+import { createPool } from '../../database/pool.js';
 import { unlockJobs } from '../models/jobs.js';
 import { CRONTAB, createTaskList } from './index.js';
 

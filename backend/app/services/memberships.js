@@ -13,11 +13,10 @@ import { lockSchedule } from '../models/scheduleLocks.js';
 import { resolveAffectedBookings } from './affectedBookings.js';
 import { CANCELLATION_REASONS } from '../storedTexts.js';
 
-export const serializeMembership = (membership, { caller, today }) => ({
-    ...membership,
-    status: getMembershipStatus(membership, today),
-    notes: isMember(caller) ? undefined : membership.notes,
-});
+export const serializeMembership = (membership, { caller, today }) => {
+    const record = { ...membership, status: getMembershipStatus(membership, today) };
+    return isMember(caller) ? { ...record, notes: undefined } : record;
+};
 
 export const serializeCurrentMembership = (memberships, context) => {
     const membership = selectCurrentMembership(memberships, context.today);

@@ -9,9 +9,9 @@ import { createLocalEnvironment } from '../../dev/environment.js';
 import { startMailInbox } from '../../dev/mailInbox.js';
 import { createTemporaryDatabase } from '../../dev/temporaryDatabase.js';
 import { createApiClient } from './apiClient.js';
+import { createMailReader } from './mailReader.js';
 import { createRecordFactories } from './recordFactories.js';
 import { createUserFactories } from './userFactories.js';
-import { waitUntil } from './waitUntil.js';
 
 /** A Monday. Europe/London is at UTC until 2027-03-28, so gym times equal UTC times. */
 const DEFAULT_TIME = '2027-03-01T08:00:00Z';
@@ -52,14 +52,7 @@ export const startTestGym = async ({ logger = createLogger('error') } = {}) => {
     const db = connectDatabase(database.url, logger);
     const url = `http://127.0.0.1:${server.port}`;
 
-    const waitForJobs = () =>
-        waitUntil(async () => !(await db.queryRow(sql`SELECT FROM graphile_worker.jobs`)));
-
-    /** Waits for the job queue to drain, so an empty result means that nothing was sent. */
-    const readMail = async address => {
-        await waitForJobs();
-        return inbox.messages.filter(message => message.to === address);
-    };
+    const mailReader = createMailReader(db, inbox);
 
     const gym = {
         url,
@@ -70,14 +63,12 @@ export const startTestGym = async ({ logger = createLogger('error') } = {}) => {
         inbox,
         clock,
         anonymous: createApiClient(url),
-        waitForJobs,
+        ...mailReader,
         deleteAllRows: () => deleteAllRows(db),
-        readMail,
-        readLatestCode: async address => (await readMail(address)).at(-1).text.match(/\d{8}/)[0],
 
         /** Leaves only the settings and one general Staff user, `gym.staff`. */
         reset: async ({ timezone = 'Europe/London', country = 'GB', now = DEFAULT_TIME } = {}) => {
-            await waitForJobs();
+            await mailReader.waitForJobs();
             await deleteAllRows(db);
             await initializeSettings(db, { timezone, country });
             inbox.messages.length = 0;
