@@ -71,7 +71,6 @@ export const bookingRoutes = [
         roles: EMPLOYEE_ROLES,
         schema: bookingSeriesSchema,
         controller: previewBookingSeries,
-        isTransactional: true,
     },
     {
         method: 'POST',

@@ -39,6 +39,36 @@ test("the preview gives each week's result at the same local time", async () => 
     ]);
 });
 
+test('the preview marks the weeks after the membership ends', async () => {
+    const leavingMember = await gym.createMember({ hasMembership: false });
+    await gym.createMembership(leavingMember, { endDate: '2027-03-31' });
+
+    const { items } = await expectSuccess(
+        gym.staff.get('/booking-series/preview', { ...series, memberId: leavingMember.id }),
+    );
+
+    assert.deepEqual(
+        items.map(week => week.errorCode),
+        [null, 'SLOT_TAKEN', null, 'NO_ACTIVE_MEMBERSHIP'],
+    );
+});
+
+test('a series whose start is not a slot is refused', async () => {
+    await expectError(
+        gym.staff.post('/booking-series', { ...series, start: '2027-03-16T10:10:00Z' }),
+        422,
+        'NOT_BOOKABLE',
+    );
+});
+
+test('a series moves to the next batch when one is empty', async () => {
+    await gym.createBatch(member, { total: 5, validUntil: '2028-06-30' });
+
+    await expectSuccess(gym.staff.post('/booking-series', series));
+
+    assert.deepEqual(await gym.getRemainingCredits(member), [0, 4]);
+});
+
 test('the preview changes nothing', async () => {
     const rowsBefore = await dumpTables(gym.db);
 

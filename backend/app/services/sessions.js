@@ -55,26 +55,43 @@ export const listProviderSlots = async ({ providerId, dates, ignoredBookingId },
     );
 };
 
+/**
+ * @param {{providerId: string, starts: Date[], ignoredBookingId?: string}} query `starts` ascend.
+ * @returns {Promise<(Session | undefined)[]>} Undefined for a start that is not a bookable slot.
+ */
+export const findSlotSessions = async ({ providerId, starts, ignoredBookingId }, context) => {
+    const dates = starts.map(start => toGymDate(start, context.settings.timezone));
+    const slotsByDate = await listProviderSlots({ providerId, dates, ignoredBookingId }, context);
+
+    return starts.map((start, index) => {
+        const slot = slotsByDate[index].find(candidate => candidate.start === start.getTime());
+        return (
+            slot && {
+                start,
+                end: new Date(slot.end),
+                providerId,
+                conflict: slot.isFree ? null : 'SLOT_TAKEN',
+            }
+        );
+    });
+};
+
+export const createUnbookableSlotError = ({ providerId, start }) =>
+    new ApiError(
+        'NOT_BOOKABLE',
+        `start ${start.toISOString()} is in the past, too far ahead or not a slot of provider ${providerId}`,
+    );
+
 /** @returns {Promise<Session>} */
 export const requireSlotSession = async ({ providerId, start, ignoredBookingId }, context) => {
-    const date = toGymDate(start, context.settings.timezone);
-    const [slots] = await listProviderSlots(
-        { providerId, dates: [date], ignoredBookingId },
+    const [session] = await findSlotSessions(
+        { providerId, starts: [start], ignoredBookingId },
         context,
     );
-    const slot = slots.find(candidate => candidate.start === start.getTime());
-    if (!slot) {
-        throw new ApiError(
-            'NOT_BOOKABLE',
-            `start ${start.toISOString()} is in the past, too far ahead or not a slot of provider ${providerId}`,
-        );
+    if (!session) {
+        throw createUnbookableSlotError({ providerId, start });
     }
-    return {
-        start,
-        end: new Date(slot.end),
-        providerId,
-        conflict: slot.isFree ? null : 'SLOT_TAKEN',
-    };
+    return session;
 };
 
 /** @returns {Session} */
