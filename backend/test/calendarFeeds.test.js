@@ -29,6 +29,46 @@ test('the feed is off until it is turned on', async () => {
     await expectFields((await gym.createMember()).get('/calendar-feed'), { url: null });
 });
 
+test('the feed is an iCalendar file with one event per booking', async () => {
+    const member = await gym.createMember();
+    const booking = await gym.bookWindow(
+        member,
+        await gym.createWindow({ title: 'Core, stretch' }),
+    );
+    await expectSuccess(gym.staff.patch('/settings', { name: 'Iron Works' }));
+
+    const feedText = await fetchFeedText(await enableCalendar(member));
+
+    assert.deepEqual(feedText.trimEnd().split('\r\n'), [
+        'BEGIN:VCALENDAR',
+        'VERSION:2.0',
+        'PRODID:-//Kettlebook//Sessions//EN',
+        'NAME;VALUE=TEXT:Iron Works',
+        'X-WR-CALNAME;VALUE=TEXT:Iron Works',
+        'BEGIN:VEVENT',
+        `UID:${booking.id}`,
+        'SEQUENCE:0',
+        'DTSTAMP:20270301T080000Z',
+        'DTSTART:20270303T180000Z',
+        'DTEND:20270303T190000Z',
+        'SUMMARY:Core\\, stretch',
+        'STATUS:TENTATIVE',
+        'END:VEVENT',
+        'END:VCALENDAR',
+    ]);
+});
+
+for (const lineBreak of ['\r\n', '\n', '\r']) {
+    test(`${JSON.stringify(lineBreak)} in the gym's name or a title starts no new property`, async () => {
+        const text = `Yoga${lineBreak}URL:injected`;
+        const member = await gym.createMember();
+        await gym.bookWindow(member, await gym.createWindow({ title: text }));
+        await expectSuccess(gym.staff.patch('/settings', { name: text }));
+
+        assert.doesNotMatch(await fetchFeedText(await enableCalendar(member)), /^URL:/m);
+    });
+}
+
 for (const reader of ['member', 'trainer']) {
     test(`in the ${reader}'s feed, a moved and cancelled window keeps one UID`, async () => {
         const title = 'Core, stretch; level 2';

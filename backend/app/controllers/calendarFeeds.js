@@ -1,5 +1,4 @@
 import { DAY_MS, addMilliseconds, isMember } from '@kettlebook/domain';
-import { ICalCalendar } from 'ical-generator';
 import { requireRecord } from '../errors.js';
 import {
     deleteCalendarFeed,
@@ -10,6 +9,7 @@ import {
     insertCalendarFeed,
 } from '../models/calendarFeeds.js';
 import { findSettings } from '../models/settings.js';
+import { encodeCalendar } from '../services/calendarEncoding.js';
 
 const HISTORY_MS = 30 * DAY_MS;
 const EVENT_STATUSES = { tentative: 'TENTATIVE', cancelled: 'CANCELLED' };
@@ -44,17 +44,13 @@ export const renderFeed = async ({ token }, { db, now }) => {
         since: addMilliseconds(now, -HISTORY_MS),
     });
 
-    return new ICalCalendar({
+    return encodeCalendar({
         name: (await findSettings(db)).name,
-        prodId: { company: 'Kettlebook', product: 'Sessions' },
+        now,
         events: entries.map(entry => ({
-            id: entry.id,
-            sequence: entry.revision,
-            stamp: now,
-            start: entry.start,
-            end: entry.end,
+            ...entry,
             summary: getEventSummary(entry),
             status: EVENT_STATUSES[entry.status] ?? 'CONFIRMED',
         })),
-    }).toString();
+    });
 };
