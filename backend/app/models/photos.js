@@ -4,9 +4,13 @@ export const insertPhoto = (db, { fullJpeg, smallJpeg }) =>
     db.queryRow(sql`
         INSERT INTO photos (full_jpeg, small_jpeg) VALUES (${fullJpeg}, ${smallJpeg}) RETURNING id`);
 
+// pg transfers every value as text, and base64 is a third shorter than bytea's hexadecimal.
 export const findPhotoJpeg = async (db, { id, size }) => {
     const column = size === 'small' ? sql`small_jpeg` : sql`full_jpeg`;
-    return (await db.queryRow(sql`SELECT ${column} AS jpeg FROM photos WHERE id = ${id}`))?.jpeg;
+    const photo = await db.queryRow(
+        sql`SELECT encode(${column}, 'base64') AS base64 FROM photos WHERE id = ${id}`,
+    );
+    return photo && Buffer.from(photo.base64, 'base64');
 };
 
 export const findProfilePhotoOwner = (db, photoId) =>

@@ -32,6 +32,10 @@ const SELECT_USERS = sql`SELECT ${USER_COLUMNS} FROM users LEFT JOIN accounts US
 
 export const findUser = (db, id) => db.queryRow(sql`${SELECT_USERS} WHERE id = ${id}`);
 
+/** The fields that a permission check needs. */
+export const findUserIdentity = (db, id) =>
+    db.queryRow(sql`SELECT role, member_no AS "memberNo" FROM users WHERE id = ${id}`);
+
 export const findEmployees = db =>
     db.queryRows(sql`${SELECT_USERS} WHERE role <> 'member' ORDER BY active DESC, name, id`);
 

@@ -3,7 +3,7 @@ import { requireRecord } from '../errors.js';
 import { insertAccessLogEntry } from '../models/medicalAccessLog.js';
 import { findMedicalRecord } from '../models/medicalRecords.js';
 import { insertRoleGrant } from '../models/roleGrants.js';
-import { findUser } from '../models/users.js';
+import { findUserIdentity } from '../models/users.js';
 import { authorizeMemberAccess } from './permissions.js';
 
 /** A member's reads of their own data are not logged. */
@@ -16,7 +16,7 @@ export const logMedicalAccess = async ({ memberId, action, recordId }, context) 
 
 // A member who became an employee keeps their number, and clinicians keep access to their records.
 const requireMemberNumber = async (userId, { db }) => {
-    requireRecord((await findUser(db, userId))?.memberNo, 'Member', userId);
+    requireRecord((await findUserIdentity(db, userId))?.memberNo, 'Member', userId);
     return userId;
 };
 

@@ -1,7 +1,7 @@
 import { canBookWithProvider, canManageSchedule, isMember, isProvider } from '@kettlebook/domain';
 import { ApiError, createRequiredFieldError, requireRecord } from '../errors.js';
 import { isClientOfProvider } from '../models/clients.js';
-import { findUser } from '../models/users.js';
+import { findUserIdentity } from '../models/users.js';
 
 const createMemberAccessError = memberId =>
     new ApiError('FORBIDDEN', `The caller cannot access member ${memberId}`);
@@ -26,7 +26,7 @@ export const authorizeMemberAccess = async (memberId, { db, caller }) => {
     ) {
         throw createMemberAccessError(memberId);
     }
-    const user = await findUser(db, memberId);
+    const user = await findUserIdentity(db, memberId);
     requireRecord(user && isMember(user), 'Member', memberId);
     return memberId;
 };
