@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import ICAL from 'ical.js';
+import { convertIcsCalendar } from 'ts-ics';
 import { expectError, expectSuccess } from './support/apiClient.js';
 import { expectFields } from './support/responses.js';
 import { gym } from './support/sharedGym.js';
@@ -11,19 +11,12 @@ const enableCalendar = async user =>
 const fetchFeedText = async feedPath =>
     (await expectSuccess(gym.anonymous.get(feedPath))).toString();
 
+// Parsed by another library than the one that encodes the feed. It omits a SEQUENCE of 0.
 const fetchEvents = async feedPath =>
-    ICAL.Component.fromString(await fetchFeedText(feedPath))
-        .getAllSubcomponents('vevent')
-        .map(component => {
-            const { uid, sequence, summary, startDate } = new ICAL.Event(component);
-            return {
-                uid,
-                sequence,
-                summary,
-                start: startDate.toString(),
-                status: component.getFirstPropertyValue('status'),
-            };
-        });
+    convertIcsCalendar(undefined, await fetchFeedText(feedPath)).events.map(event => ({
+        sequence: 0,
+        ...event,
+    }));
 
 test('the feed is off until it is turned on', async () => {
     await expectFields((await gym.createMember()).get('/calendar-feed'), { url: null });
@@ -88,11 +81,11 @@ for (const reader of ['member', 'trainer']) {
 
         const [{ uid }] = events;
         assert.deepEqual(
-            events.map(event => [event.uid, event.summary, event.start, event.status]),
+            events.map(event => [event.uid, event.summary, event.start.date, event.status]),
             [
-                [uid, title, '2027-03-03T18:00:00Z', 'CONFIRMED'],
-                [uid, title, '2027-03-04T18:00:00Z', 'CONFIRMED'],
-                [uid, title, '2027-03-04T18:00:00Z', 'CANCELLED'],
+                [uid, title, new Date('2027-03-03T18:00:00Z'), 'CONFIRMED'],
+                [uid, title, new Date('2027-03-04T18:00:00Z'), 'CONFIRMED'],
+                [uid, title, new Date('2027-03-04T18:00:00Z'), 'CANCELLED'],
             ],
         );
         assert.ok(
