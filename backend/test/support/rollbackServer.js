@@ -1,6 +1,14 @@
 import { once } from 'node:events';
+import sql from 'sql-template-tag';
 import { createApp } from '../../app/createApp.js';
-import { runAndRollBack } from '../../app/models/savepoints.js';
+
+/** Inside a transaction: returns the result of `work` and discards its writes. */
+const runAndRollBack = async (db, work) => {
+    await db.execute(sql`SAVEPOINT dry_run`);
+    const result = await work();
+    await db.execute(sql`ROLLBACK TO SAVEPOINT dry_run`);
+    return result;
+};
 
 /**
  * Serves the API on the gym's database, one request at a time. `runIsolated(sendRequest)` rolls
