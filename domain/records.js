@@ -122,6 +122,7 @@
  * @property {boolean} creditRestored
  * @property {?string} cancelledBy
  * @property {?string} cancelReason
+ * @property {boolean} suspended Open, although its provider is unavailable or the gym is closed.
  * @property {Instant} updatedAt
  */
 

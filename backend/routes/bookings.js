@@ -6,6 +6,7 @@ import {
     bookingsQuerySchema,
     cancelBookingSchema,
     createBookingSchema,
+    createBookingSeriesSchema,
     idSchema,
     rescheduleBookingSchema,
 } from '@kettlebook/domain';
@@ -76,7 +77,7 @@ export const bookingRoutes = [
         method: 'POST',
         path: '/booking-series',
         roles: EMPLOYEE_ROLES,
-        schema: bookingSeriesSchema,
+        schema: createBookingSeriesSchema,
         controller: createBookingSeries,
         readCreated: getBookingSeries,
     },

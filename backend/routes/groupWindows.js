@@ -4,9 +4,9 @@ import {
     cancelGroupWindowSchema,
     createGroupWindowSchema,
     editGroupWindowSchema,
-    emptySchema,
     groupWindowsQuerySchema,
     idSchema,
+    memberScopeSchema,
     rosterStatusSchema,
     waitlistEntrySchema,
 } from '@kettlebook/domain';
@@ -22,7 +22,7 @@ import {
     getWaitlistEntry,
     joinWaitlist,
     leaveWaitlist,
-    listOwnWaitlistEntries,
+    listMemberWaitlist,
     listWindowWaitlist,
 } from '../app/controllers/waitlist.js';
 
@@ -73,9 +73,9 @@ export const groupWindowRoutes = [
     {
         method: 'GET',
         path: '/waitlist',
-        roles: ['member'],
-        schema: emptySchema,
-        controller: listOwnWaitlistEntries,
+        roles: ALL_ROLES,
+        schema: memberScopeSchema,
+        controller: listMemberWaitlist,
     },
     {
         method: 'GET',

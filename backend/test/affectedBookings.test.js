@@ -172,3 +172,49 @@ test('time off over three bookings inside the lead time refunds all and frees no
     const slotsResponse = member.get('/slots', { providerId: trainer.id, date: '2027-03-03' });
     assert.deepEqual(await readItemValues(slotsResponse, 'start'), []);
 });
+
+for (const name of [
+    'time off',
+    'a gym closure',
+    'deactivating the provider',
+    'changing the provider to Staff',
+]) {
+    test(`a booking that is kept after ${name} is suspended`, async () => {
+        await expectSuccess(KEEPABLE_CHANGES[name]('keep'));
+
+        await expectFields(getBooking(), { suspended: true });
+    });
+}
+
+test('a booking is no longer suspended once the time off is removed', async () => {
+    const timeOff = await expectSuccess(postTimeOff({ ...BOOKED_HOUR, affected: 'keep' }));
+
+    await expectSuccess(gym.staff.delete(`/time-off/${timeOff.id}`));
+
+    await expectFields(getBooking(), { suspended: false });
+});
+
+test('a booking that time off cancelled is not suspended', async () => {
+    await expectSuccess(postTimeOff({ ...BOOKED_HOUR, affected: 'cancel' }));
+
+    await expectFields(getBooking(), { suspended: false });
+});
+
+test('the error gives the phone number of each affected member who has no e-mail', async () => {
+    const walkIn = await expectSuccess(
+        gym.staff.post('/users', { role: 'member', name: 'Walk In', phone: '07700 900555' }),
+    );
+    await gym.createMembership(walkIn);
+    await gym.createBatch(walkIn);
+    await expectSuccess(
+        gym.staff.post('/bookings', {
+            memberId: walkIn.id,
+            providerId: trainer.id,
+            start: '2027-03-03T14:00:00Z',
+        }),
+    );
+
+    const error = await expectError(postTimeOff(BOOKED_DAY), 409, 'AFFECTS_BOOKINGS');
+
+    assert.deepEqual(error.membersWithoutEmail, [{ id: walkIn.id, phone: '+447700900555' }]);
+});

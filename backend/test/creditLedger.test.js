@@ -100,3 +100,35 @@ test("the ledger route hides other providers' sessions from a provider", async (
 
     assert.deepEqual(titles, [null, coach.name, null]);
 });
+
+test('a move to another batch keeps the start that each entry was written for', async () => {
+    const shortBatch = await gym.createBatch(member, { validUntil: '2027-03-03' });
+    const { id } = await gym.bookSlot(member, trainer, '2027-03-03T10:00:00Z');
+
+    await expectSuccess(
+        member.post(`/bookings/${id}/reschedule`, { start: '2027-03-05T10:00:00Z' }),
+    );
+
+    const { items } = await expectSuccess(member.get(`/credits/${shortBatch.id}/ledger`));
+    assert.deepEqual(
+        items.map(entry => [entry.kind, entry.sessionStart, entry.reason]),
+        [
+            ['refund', '2027-03-03T10:00:00.000Z', 'Session moved'],
+            ['booking', '2027-03-03T10:00:00.000Z', null],
+            ['grant', null, null],
+        ],
+    );
+});
+
+test('a change of expiry records the new date', async () => {
+    const path = `/credits/${member.batch.id}`;
+
+    await expectSuccess(
+        gym.staff.post(`${path}/adjustments`, { validUntil: '2028-01-31', reason: 'Injury' }),
+    );
+
+    assert.deepEqual(await readItemValues(member.get(`${path}/ledger`), 'validUntil'), [
+        '2028-01-31',
+        null,
+    ]);
+});

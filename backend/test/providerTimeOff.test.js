@@ -97,3 +97,19 @@ test('time off for the whole day leaves a session that has already ended', async
 
     assert.equal(status, 201);
 });
+
+test('general Staff are notified of time off that a provider enters', async () => {
+    const interval = { start: '2027-03-03T09:00:00.000Z', end: '2027-03-03T20:00:00.000Z' };
+
+    await expectSuccess(trainer.post('/time-off', { providerId: trainer.id, ...interval }));
+
+    assert.deepEqual(await readItemValues(gym.staff.get('/notifications'), 'details'), [
+        { providerName: 'Tom Hale', ...interval },
+    ]);
+});
+
+test('general Staff are not notified of time off that they enter', async () => {
+    await createTimeOff(trainer);
+
+    assert.deepEqual(await readItemValues(gym.staff.get('/notifications'), 'kind'), []);
+});

@@ -71,7 +71,7 @@ const EXPECTED_CALLERS_BY_ROUTE = {
     'POST /bookings/:id/reschedule': SIGNED_IN,
     'GET /booking-series/preview': EMPLOYEES,
     'POST /booking-series': EMPLOYEES,
-    'GET /waitlist': MEMBER,
+    'GET /waitlist': SIGNED_IN,
     'GET /group-windows/:id/waitlist': EMPLOYEES,
     'POST /group-windows/:id/waitlist': SIGNED_IN,
     'DELETE /group-windows/:id/waitlist': SIGNED_IN,

@@ -125,3 +125,17 @@ test('booking-days carries the group windows of the first available date', async
 
     assert.deepEqual(items[2].sessions, [groupWindow]);
 });
+
+test('for a provider, booking-days counts only the windows that they lead', async () => {
+    await gym.createWindow();
+    await gym.createWindow({
+        providerId: trainer.id,
+        start: '2027-03-04T18:00:00Z',
+        end: '2027-03-04T19:00:00Z',
+    });
+
+    assert.deepEqual(
+        await readItemValues(trainer.get('/booking-days'), 'freeCount'),
+        [0, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0],
+    );
+});

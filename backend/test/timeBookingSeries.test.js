@@ -106,3 +106,19 @@ test("a provider cannot book a series in another provider's schedule", async () 
 
     await expectError(physio.post('/booking-series', series), 403, 'FORBIDDEN');
 });
+
+for (const [confirm, expectedStatus] of [
+    [undefined, 'tentative'],
+    [true, 'confirmed'],
+]) {
+    test(`with confirm ${confirm}, the bookings are ${expectedStatus}`, async () => {
+        const { bookings } = await expectSuccess(
+            gym.staff.post('/booking-series', { ...series, confirm }),
+        );
+
+        assert.deepEqual(
+            bookings.map(booking => booking.status),
+            [expectedStatus, expectedStatus],
+        );
+    });
+}

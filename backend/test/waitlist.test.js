@@ -165,3 +165,25 @@ test('removing a closure offers the reopened window to the waitlist', async () =
 
     assert.deepEqual(await listBookedMemberIds(), [member.id]);
 });
+
+test("general Staff list a member's entries", async () => {
+    const { id: memberId } = await createWaitingMember();
+
+    assert.deepEqual(
+        await readItemValues(gym.staff.get('/waitlist', { memberId }), 'groupWindowId'),
+        [groupWindow.id],
+    );
+});
+
+test("a provider does not see a member's entry for a window that they do not lead", async () => {
+    const { id: memberId } = await createWaitingMember();
+    const physio = await gym.createUser('physio');
+
+    assert.deepEqual(await readItemValues(physio.get('/waitlist', { memberId }), 'id'), []);
+});
+
+test("a member cannot list another member's entries", async () => {
+    const { id: memberId } = await createWaitingMember();
+
+    await expectError(holder.get('/waitlist', { memberId }), 403, 'FORBIDDEN');
+});

@@ -92,3 +92,20 @@ test("a cancelled window's roster cannot be changed", async () => {
     await expectSuccess(cancelWindow(gym.staff, groupWindow));
     await expectError(setRosterStatus('confirmed'), 422, 'INVALID_TRANSITION');
 });
+
+test('a roster is in name order', async () => {
+    const otherWindow = await gym.createWindow();
+    for (const name of ['Zoe Adams', 'Émile Roux', 'ben Ito', 'Ana Díaz']) {
+        await gym.bookWindow(await gym.createMember({ name }), otherWindow);
+    }
+
+    const members = await readItemValues(
+        gym.staff.get('/bookings', { groupWindowId: otherWindow.id }),
+        'member',
+    );
+
+    assert.deepEqual(
+        members.map(member => member.name),
+        ['Ana Díaz', 'ben Ito', 'Émile Roux', 'Zoe Adams'],
+    );
+});

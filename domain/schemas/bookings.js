@@ -52,3 +52,5 @@ export const bookingSeriesSchema = Joi.object({
     start: instantField.required(),
     weekCount: Joi.number().integer().min(1).max(MAX_BOOKING_SERIES_WEEKS).required(),
 });
+
+export const createBookingSeriesSchema = bookingSeriesSchema.keys({ confirm: Joi.boolean() });

@@ -45,7 +45,9 @@ export const createBookingSeries = async (series, context) => {
     const id = randomUUID();
     const bookings = [];
     for (const { request } of bookableWeeks) {
-        bookings.push(await bookSession({ ...request, seriesId: id }, context));
+        bookings.push(
+            await bookSession({ ...request, seriesId: id, confirm: series.confirm }, context),
+        );
     }
     await notifyBookingChange(
         { kind: 'seriesBooked', booking: bookings[0], count: bookings.length },

@@ -21,6 +21,13 @@ export const getBooking = async ({ id }, context) => {
     return booking;
 };
 
+const getListOrder = ({ scope, date, groupWindowId }) => {
+    if (groupWindowId) {
+        return 'memberName';
+    }
+    return ['past', 'all'].includes(scope) && !date ? 'latestFirst' : 'earliestFirst';
+};
+
 export const listBookings = async ({ scope, date, memberId, page, ...columnFilters }, context) => {
     const { db, caller, settings, now } = context;
     const isAboutMember = memberId || isMember(caller);
@@ -33,7 +40,7 @@ export const listBookings = async ({ scope, date, memberId, page, ...columnFilte
     return findBookingPage(db, {
         filter,
         scope,
-        isLatestFirst: ['past', 'all'].includes(scope) && !date,
+        order: getListOrder({ scope, date, ...columnFilters }),
         page,
         now,
     });

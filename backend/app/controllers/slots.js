@@ -1,4 +1,10 @@
-import { BOOKING_DAY_COUNT, getDateRangeInterval, listDates, toGymDate } from '@kettlebook/domain';
+import {
+    BOOKING_DAY_COUNT,
+    canBookWithProvider,
+    getDateRangeInterval,
+    listDates,
+    toGymDate,
+} from '@kettlebook/domain';
 import { findWindowAvailability } from '../models/groupWindows.js';
 import { listProviderSlots, toWindowSessions } from '../services/sessions.js';
 import { listGroupWindows } from './groupWindows.js';
@@ -32,7 +38,9 @@ const listWindowDays = async (dates, context) => {
         getDateRangeInterval(dates[0], dates.at(-1), timezone),
     );
     const freeDates = toWindowSessions(groupWindows, context)
-        .filter(session => !session.conflict)
+        .filter(
+            session => !session.conflict && canBookWithProvider(context.caller, session.providerId),
+        )
         .map(session => toGymDate(session.start, timezone));
     const days = dates.map(date => ({
         date,

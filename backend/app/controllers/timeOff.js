@@ -1,4 +1,4 @@
-import { hasOverlap } from '@kettlebook/domain';
+import { hasOverlap, isProvider } from '@kettlebook/domain';
 import { requireRecord } from '../errors.js';
 import { publishScheduleChange } from '../live/events.js';
 import { findOpenBookings } from '../models/bookings.js';
@@ -10,6 +10,7 @@ import {
     insertTimeOff,
 } from '../models/timeOff.js';
 import { resolveAffectedBookings } from '../services/affectedBookings.js';
+import { notifyGeneralStaff } from '../services/notifications.js';
 import { authorizeScheduleAccess, getProviderScope } from '../services/permissions.js';
 import { requireProvider } from '../services/providers.js';
 import { offerReopenedWindows } from '../services/waitlistPromotion.js';
@@ -22,12 +23,10 @@ export const getTimeOff = async ({ id }, context) => {
 };
 
 export const createTimeOff = async ({ providerId, start, end, affected }, context) => {
-    const { db } = context;
+    const { db, caller } = context;
     authorizeScheduleAccess(providerId, context);
     await lockSchedule(db, { wholeGym: true });
-    if (providerId) {
-        await requireProvider(providerId, context);
-    }
+    const provider = providerId && (await requireProvider(providerId, context));
 
     const timeOff = await insertTimeOff(db, { providerId, start, end });
     const overlappingBookings = await findOpenBookings(db, { providerId, overlaps: timeOff });
@@ -39,6 +38,12 @@ export const createTimeOff = async ({ providerId, start, end, affected }, contex
         },
         context,
     );
+    if (isProvider(caller)) {
+        await notifyGeneralStaff(
+            { kind: 'timeOffAdded', details: { providerName: provider.name, start, end } },
+            context,
+        );
+    }
     publishScheduleChange(providerId, context);
     return timeOff;
 };

@@ -8,15 +8,25 @@ import {
     authorizeBookingWithProvider,
     authorizeMemberAccess,
     authorizeScheduleAccess,
+    getProviderScope,
 } from '../services/permissions.js';
 import { requireWindowSession } from '../services/sessions.js';
 import { publishWaitlistChange, removeFromWaitlist } from '../services/waitlist.js';
 
 const MAX_WAITLIST_LENGTH = 100;
 
-export const listOwnWaitlistEntries = async (input, { db, caller, now }) => ({
-    items: await findWaitlistEntries(db, { memberId: caller.id, now }),
-});
+/** A provider sees only the entries for their own windows. */
+export const listMemberWaitlist = async (input, context) => {
+    const { db, caller, now } = context;
+    const memberId = await authorizeMemberAccess(input.memberId, context);
+    return {
+        items: await findWaitlistEntries(db, {
+            memberId,
+            providerId: getProviderScope(caller),
+            now,
+        }),
+    };
+};
 
 export const listWindowWaitlist = async ({ id }, context) => {
     authorizeScheduleAccess((await requireGroupWindow(id, context)).providerId, context);

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { includeIf, matchStartWithin, queryPage } from './fragments.js';
+import { matchSuspended } from './timeOff.js';
 import { MEMBER_JSON, PROVIDER_JSON } from './users.js';
 
 /**
@@ -16,6 +17,8 @@ import { MEMBER_JSON, PROVIDER_JSON } from './users.js';
 
 const IS_OPEN = sql`status IN ('tentative', 'confirmed')`;
 
+const IS_SUSPENDED = sql`${IS_OPEN} AND ${matchSuspended('bookings')}`;
+
 const selectBookingsFrom = source => sql`
     SELECT bookings.id, type, status, bookings.starts_at AS start, bookings.ends_at AS end,
         bookings.member_id AS "memberId",
@@ -24,7 +27,7 @@ const selectBookingsFrom = source => sql`
         group_window_id AS "groupWindowId", group_windows.title,
         credit_batch_id AS "creditBatchId", credit_batches.valid_until AS "creditValidUntil",
         credit_restored AS "creditRestored", cancelled_by AS "cancelledBy",
-        cancel_reason AS "cancelReason", updated_at AS "updatedAt"
+        cancel_reason AS "cancelReason", updated_at AS "updatedAt", ${IS_SUSPENDED} AS suspended
     FROM ${source} AS bookings
     JOIN users AS member ON member.id = bookings.member_id
     JOIN credit_batches ON credit_batches.id = credit_batch_id
@@ -66,7 +69,11 @@ export const matchScope = (scope, now) =>
     })[scope];
 
 const EARLIEST_FIRST = sql`ORDER BY bookings.starts_at, bookings.id`;
-const LATEST_FIRST = sql`ORDER BY bookings.starts_at DESC, bookings.id DESC`;
+const ORDER_CLAUSES = {
+    earliestFirst: EARLIEST_FIRST,
+    latestFirst: sql`ORDER BY bookings.starts_at DESC, bookings.id DESC`,
+    memberName: sql`ORDER BY member.search_text, bookings.id`,
+};
 
 export const findBooking = (db, id) =>
     db.queryRow(sql`${SELECT_BOOKINGS} WHERE bookings.id = ${id}`);
@@ -75,12 +82,12 @@ export const findBooking = (db, id) =>
 export const findBookings = (db, filter) =>
     db.queryRows(sql`${SELECT_BOOKINGS} WHERE true ${matchFilter(filter)} ${EARLIEST_FIRST}`);
 
-export const findBookingPage = (db, { filter, scope, isLatestFirst, page, now }) =>
+export const findBookingPage = (db, { filter, scope, order, page, now }) =>
     queryPage(
         db,
         sql`${SELECT_BOOKINGS}
             WHERE ${matchScope(scope, now)} ${matchFilter(filter)}
-            ${isLatestFirst ? LATEST_FIRST : EARLIEST_FIRST}`,
+            ${ORDER_CLAUSES[order]}`,
         page,
     );
 

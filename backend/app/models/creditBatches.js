@@ -20,7 +20,7 @@ export const findCreditBatches = (db, memberId) =>
 export const findExpiringBatches = (db, { firstDate, lastDate }) =>
     db.queryRows(sql`
         SELECT ${COLUMNS} FROM credit_batches
-        WHERE remaining > 0 AND valid_until BETWEEN ${firstDate} AND ${lastDate}
+        WHERE has_remaining AND valid_until BETWEEN ${firstDate} AND ${lastDate}
             AND member_id IN (SELECT id FROM users WHERE role = 'member' AND active AND onboarded)`);
 
 export const findCreditBatch = (db, id) =>
@@ -47,7 +47,7 @@ const selectAdjustedTotal = (batchId, delta) => sql`(
 /** The only statement that changes a batch, so every change has a ledger entry. */
 export const applyCreditChange = (
     db,
-    { batchId, kind, delta, validUntil, bookingId, reason, actorId, now },
+    { batchId, kind, delta, validUntil, booking, reason, actorId, now },
 ) =>
     db.enqueue(sql`
         WITH batch AS (
@@ -57,5 +57,7 @@ export const applyCreditChange = (
                 valid_until = coalesce(${validUntil}, valid_until)
             WHERE id = ${batchId}
         )
-        INSERT INTO credit_ledger (batch_id, kind, delta, booking_id, reason, created_by, created_at)
-        VALUES (${batchId}, ${kind}, ${delta}, ${bookingId}, ${reason}, ${actorId}, ${now})`);
+        INSERT INTO credit_ledger (batch_id, kind, delta, booking_id, session_starts_at, valid_until,
+            reason, created_by, created_at)
+        VALUES (${batchId}, ${kind}, ${delta}, ${booking?.id}, ${booking?.start}, ${validUntil},
+            ${reason}, ${actorId}, ${now})`);

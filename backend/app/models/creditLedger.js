@@ -9,7 +9,8 @@ export const findLedgerPage = (db, { batchId, providerScope, page }) =>
     queryPage(
         db,
         sql`SELECT credit_ledger.id, kind, delta, reason, credit_ledger.created_at AS "createdAt",
-                bookings.starts_at AS "sessionStart",
+                valid_until AS "validUntil",
+                CASE WHEN bookings.id IS NOT NULL THEN session_starts_at END AS "sessionStart",
                 coalesce(group_windows.title, provider.name) AS "sessionTitle"
             FROM credit_ledger
             LEFT JOIN bookings ON bookings.id = booking_id

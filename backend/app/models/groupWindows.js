@@ -1,27 +1,17 @@
-import { PROVIDER_ROLES } from '@kettlebook/domain';
 import sql from 'sql-template-tag';
 import { assignDefinedColumns, matchStartWithin } from './fragments.js';
-import { matchProviderTimeOff } from './timeOff.js';
+import { matchSuspended } from './timeOff.js';
 import { PROVIDER_JSON } from './users.js';
-
-// Derived, so that the window is bookable again once the time off or the provider is replaced.
-const IS_SUSPENDED = sql`(
-    (provider.active AND provider.role = ANY(${PROVIDER_ROLES})) IS FALSE
-    OR EXISTS (
-        SELECT FROM time_off
-        WHERE ${matchProviderTimeOff(sql`provider.id`)}
-            AND tstzrange(time_off.starts_at, time_off.ends_at)
-                && tstzrange(group_windows.starts_at, group_windows.ends_at)))`;
 
 const SELECT_AVAILABILITY = sql`
     SELECT starts_at AS start, capacity, booked_count AS "bookedCount", cancelled,
-        ${IS_SUSPENDED} AS suspended`;
+        provider_id AS "providerId", ${matchSuspended('group_windows')} AS suspended`;
 
 const FROM_WINDOWS = sql`FROM group_windows LEFT JOIN users AS provider ON provider.id = provider_id`;
 
 const SELECT_GROUP_WINDOWS = sql`
     ${SELECT_AVAILABILITY}, group_windows.id, title, ends_at AS end, series_id AS "seriesId",
-        provider_id AS "providerId", ${PROVIDER_JSON} AS provider
+        ${PROVIDER_JSON} AS provider
     ${FROM_WINDOWS}`;
 
 /** Only the fields that decide whether each window that starts within `interval` can be booked. */

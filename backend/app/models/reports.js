@@ -64,7 +64,7 @@ export const findExpiringCreditPage = (db, { from, to, page }) =>
         db,
         sql`SELECT credit_batches.id, ${MEMBER_JSON} AS member, remaining, valid_until AS "validUntil"
             FROM credit_batches JOIN users AS member ON member.id = member_id
-            WHERE valid_until BETWEEN ${from} AND ${to} AND remaining > 0 AND ${IS_ACTIVE_MEMBER}
+            WHERE valid_until BETWEEN ${from} AND ${to} AND has_remaining AND ${IS_ACTIVE_MEMBER}
             ORDER BY valid_until, credit_batches.id`,
         page,
     );

@@ -1,4 +1,5 @@
-import sql from 'sql-template-tag';
+import { PROVIDER_ROLES } from '@kettlebook/domain';
+import sql, { raw } from 'sql-template-tag';
 import { includeIf, matchOverlap, queryPage } from './fragments.js';
 
 const COLUMNS = sql`id, provider_id AS "providerId", starts_at AS start, ends_at AS end`;
@@ -6,6 +7,18 @@ const COLUMNS = sql`id, provider_id AS "providerId", starts_at AS start, ends_at
 /** A provider's own time off, and the gym's closures. */
 export const matchProviderTimeOff = providerId =>
     sql`(time_off.provider_id = ${providerId} OR time_off.provider_id IS NULL)`;
+
+/**
+ * True for a session of `table` if the gym is closed, or the `users` row joined as `provider` is away
+ * or no longer an active provider. Derived, so it ends once the time off or the provider is replaced.
+ */
+export const matchSuspended = table => sql`(
+    (provider.active AND provider.role = ANY(${PROVIDER_ROLES})) IS FALSE
+    OR EXISTS (
+        SELECT FROM time_off
+        WHERE ${matchProviderTimeOff(sql`provider.id`)}
+            AND tstzrange(time_off.starts_at, time_off.ends_at)
+                && tstzrange(${raw(table)}.starts_at, ${raw(table)}.ends_at)))`;
 
 export const findTimeOff = (db, id) =>
     db.queryRow(sql`SELECT ${COLUMNS} FROM time_off WHERE id = ${id}`);

@@ -36,6 +36,11 @@ export const findUser = (db, id) => db.queryRow(sql`${SELECT_USERS} WHERE id = $
 export const findUserIdentity = (db, id) =>
     db.queryRow(sql`SELECT role, member_no AS "memberNo" FROM users WHERE id = ${id}`);
 
+export const findUsersWithoutEmail = (db, ids) =>
+    db.queryRows(sql`
+        SELECT id, phone FROM users LEFT JOIN accounts USING (id)
+        WHERE id = ANY(${ids}) AND email IS NULL`);
+
 export const findEmployees = db =>
     db.queryRows(sql`${SELECT_USERS} WHERE role <> 'member' ORDER BY active DESC, name, id`);
 

@@ -3,7 +3,7 @@ import { includeIf } from './fragments.js';
 import { MEMBER_JSON, PROVIDER_JSON } from './users.js';
 
 /** The entries for windows that can still take place, by window start and then by position. */
-export const findWaitlistEntries = (db, { id, groupWindowId, memberId, now }) =>
+export const findWaitlistEntries = (db, { id, groupWindowId, memberId, providerId, now }) =>
     db.queryRows(sql`
         SELECT entry.id, group_window_id AS "groupWindowId", member_id AS "memberId",
             ${MEMBER_JSON} AS member, title, starts_at AS start, ends_at AS end,
@@ -18,6 +18,7 @@ export const findWaitlistEntries = (db, { id, groupWindowId, memberId, now }) =>
             ${includeIf(id, sql`AND entry.id = ${id}`)}
             ${includeIf(groupWindowId, sql`AND group_window_id = ${groupWindowId}`)}
             ${includeIf(memberId, sql`AND member_id = ${memberId}`)}
+            ${includeIf(providerId, sql`AND provider_id = ${providerId}`)}
         ORDER BY starts_at, entry.id`);
 
 export const insertWaitlistEntry = (db, { groupWindowId, memberId }) =>

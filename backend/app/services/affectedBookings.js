@@ -1,4 +1,5 @@
 import { ApiError } from '../errors.js';
+import { findUsersWithoutEmail } from '../models/users.js';
 import { cancelOpenBooking } from './bookingCancellation.js';
 import { offerCapacityToWaitlist } from './waitlistPromotion.js';
 
@@ -20,10 +21,14 @@ export const resolveAffectedBookings = async (
     }
     if (affected !== 'cancel') {
         const options = canKeep ? '"cancel" or "keep"' : '"cancel"';
+        const membersWithoutEmail = await findUsersWithoutEmail(
+            context.db,
+            bookings.map(booking => booking.memberId),
+        );
         throw new ApiError(
             'AFFECTS_BOOKINGS',
             `The change affects ${bookings.length} booking(s); repeat it with affected: ${options}`,
-            { bookings, canKeep },
+            { bookings, canKeep, membersWithoutEmail },
         );
     }
     for (const booking of bookings) {

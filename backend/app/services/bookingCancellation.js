@@ -14,7 +14,7 @@ export const cancelOpenBooking = async ({ booking, reason, restoreCredit = true 
         await adjustBookedCount(db, booking.groupWindowId, -1);
     }
     if (creditRestored) {
-        await refundCredit(booking, context);
+        await refundCredit({ booking }, context);
     }
     const cancelledBooking = await markBookingCancelled(db, {
         id: booking.id,

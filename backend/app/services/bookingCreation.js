@@ -8,9 +8,9 @@ import { removeFromWaitlist } from './waitlist.js';
 
 /**
  * Checks the rules, inserts the booking and charges one credit. The caller holds the schedule locks.
- * @param {import('./bookingRules.js').BookingRequest & {seriesId?: string}} request
+ * @param {import('./bookingRules.js').BookingRequest & {seriesId?: string, confirm?: boolean}} request
  */
-export const bookSession = async ({ member, session, seriesId }, context) => {
+export const bookSession = async ({ member, session, seriesId, confirm = false }, context) => {
     const { db, settings, now } = context;
     const batch = requirePayingBatch({ member, session }, context);
 
@@ -18,11 +18,11 @@ export const bookSession = async ({ member, session, seriesId }, context) => {
         memberId: member.id,
         session,
         seriesId,
-        status: getInitialStatus(settings),
+        status: confirm ? 'confirmed' : getInitialStatus(settings),
         creditBatchId: batch.id,
         now,
     });
-    await chargeCredit(booking, context);
+    await chargeCredit({ booking }, context);
     if (booking.groupWindowId) {
         await adjustBookedCount(db, booking.groupWindowId, 1);
         await removeFromWaitlist(booking, context);

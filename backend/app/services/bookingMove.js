@@ -1,6 +1,7 @@
 import { canRestoreCredit } from '@kettlebook/domain';
 import { publishAvailabilityChange, publishBookingChange } from '../live/events.js';
 import { updateBookingSession } from '../models/bookings.js';
+import { LEDGER_REASONS } from '../storedTexts.js';
 import { loadMemberEligibility, requirePayingBatch } from './bookingRules.js';
 import { chargeCredit, refundCredit } from './credits.js';
 import { notifyBookingChange } from './notifications.js';
@@ -25,9 +26,9 @@ export const moveBooking = async (request, context) => {
 
     if (batch.id !== booking.creditBatchId) {
         if (canRestoreCredit(booking, today)) {
-            await refundCredit(booking, context);
+            await refundCredit({ booking, reason: LEDGER_REASONS.moved }, context);
         }
-        await chargeCredit(updatedBooking, context);
+        await chargeCredit({ booking: updatedBooking, reason: LEDGER_REASONS.moved }, context);
     }
     publishBookingChange(updatedBooking, context);
     publishAvailabilityChange(booking, context);

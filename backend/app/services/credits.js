@@ -2,11 +2,12 @@ import { createFieldError } from '../errors.js';
 import { publishMemberChange } from '../live/events.js';
 import { applyCreditChange } from '../models/creditBatches.js';
 
-const recordBookingCredit = async ({ booking, kind, delta }, context) => {
+const recordBookingCredit = async ({ booking, reason, kind, delta }, context) => {
     const { db, caller, now } = context;
     await applyCreditChange(db, {
         batchId: booking.creditBatchId,
-        bookingId: booking.id,
+        booking,
+        reason,
         kind,
         delta,
         actorId: caller?.id,
@@ -15,11 +16,11 @@ const recordBookingCredit = async ({ booking, kind, delta }, context) => {
     publishMemberChange('credits.changed', booking.memberId, context);
 };
 
-export const chargeCredit = (booking, context) =>
-    recordBookingCredit({ booking, kind: 'booking', delta: -1 }, context);
+export const chargeCredit = ({ booking, reason }, context) =>
+    recordBookingCredit({ booking, reason, kind: 'booking', delta: -1 }, context);
 
-export const refundCredit = (booking, context) =>
-    recordBookingCredit({ booking, kind: 'refund', delta: 1 }, context);
+export const refundCredit = ({ booking, reason }, context) =>
+    recordBookingCredit({ booking, reason, kind: 'refund', delta: 1 }, context);
 
 export const adjustCredits = async ({ batch, delta, reason }, context) => {
     const { db, caller, now } = context;
