@@ -55,6 +55,7 @@ const LITERAL_VALUES = {
     validUntil: '2027-03-31',
     version: 1,
     weekCount: 2,
+    confirm: true,
     weightKg: '82.5',
 };
 
