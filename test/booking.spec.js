@@ -73,7 +73,8 @@ test('a member books a group window, which auto-confirm confirms', async ({ gym,
     await expect(app.getText('Confirmed')).toBeVisible();
     await app.tapButton('Done');
 
-    await expect(app.getButton(/^Circuits.*Booked$/)).toBeDisabled();
+    await app.tapButton(/^Circuits.*Booked$/);
+    await expect(app.getButton('Cancel session')).toBeVisible();
 });
 
 test('the date strip covers 14 days and opens on the first with room', async ({ gym, openApp }) => {

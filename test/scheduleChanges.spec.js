@@ -50,14 +50,16 @@ test('staff preview and book a standing appointment', async ({ gym, openApp }) =
     await app.tapTab(/Wednesday 3 March/);
     await app.tapButton('10:00');
     await app.tapButton('Repeat weekly');
-    await expect(app.getText(/^(Free|Taken|No credit)$/)).toHaveText([
-        'Free',
+    await expect(app.getText(/^(Available|Taken|No credit)$/)).toHaveText([
+        'Available',
         'Taken',
-        'Free',
-        'Free',
+        'Available',
+        'Available',
         ...Array(4).fill('No credit'),
     ]);
     await app.tapButton('Book 3 sessions');
 
     await expect.poll(() => gym.getRemainingCredits(member)).toEqual([0]);
+    const { body } = await member.get('/bookings');
+    expect(body.items.map(booking => booking.status)).toEqual(Array(3).fill('confirmed'));
 });

@@ -77,7 +77,7 @@ test("staff book for a member beyond the member's own 14 days", async ({ gym, op
     await app.fillFields({ 'Picker value': '2027-06-01' });
     await app.tapButton('OK');
     await app.tapButton('10:00');
-    await app.tapButton('Confirm booking');
+    await app.tapButton('Book session');
 
     await expect(app.getText('Session booked')).toBeVisible();
     expect((await member.get('/bookings')).body.items[0].start).toBe('2027-06-01T09:00:00.000Z');
@@ -135,7 +135,7 @@ test('the desk adds a walk-in to a roster and confirms them', async ({ gym, open
     await app.tapButton(/Circuits/);
     await app.tapButton('Add member');
     await app.tapButton(/^Inés Díaz/);
-    await app.tapButton('Confirm booking');
+    await app.tapButton('Book session');
     await app.tapButton('Confirm now');
     await app.tapButton('Back');
 

@@ -216,5 +216,7 @@ test('the error gives the phone number of each affected member who has no e-mail
 
     const error = await expectError(postTimeOff(BOOKED_DAY), 409, 'AFFECTS_BOOKINGS');
 
-    assert.deepEqual(error.membersWithoutEmail, [{ id: walkIn.id, phone: '+447700900555' }]);
+    assert.deepEqual(error.membersWithoutEmail, [
+        { id: walkIn.id, name: 'Walk In', phone: '+447700900555' },
+    ]);
 });

@@ -10,6 +10,8 @@ const OPEN_MEDICAL = [
 /** @type {import('./capture.js').Scene[]} */
 export const MEDICAL_SCENES = [
     { name: 'physio-today', login: 'physio', steps: [] },
+    { name: 'physio-clients', login: 'physio', steps: [tapTab('Clients')] },
+    { name: 'physio-booking', login: 'physio', steps: [/Needs action/, /One-to-one/] },
     { name: 'medical-tab', login: 'physio', steps: OPEN_MEDICAL },
     { name: 'medical-form', login: 'physio', steps: [...OPEN_MEDICAL, 'Edit'] },
     { name: 'medical-photo', login: 'physio', steps: [...OPEN_MEDICAL, 'Photo 1 of 2'] },

@@ -1,10 +1,10 @@
 import { addDays, toGymDate } from '../../domain/index.js';
-import { fillFields, tapTab, waitForText } from './steps.js';
+import { editResponses, fillFields, pickValues, tapTab, waitForText } from './steps.js';
 
 const OPEN_MEMBER = [tapTab('Clients'), /Amara Cole/];
 const OPEN_ADMIN = [tapTab('Profile'), 'Admin'];
 const OPEN_ROSTER = [...OPEN_ADMIN, 'Group windows', /places left/];
-const OPEN_HOURS = [...OPEN_ADMIN, 'Weekly hours', /Marcus Bell/, /Monday/];
+const OPEN_HOURS = [...OPEN_ADMIN, 'Weekly hours', /Marcus Bell/];
 const OPEN_TIME_OFF = [...OPEN_ADMIN, 'Time off and closures'];
 
 const pickDistantDate = async app => {
@@ -13,12 +13,29 @@ const pickDistantDate = async app => {
     await app.tapButton('OK');
 };
 
+const suspendBooking = booking => ({ ...booking, suspended: true });
+const SUSPEND_BOOKINGS = [
+    editResponses(/\/bookings\?/, page => ({ ...page, items: page.items.map(suspendBooking) })),
+    editResponses(/\/bookings\//, suspendBooking),
+];
+
+const duplicateItems = ({ items }) => ({
+    items: [...items, ...items.map(item => ({ ...item, id: `${item.id}-copy` }))],
+});
+
 const STEPS_BY_NAME = {
     today: [],
     'needs-action': [/Needs action/],
     bookings: [tapTab('Bookings')],
     booking: [/Needs action/, /Tentative/],
     'booking-cancel': [/Needs action/, 'Cancel'],
+    'booking-cancel-no-email': [
+        editResponses(/\/clients\//, client => ({ ...client, email: null })),
+        /Needs action/,
+        'Cancel',
+    ],
+    'needs-action-suspended': [...SUSPEND_BOOKINGS, /Needs action/],
+    'booking-suspended': [...SUSPEND_BOOKINGS, /Needs action/, /Tentative/],
     clients: [tapTab('Clients')],
     'clients-empty': [tapTab('Clients'), fillFields({ 'Name, phone or number': 'zzz' })],
     'new-member': [tapTab('Clients'), 'New member'],
@@ -50,11 +67,19 @@ const STEPS_BY_NAME = {
     ],
     'employee-new': [...OPEN_ADMIN, 'Staff accounts', 'New staff account'],
     'hours-providers': [...OPEN_ADMIN, 'Weekly hours'],
-    hours: OPEN_HOURS,
+    hours: [...OPEN_HOURS, /Monday/],
     'roster-waitlist': [/Needs action/, /Olympic/, 'Roster'],
-    'hours-copy': [...OPEN_HOURS, 'Copy to other days'],
+    'roster-waitlist-add': [/Needs action/, /Olympic/, 'Roster', 'Add to waitlist', /Alexandra/],
+    'hours-invalid': [...OPEN_HOURS, /Sunday/, pickValues({ To: '06:00' }), 'Save'],
+    'hours-copy': [...OPEN_HOURS, /Monday/, 'Copy to other days'],
     'time-off': OPEN_TIME_OFF,
     'time-off-add': [...OPEN_TIME_OFF, 'Add time off'],
+    'provider-search': [
+        editResponses(/\/providers$/, duplicateItems),
+        ...OPEN_TIME_OFF,
+        'Add time off',
+        /^Who is away/,
+    ],
     windows: [...OPEN_ADMIN, 'Group windows'],
     'window-new': [...OPEN_ADMIN, 'Group windows', 'New group window'],
     roster: OPEN_ROSTER,
@@ -65,7 +90,7 @@ const STEPS_BY_NAME = {
         'Book a session',
         /Helen Achebe/,
         /^\d\d:\d\d$/,
-        'Confirm booking',
+        'Book session',
     ],
     'window-cancel': [...OPEN_ROSTER, 'Cancel window'],
     settings: [...OPEN_ADMIN, 'Gym settings'],

@@ -1,4 +1,4 @@
-import { canBookWithProvider, isMember } from '@kettlebook/domain';
+import { canBookWithProvider } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import EligibilityCallout from '../components/booking/EligibilityCallout';
 import Card from '../components/ui/Card';
@@ -34,7 +34,7 @@ const BookScreen = ({ navigation, route }) => {
                 )}
                 header={
                     <>
-                        {isMember(user) && <EligibilityCallout />}
+                        <EligibilityCallout member={member} />
                         <Card onPress={() => openChooseTime(null)}>
                             <ItemSummary
                                 leading={<IconBadge icon="account-group-outline" />}

@@ -4,6 +4,7 @@ import ConfirmBookingSheet from '../components/booking/ConfirmBookingSheet';
 import SessionPicker from '../components/booking/SessionPicker';
 import Screen from '../components/ui/Screen';
 import { useCreditBatches } from '../src/hooks/credits';
+import { useCurrentMembership } from '../src/hooks/memberships';
 
 /** Steps 2 and 3 of booking. A null `provider` selects the group windows. */
 const ChooseTimeScreen = ({ navigation, route }) => {
@@ -12,6 +13,7 @@ const ChooseTimeScreen = ({ navigation, route }) => {
     const [session, setSession] = useState(null);
     // Loaded with the screen, so that the sheet opens complete.
     useCreditBatches(member?.id);
+    useCurrentMembership(member?.id);
 
     const openSeries = () => {
         setSession(null);
@@ -25,7 +27,7 @@ const ChooseTimeScreen = ({ navigation, route }) => {
             <SessionPicker
                 provider={provider}
                 initialDate={date}
-                memberId={member?.id}
+                member={member}
                 onSelect={setSession}
             />
             {session && (

@@ -8,7 +8,8 @@ import { useRescheduleBooking } from '../src/hooks/bookings';
 import { useCloseScreen } from '../src/hooks/useCloseScreen';
 import { useGym } from '../src/hooks/useGym';
 import { useNow } from '../src/store/clockStore';
-import { requestConfirmation } from '../src/store/feedbackStore';
+import { displayToast, requestConfirmation } from '../src/store/feedbackStore';
+import { describeError } from '../src/utils/requestError';
 
 const RescheduleScreen = ({ route }) => {
     const { t } = useTranslation();
@@ -25,8 +26,18 @@ const RescheduleScreen = ({ route }) => {
             needsAnotherBatch &&
                 t(isRefundable ? 'reschedule.swapsCredit' : 'reschedule.costsCredit'),
             isMember(user) && !settings.autoConfirm && t('reschedule.needsConfirming'),
-            isMember(user) && isPastCancelDeadline(slot, settings, now) && t('book.deadlinePassed'),
+            isMember(user) &&
+                isPastCancelDeadline(slot, settings, now) &&
+                t('book.deadlinePassed.member'),
         ].filter(Boolean);
+    };
+
+    const reportFailure = error => {
+        displayToast(describeError(error, t));
+        // The booking was cancelled or marked meanwhile, which the previous screen shows.
+        if (error.code === 'INVALID_TRANSITION') {
+            closeScreen();
+        }
     };
 
     const confirmMove = async slot => {
@@ -39,7 +50,7 @@ const RescheduleScreen = ({ route }) => {
         if (isConfirmed) {
             await reschedule.submit(
                 { id: booking.id, start: slot.start },
-                { onSuccess: closeScreen },
+                { onSuccess: closeScreen, onError: reportFailure },
             );
         }
     };

@@ -1,10 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
 import { advanceTime, tapButton, tapTab } from './support/inputSteps';
-import { BOOKING, MEMBER, NOTIFICATION } from './support/records';
+import { BOOKING, CLOSURE, MEMBER, NOTIFICATION, STAFF, TRAINER } from './support/records';
 import { launchApp, renderApp } from './support/renderApp';
 
-const REMINDER_ID = `reminder-${BOOKING.id}`;
+const listReminders = notificationsById =>
+    [...notificationsById.values()].map(({ bookingId, showAt }) => ({ bookingId, showAt }));
+
+const REMINDER = { bookingId: BOOKING.id, showAt: Date.parse('2027-03-03T08:00:00Z') };
 
 const createFakePushService = () => {
     const notificationsById = new Map();
@@ -33,18 +36,30 @@ const renderWithPush = async responses => {
 test('a reminder is scheduled two hours before an upcoming session', async () => {
     const { notificationsById } = await renderWithPush();
 
-    expect(notificationsById.get(REMINDER_ID).showAt).toBe(Date.parse('2027-03-03T08:00:00Z'));
+    expect(listReminders(notificationsById)).toEqual([REMINDER]);
 });
 
 test('the reminder of a booking cancelled while the app was closed is withdrawn at the next sync', async () => {
     const { backend, services, notificationsById } = await renderWithPush();
     await screen.unmountAsync();
-    expect(notificationsById.has(REMINDER_ID)).toBe(true);
+    expect(listReminders(notificationsById)).toEqual([REMINDER]);
 
     backend.setResponse('GET /bookings', toList());
     await launchApp(services);
 
-    await waitFor(() => expect(notificationsById.has(REMINDER_ID)).toBe(false));
+    await waitFor(() => expect(listReminders(notificationsById)).toEqual([]));
+});
+
+test('when an earlier booking is cancelled, the later one keeps exactly one reminder', async () => {
+    const earlierBooking = { ...BOOKING, id: 'earlier', start: '2027-03-02T10:00:00.000Z' };
+    const { backend, emitMessage, notificationsById } = await renderWithPush({
+        'GET /bookings': toList(earlierBooking, BOOKING),
+    });
+
+    backend.setResponse('GET /bookings', toList(BOOKING));
+    await emitMessage({ isOpened: false });
+
+    await waitFor(() => expect(listReminders(notificationsById)).toEqual([REMINDER]));
 });
 
 test('signing out withdraws every reminder', async () => {
@@ -101,4 +116,16 @@ test('a row opens the booking that it is about', async () => {
     await tapButton(/Session confirmed/);
 
     expect(await screen.findByText('Wednesday 3 March 2027')).toBeOnTheScreen();
+});
+
+test("a provider's time off opens the group windows of its first day", async () => {
+    const details = { providerName: TRAINER.name, start: CLOSURE.start, end: CLOSURE.end };
+    await renderApp(STAFF, {
+        'GET /notifications': toList({ ...NOTIFICATION, kind: 'timeOffAdded', details }),
+    });
+
+    await tapButton(/^Notifications/);
+    await tapButton(/Theo Trainer · Fri 5 Mar – Sat 6 Mar/);
+
+    expect(await screen.findByRole('tab', { name: 'Friday 5 March' })).toBeSelected();
 });

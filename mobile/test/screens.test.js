@@ -61,7 +61,7 @@ const SCREEN_CASES = [
         'AdjustBatch',
         STAFF,
         [...OPEN_MEMBER, openTab('Credits'), /4 of 10 left/, 'Adjust or extend'],
-        'Credits to add or remove',
+        'Number of credits (optional)',
     ],
     ['TimeOff', TRAINER, [openTab('Profile'), 'Time off'], 'Fri 5 Mar – Sat 6 Mar'],
     ['TimeOffForm', TRAINER, [openTab('Profile'), 'Time off', 'Add time off'], 'Last day'],

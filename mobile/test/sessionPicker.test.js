@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { toList } from './support/defaultResponses';
-import { neverRespond } from './support/fakeBackend';
+import { createApiError, neverRespond } from './support/fakeBackend';
 import { tapButton, tapTab } from './support/inputSteps';
-import { BATCH, BOOKING, MEMBER, MEMBERSHIP, SLOT } from './support/records';
+import { openMember } from './support/navigationSteps';
+import { BATCH, BOOKING, GROUP_WINDOW, MEMBER, MEMBERSHIP, SLOT, STAFF } from './support/records';
 import { renderApp } from './support/renderApp';
 
 const TUESDAY_SLOT = { start: '2027-03-02T09:00:00.000Z', end: '2027-03-02T10:00:00.000Z' };
@@ -42,7 +43,7 @@ test("Reschedule opens on the booking's own day", async () => {
 });
 
 test.each([
-    ['2027-03-01', /goes back and a later batch pays/],
+    ['2027-03-01', /It is returned, and one that lasts longer is used/],
     ['2027-02-28', /uses another credit/],
 ])(
     'a move past a batch that ends on %s explains the credits',
@@ -82,3 +83,57 @@ test.each([
         expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     },
 );
+
+test('Book warns an employee of a member without a membership', async () => {
+    await openMember(STAFF, { 'GET /membership': { membership: null } });
+
+    await tapButton('Book a session');
+
+    expect(await screen.findByText(/This member needs an active membership/)).toBeOnTheScreen();
+});
+
+test('Reschedule is not offered when the provider has left', async () => {
+    await renderApp(MEMBER, { 'GET /providers': toList() });
+
+    await tapButton(/Tentative/);
+
+    await screen.findByRole('button', { name: 'Cancel session' });
+    expect(screen.queryByRole('button', { name: 'Reschedule' })).toBeNull();
+});
+
+test('moving a booking that was cancelled meanwhile returns to the booking', async () => {
+    const { backend } = await renderApp(MEMBER, {
+        'POST /bookings/:id/reschedule': createApiError('INVALID_TRANSITION'),
+    });
+    for (const name of [/Tentative/, 'Reschedule', '15:00']) {
+        await tapButton(name);
+    }
+    backend.setResponse('GET /bookings/:id', { ...BOOKING, status: 'cancelled' });
+
+    await tapButton('Move session');
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('a window that the member has booked opens that booking', async () => {
+    await renderApp(MEMBER, {
+        'GET /bookings': toList({ ...BOOKING, groupWindowId: GROUP_WINDOW.id }),
+    });
+    await tapTab('Book');
+    await tapButton(/Group windows/);
+
+    await tapButton(/Circuits/);
+
+    expect(await screen.findByRole('button', { name: 'Cancel session' })).toBeOnTheScreen();
+});
+
+test("an employee requests the member's waitlist without waiting for the windows", async () => {
+    const { backend } = await openMember(STAFF, { 'GET /group-windows': neverRespond });
+    await tapButton('Book a session');
+
+    await tapButton(/Group windows/);
+
+    expect(backend.getRequests('GET /waitlist')).toMatchObject([
+        { params: { memberId: MEMBER.id } },
+    ]);
+});

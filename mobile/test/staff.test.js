@@ -161,34 +161,40 @@ test('the actions on a booking are disabled offline', async () => {
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
 });
 
-describe('adding a member to a roster', () => {
-    const addMember = async () => {
-        const app = await renderApp(STAFF, {
-            'POST /bookings': BOOKING,
-            'POST /bookings/:id/status': { ...BOOKING, status: 'confirmed' },
-        });
-        for (const name of [/Circuits/, 'Add member', /4 credits/, 'Confirm booking']) {
-            await tapButton(name);
-        }
+test('a trainer who opens a former client reads why they cannot', async () => {
+    await renderApp(TRAINER, { 'GET /clients/:id': createApiError('FORBIDDEN') });
+    await tapButton(/Mia Member/);
+
+    await tapButton(/No. 100001/);
+
+    expect(await screen.findByText(/only members who have a booking with you/)).toBeOnTheScreen();
+});
+
+describe("a new member with another member's phone number", () => {
+    const saveDuplicate = async () => {
+        const app = await renderApp(STAFF, { 'POST /users': MEMBER });
+        await tapTab('Clients');
+        await tapButton('New member');
+        await fillField('Full name', 'Max Member');
+        await fillField('Phone', '07700 900100');
+        await tapButton('Save');
         return app;
     };
 
-    test('books the window for that member', async () => {
-        const { backend } = await addMember();
+    test('is not added before a question', async () => {
+        const { backend } = await saveDuplicate();
 
-        expect(backend.getRequests('POST /bookings')[0].body).toEqual({
-            memberId: MEMBER.id,
-            groupWindowId: GROUP_WINDOW.id,
-        });
+        expect(await screen.findByText(/Mia Member, no. 100001, has the same/)).toBeOnTheScreen();
+        expect(backend.getRequests('POST /users')).toEqual([]);
     });
 
-    test('offers to confirm the tentative booking', async () => {
-        const { backend } = await addMember();
+    test('can be added anyway', async () => {
+        const { backend } = await saveDuplicate();
 
-        await tapButton('Confirm now');
+        await tapButton('Add anyway');
 
-        expect(backend.getRequests('POST /bookings/:id/status')[0].body).toEqual({
-            status: 'confirmed',
-        });
+        expect(backend.getRequests('POST /users')).toMatchObject([
+            { body: { name: 'Max Member' } },
+        ]);
     });
 });

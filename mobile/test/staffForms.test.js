@@ -76,6 +76,53 @@ test("a new group window is sent as instants of the gym's summer time", async ()
     });
 });
 
+describe('the form of a new group window', () => {
+    const openForm = async responses => {
+        await openAdminScreen('Group windows', responses);
+        await tapButton('New group window');
+    };
+
+    test.each([
+        ['07:00', '08:00'],
+        ['23:30', '24:00'],
+    ])('follows a start of %s with an end of %s', async (startTime, endTime) => {
+        await openForm();
+
+        await pickValue('From', startTime);
+
+        expect(screen.getByRole('button', { name: `To: ${endTime}` })).toBeOnTheScreen();
+    });
+
+    test('keeps an end that was picked', async () => {
+        await openForm();
+        await pickValue('To', '21:00');
+
+        await pickValue('From', '19:00');
+
+        expect(screen.getByRole('button', { name: 'To: 21:00' })).toBeOnTheScreen();
+    });
+
+    test('points from Save to the invalid fields', async () => {
+        await openForm();
+
+        await tapButton('Save');
+
+        expect(await screen.findByText('Check the details marked above.')).toBeOnTheScreen();
+    });
+
+    test("returns to the list on the window's date", async () => {
+        await openForm({
+            'POST /group-windows': { ...GROUP_WINDOW, start: '2027-03-05T18:00:00.000Z' },
+        });
+        await fillField('Title', 'Yoga');
+        await fillField('Places', '12');
+
+        await tapButton('Save');
+
+        expect(await screen.findByRole('tab', { name: 'Friday 5 March' })).toBeSelected();
+    });
+});
+
 test('a window is cancelled with its reason', async () => {
     const { backend } = await renderApp(STAFF, { 'POST /group-windows/:id/cancel': GROUP_WINDOW });
     await tapButton(/Circuits/);
@@ -106,19 +153,35 @@ test('a freeze lasts a week from its first day by default', async () => {
     });
 });
 
-test('an adjustment sends its change and reason', async () => {
-    const { backend } = await openMember(STAFF, { 'POST /credits/:id/adjustments': BATCH });
-    await tapTab('Credits');
-    for (const name of [/4 of 10 left/, 'Adjust or extend', /^Increase/]) {
-        await tapButton(name);
-    }
-    await fillField('Reason', 'Goodwill');
+describe('adjusting a batch of 4 credits', () => {
+    const ROUTE = 'POST /credits/:id/adjustments';
 
-    await tapButton('Save');
+    const saveAdjustment = async (direction, countText) => {
+        const app = await openMember(STAFF, { [ROUTE]: BATCH });
+        await tapTab('Credits');
+        await tapButton(/4 of 10 left/);
+        await tapButton('Adjust or extend');
+        await tap('radio', direction);
+        await fillField('Number of credits', countText);
+        await fillField('Reason', 'Goodwill');
+        await tapButton('Save');
+        return app;
+    };
 
-    expect(backend.getRequests('POST /credits/:id/adjustments')[0].body).toEqual({
-        delta: 1,
-        reason: 'Goodwill',
+    test.each([
+        ['Add', '90', 90],
+        ['Remove', '4', -4],
+        ['Remove', '', 0],
+    ])('%s %j sends delta %i and the reason', async (direction, countText, delta) => {
+        const { backend } = await saveAdjustment(direction, countText);
+
+        expect(backend.getRequests(ROUTE)[0].body).toEqual({ delta, reason: 'Goodwill' });
+    });
+
+    test('refuses to remove 5', async () => {
+        await saveAdjustment('Remove', '5');
+
+        expect(await screen.findByText('Enter 4 or less.')).toBeOnTheScreen();
     });
 });
 

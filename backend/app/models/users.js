@@ -38,8 +38,9 @@ export const findUserIdentity = (db, id) =>
 
 export const findUsersWithoutEmail = (db, ids) =>
     db.queryRows(sql`
-        SELECT id, phone FROM users LEFT JOIN accounts USING (id)
-        WHERE id = ANY(${ids}) AND email IS NULL`);
+        SELECT id, name, phone FROM users LEFT JOIN accounts USING (id)
+        WHERE id = ANY(${ids}) AND email IS NULL
+        ORDER BY name`);
 
 export const findEmployees = db =>
     db.queryRows(sql`${SELECT_USERS} WHERE role <> 'member' ORDER BY active DESC, name, id`);

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useExpiringReport } from '../../src/hooks/reports';
 import { formatDate, joinDetails } from '../../src/utils/formatting';
 import MemberLinkCard from '../clients/MemberLinkCard';
-import AppText from '../ui/AppText';
 import QueryList from '../ui/QueryList';
 
 const describeRow = ({ planName, endDate, remaining, validUntil }, t) =>
@@ -23,14 +22,7 @@ const ExpiringReport = ({ subject, range, header }) => {
             renderItem={row => (
                 <MemberLinkCard member={row.member} subtitle={describeRow(row, t)} />
             )}
-            header={
-                <>
-                    {header}
-                    <AppText variant="bodySmall" color="muted">
-                        {t(`reports.intro.${subject}`)}
-                    </AppText>
-                </>
-            }
+            header={header}
             empty={{
                 icon: 'check-all',
                 tone: 'success',

@@ -35,7 +35,7 @@ const DialogHost = () => {
                 </AppText>
                 <ScrollView contentContainerStyle={styles.body}>
                     {dialog.message ? <AppText color="muted">{dialog.message}</AppText> : null}
-                    {dialog.bookings && <AffectedBookingList bookings={dialog.bookings} />}
+                    {dialog.affected && <AffectedBookingList {...dialog.affected} />}
                 </ScrollView>
                 <Column gap={8}>
                     {dialog.actions.map(({ label, value, isDestructive }) => (

@@ -1,24 +1,19 @@
 import { canBookWithProvider, getRemainingCapacity, hasStarted } from '@kettlebook/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../src/hooks/bookings';
 import { useGroupWindows } from '../../src/hooks/groupWindows';
 import { useGym } from '../../src/hooks/useGym';
-import { useOwnWaitlist } from '../../src/hooks/waitlist';
+import { useMemberWaitlist } from '../../src/hooks/waitlist';
 import { useNow } from '../../src/store/clockStore';
 import { useIsOffline } from '../../src/store/connectionStore';
 import QueryList from '../ui/QueryList';
 import GroupWindowCard from './GroupWindowCard';
 import WaitlistControl from './WaitlistControl';
 
-const BookableWindowList = ({
-    date,
-    isDateKnown,
-    preloadedSessions,
-    memberId,
-    header,
-    onSelect,
-}) => {
+const BookableWindowList = ({ date, isDateKnown, preloadedSessions, member, header, onSelect }) => {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const { user } = useGym();
     const now = useNow();
     const isOffline = useIsOffline();
@@ -26,11 +21,9 @@ const BookableWindowList = ({
     const { data: upcomingBookings = [] } = useBookings({
         scope: 'upcoming',
         type: 'group',
-        memberId,
+        memberId: member?.id,
     });
-
-    // Loaded with the windows, so that a full one shows the member's position at once.
-    useOwnWaitlist();
+    const { data: waitlistEntries = [] } = useMemberWaitlist(member?.id);
 
     const isOffered = groupWindow =>
         !groupWindow.suspended &&
@@ -38,17 +31,27 @@ const BookableWindowList = ({
         canBookWithProvider(user, groupWindow.providerId);
 
     const renderWindow = groupWindow => {
+        const isOfWindow = ({ groupWindowId }) => groupWindowId === groupWindow.id;
+        const booking = upcomingBookings.find(isOfWindow);
+        if (booking) {
+            const openBooking = () => navigation.push('Booking', { id: booking.id, booking });
+            return <GroupWindowCard groupWindow={groupWindow} isBooked onPress={openBooking} />;
+        }
+
         const isFull = getRemainingCapacity(groupWindow) === 0;
-        const isBooked = upcomingBookings.some(booking => booking.groupWindowId === groupWindow.id);
         return (
             <GroupWindowCard
                 groupWindow={groupWindow}
-                isBooked={isBooked}
-                disabled={isOffline || isFull || isBooked}
+                disabled={isOffline || isFull}
                 onPress={() => onSelect({ ...groupWindow, groupWindowId: groupWindow.id })}
                 footer={
-                    isFull &&
-                    !isBooked && <WaitlistControl groupWindow={groupWindow} memberId={memberId} />
+                    isFull && (
+                        <WaitlistControl
+                            groupWindow={groupWindow}
+                            member={member}
+                            entry={waitlistEntries.find(isOfWindow)}
+                        />
+                    )
                 }
             />
         );

@@ -27,7 +27,9 @@ const BookingResult = ({ booking, onClose }) => {
             <SessionSummary session={booking} />
             <Callout
                 tone="success"
-                message={t(`${messageKey}.${isTentative ? 'tentative' : 'confirmed'}`)}
+                message={t(`${messageKey}.${isTentative ? 'tentative' : 'confirmed'}`, {
+                    name: booking.member.name,
+                })}
             />
             {changeStatus.error && (
                 <Callout tone="error" message={describeError(changeStatus.error, t)} />

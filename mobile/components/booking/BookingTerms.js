@@ -7,18 +7,22 @@ import AppText from '../ui/AppText';
 import Callout from '../ui/Callout';
 import DetailRow from '../ui/DetailRow';
 
-/** The batch that will pay for `session`, if there is one, and the cancellation deadline. */
-const BookingTerms = ({ session, batch }) => {
+/** The batch that will pay for `session` and its cancellation deadline, or why it cannot be booked. */
+const BookingTerms = ({ session, batch, lacksMembership }) => {
     const { t } = useTranslation();
     const { user, settings, gymTime } = useGym();
     const now = useNow();
+    const reader = isMember(user) ? 'member' : 'employee';
 
+    if (lacksMembership) {
+        return <Callout tone="error" message={t(`book.needsMembership.${reader}`)} />;
+    }
     if (!batch) {
         return (
             <>
                 <Callout tone="error" message={t('errors.NO_VALID_CREDITS')} />
                 <AppText color="muted">
-                    {t(isMember(user) ? 'credits.askReception' : 'credits.noneForMember')}
+                    {t(isMember(user) ? 'credits.askReception' : 'book.needsCredits.employee')}
                 </AppText>
             </>
         );
@@ -36,7 +40,7 @@ const BookingTerms = ({ session, batch }) => {
                 })}
             />
             {isPastCancelDeadline(session, settings, now) ? (
-                <Callout tone="warning" message={t('book.deadlinePassed')} />
+                <Callout tone="warning" message={t(`book.deadlinePassed.${reader}`)} />
             ) : (
                 <DetailRow icon="backup-restore" text={t('book.cancelUntil', { deadline })} />
             )}

@@ -2,6 +2,7 @@ import { isBookingConflict, selectCreditBatch } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreditBatches } from '../../src/hooks/credits';
+import { useLacksMembership } from '../../src/hooks/memberships';
 import { useBookSession } from '../../src/hooks/useBookSession';
 import { useGym } from '../../src/hooks/useGym';
 import { useIsMountedRef } from '../../src/hooks/useIsMountedRef';
@@ -34,6 +35,7 @@ const ConfirmBookingSheet = ({ session, member, onRepeat, onClose }) => {
     const { t } = useTranslation();
     const { gymTime } = useGym();
     const creditsQuery = useCreditBatches(member?.id);
+    const lacksMembership = useLacksMembership(member?.id);
     const bookSession = useBookSession({ session, memberId: member?.id });
     const { booking } = bookSession;
     const [submittedBatch, setSubmittedBatch] = useState(null);
@@ -64,6 +66,7 @@ const ConfirmBookingSheet = ({ session, member, onRepeat, onClose }) => {
     const batch = isAwaitingOutcome
         ? submittedBatch
         : selectCreditBatch(creditsQuery.data ?? [], gymTime.toDate(session.start));
+    const isBookable = Boolean(batch) && !lacksMembership;
     const submitBooking = () => {
         setSubmittedBatch(batch);
         bookSession.submit({ onSuccess: reportSuccess, onError: reportFailure });
@@ -79,14 +82,20 @@ const ConfirmBookingSheet = ({ session, member, onRepeat, onClose }) => {
             <Column>
                 <SessionSummary session={session} />
                 <QueryContent query={creditsQuery} skeletonRowCount={1}>
-                    {() => <BookingTerms session={session} batch={batch} />}
+                    {() => (
+                        <BookingTerms
+                            session={session}
+                            batch={batch}
+                            lacksMembership={lacksMembership}
+                        />
+                    )}
                 </QueryContent>
-                {batch && failureCallout && <Callout {...failureCallout} />}
+                {isBookable && failureCallout && <Callout {...failureCallout} />}
             </Column>
             <AppButton
-                label={t('book.confirm')}
+                label={t(member ? 'book.submitForMember' : 'book.confirm')}
                 mutation={bookSession}
-                disabled={!batch}
+                disabled={!isBookable}
                 onPress={submitBooking}
             />
             {onRepeat && (

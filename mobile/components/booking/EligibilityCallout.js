@@ -1,22 +1,23 @@
-import { hasActiveMembership, isBatchExpired } from '@kettlebook/domain';
+import { isBatchExpired } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useCreditBatches } from '../../src/hooks/credits';
-import { useCurrentMembership } from '../../src/hooks/memberships';
+import { useLacksMembership } from '../../src/hooks/memberships';
 import { useToday } from '../../src/hooks/useGym';
 import Callout from '../ui/Callout';
 
-/** Tells the signed-in member, before they pick a time, if no booking could succeed. */
-const EligibilityCallout = () => {
+/** Warns before a time is picked if no booking could succeed. A member omits `member`. */
+const EligibilityCallout = ({ member }) => {
     const { t } = useTranslation();
     const today = useToday();
-    const { data: membership } = useCurrentMembership();
-    const { data: batches } = useCreditBatches();
+    const lacksMembership = useLacksMembership(member?.id);
+    const { data: batches } = useCreditBatches(member?.id);
+    const reader = member ? 'employee' : 'member';
 
-    if (membership === null || (membership && !hasActiveMembership([membership], today))) {
-        return <Callout tone="warning" message={t('book.needsMembership')} />;
+    if (lacksMembership) {
+        return <Callout tone="warning" message={t(`book.needsMembership.${reader}`)} />;
     }
     if (batches?.every(batch => batch.remaining === 0 || isBatchExpired(batch, today))) {
-        return <Callout tone="warning" message={t('book.needsCredits')} />;
+        return <Callout tone="warning" message={t(`book.needsCredits.${reader}`)} />;
     }
     return null;
 };

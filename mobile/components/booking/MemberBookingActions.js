@@ -18,6 +18,9 @@ const MemberBookingActions = ({ booking }) => {
     const now = useNow();
     const cancelBooking = useCancelBooking();
 
+    if (booking.status === 'no_show') {
+        return <Callout tone="muted" message={t('sessions.noShowHint')} />;
+    }
     const errorCode = getCancellationError(booking, { user, settings, now });
     if (errorCode === 'TOO_LATE_TO_CANCEL' && now < toEpochMs(booking.end)) {
         return (

@@ -1,6 +1,7 @@
 import { getRescheduleError } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useProviders } from '../../src/hooks/providers';
 import { useGym } from '../../src/hooks/useGym';
 import { useNow } from '../../src/store/clockStore';
 import { useIsOffline } from '../../src/store/connectionStore';
@@ -12,8 +13,9 @@ const RescheduleButton = ({ booking }) => {
     const { user, settings } = useGym();
     const now = useNow();
     const isOffline = useIsOffline();
+    const hasProviderLeft = useProviders().data?.every(({ id }) => id !== booking.providerId);
 
-    if (getRescheduleError(booking, { user, settings, now })) {
+    if (hasProviderLeft || getRescheduleError(booking, { user, settings, now })) {
         return null;
     }
     return (

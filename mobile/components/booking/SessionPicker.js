@@ -8,7 +8,7 @@ import DateStrip from './DateStrip';
 import SlotList from './SlotList';
 
 /** The date strip over the day's slots or, without `provider`, its group windows. */
-const SessionPicker = ({ provider, initialDate, memberId, onSelect }) => {
+const SessionPicker = ({ provider, initialDate, member, onSelect }) => {
     const { user } = useGym();
     const today = useToday();
     const maxDate = getLastBookableDate(user, today);
@@ -44,7 +44,7 @@ const SessionPicker = ({ provider, initialDate, memberId, onSelect }) => {
             {provider ? (
                 <SlotList {...listProps} provider={provider} />
             ) : (
-                <BookableWindowList {...listProps} memberId={memberId} />
+                <BookableWindowList {...listProps} member={member} />
             )}
         </>
     );

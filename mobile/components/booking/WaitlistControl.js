@@ -1,20 +1,14 @@
-import { getCancelDeadline, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
-import { useGym } from '../../src/hooks/useGym';
-import { useJoinWaitlist, useWaitlistEntry } from '../../src/hooks/waitlist';
-import { useNow } from '../../src/store/clockStore';
-import ConfirmButton from '../ui/ConfirmButton';
+import { useWaitlistPrompt } from '../../src/hooks/useWaitlistPrompt';
+import AppButton from '../ui/AppButton';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import LeaveWaitlistButton from './LeaveWaitlistButton';
 
-/** Under a full window: the button that joins its waitlist, or the member's position in it. */
-const WaitlistControl = ({ groupWindow, memberId }) => {
+/** Under a full window: the button that joins its waitlist, or the position of the member's `entry`. */
+const WaitlistControl = ({ groupWindow, member, entry }) => {
     const { t } = useTranslation();
-    const { settings, gymTime } = useGym();
-    const isLate = isPastCancelDeadline(groupWindow, settings, useNow());
-    const joinWaitlist = useJoinWaitlist();
-    const entry = useWaitlistEntry({ groupWindowId: groupWindow.id, memberId });
+    const joinWaitlist = useWaitlistPrompt(groupWindow);
 
     return entry ? (
         <Row justify="space-between" wrap>
@@ -22,18 +16,12 @@ const WaitlistControl = ({ groupWindow, memberId }) => {
             <LeaveWaitlistButton entry={entry} label={t('waitlist.leave')} />
         </Row>
     ) : (
-        <ConfirmButton
+        <AppButton
             variant="tonal"
             isCompact
-            label={t('waitlist.join')}
+            label={t(member ? 'waitlist.add' : 'waitlist.join')}
             mutation={joinWaitlist}
-            variables={{ id: groupWindow.id, memberId }}
-            question={{
-                title: t('waitlist.joinTitle'),
-                message: t(isLate ? 'waitlist.joinLateMessage' : 'waitlist.joinMessage', {
-                    deadline: gymTime.formatDateTime(getCancelDeadline(groupWindow, settings)),
-                }),
-            }}
+            onPress={() => joinWaitlist.submit(member)}
         />
     );
 };

@@ -1,7 +1,9 @@
+import { isClinician, isGeneralStaff } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
 import { useClients } from '../../src/hooks/users';
+import AppText from '../ui/AppText';
 import QueryList from '../ui/QueryList';
 import SearchField from '../ui/SearchField';
 import ClientRow from './ClientRow';
@@ -12,6 +14,9 @@ const ClientSearchList = ({ onSelect, children }) => {
     const { user } = useGym();
     const [searchText, setSearchText] = useState('');
     const clientsQuery = useClients(searchText);
+    const emptyHintKey = isGeneralStaff(user) ? 'clients.noMembersHint' : 'clients.noClientsHint';
+    const noMatchHintKey =
+        user.role === 'trainer' ? 'clients.trainerScopeHint' : 'clients.noMatchHint';
 
     return (
         <QueryList
@@ -24,13 +29,18 @@ const ClientSearchList = ({ onSelect, children }) => {
                         value={searchText}
                         onChangeText={setSearchText}
                     />
+                    {isClinician(user) && !searchText && (
+                        <AppText variant="bodySmall" color="muted">
+                            {t('clients.clinicianHint')}
+                        </AppText>
+                    )}
                     {children}
                 </>
             }
             empty={{
                 icon: 'account-search-outline',
                 title: t(searchText ? 'clients.noMatch' : 'clients.empty'),
-                message: t(searchText ? 'clients.noMatchHint' : `clients.emptyHint.${user.role}`),
+                message: t(searchText ? noMatchHintKey : emptyHintKey),
             }}
         />
     );

@@ -13,7 +13,7 @@ const CreditsSection = ({ member, tabs }) => {
     return (
         <CreditList
             memberId={member.id}
-            emptyMessage={t('credits.noneForMember')}
+            emptyMessage={t('book.needsCredits.employee')}
             header={
                 <>
                     {tabs}

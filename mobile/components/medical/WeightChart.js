@@ -36,7 +36,7 @@ const WeightChart = ({ series }) => {
                     yKey="weightKg"
                     width={width}
                     height={CHART_HEIGHT}
-                    yDomain={series.axisRange}
+                    yDomain={{ ...series.axisRange, nice: true }}
                     formatXLabel={dayOffset =>
                         formatDate(addDays(series.firstDate, dayOffset), 'D MMM')
                     }

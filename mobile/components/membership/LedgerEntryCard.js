@@ -12,12 +12,14 @@ const LedgerEntryCard = ({ entry }) => {
     const sessionText =
         entry.sessionStart &&
         joinDetails(entry.sessionTitle, gymTime.formatDateTime(entry.sessionStart));
+    const expiryText =
+        entry.validUntil && t('credits.expires', { date: formatDate(entry.validUntil) });
 
     return (
         <Card>
             <ItemSummary
                 title={t(`credits.entry.${entry.kind}`)}
-                subtitle={entry.reason ?? sessionText}
+                subtitle={joinDetails(entry.reason, sessionText, expiryText)}
                 trailing={
                     entry.delta !== 0 && (
                         <Pill

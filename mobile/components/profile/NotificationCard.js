@@ -20,6 +20,7 @@ const BADGES_BY_KIND = {
     waitlistOpened: { icon: 'account-clock-outline', tone: 'info' },
     waitlistMoved: { icon: 'calendar-sync-outline', tone: 'info' },
     waitlistCancelled: { icon: 'calendar-remove-outline', tone: 'error' },
+    timeOffAdded: { icon: 'calendar-minus-outline', tone: 'warning' },
     deletionRequested: { icon: 'account-remove-outline', tone: 'warning' },
     creditsExpiring: { icon: 'ticket-confirmation-outline', tone: 'warning' },
 };
@@ -35,6 +36,8 @@ const NotificationCard = ({ notification, isNew }) => {
     const openSubject = () => {
         if (details.bookingId) {
             navigation.push('Booking', { id: details.bookingId });
+        } else if (kind === 'timeOffAdded') {
+            navigation.navigate('GroupWindows', { date: gym.gymTime.toDate(details.start) });
         } else if (details.start) {
             navigation.navigate('ChooseTime', {
                 provider: null,

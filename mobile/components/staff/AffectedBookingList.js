@@ -4,16 +4,20 @@ import { joinDetails } from '../../src/utils/formatting';
 import { getSessionTitle } from '../../src/utils/sessionText';
 import AppText from '../ui/AppText';
 import DetailRow from '../ui/DetailRow';
+import PhoneCallout from './PhoneCallout';
 
 const MAX_LISTED_COUNT = 30;
 
-const AffectedBookingList = ({ bookings }) => {
+const AffectedBookingList = ({ bookings, membersWithoutEmail }) => {
     const { t } = useTranslation();
     const { gymTime } = useGym();
     const unlistedCount = bookings.length - MAX_LISTED_COUNT;
 
     return (
         <>
+            {membersWithoutEmail.map(({ id, name, phone }) => (
+                <PhoneCallout key={id} name={name} phone={phone} />
+            ))}
             {bookings.slice(0, MAX_LISTED_COUNT).map(booking => (
                 <DetailRow
                     key={booking.id}

@@ -31,6 +31,11 @@ const BookingSummaryRow = ({ booking, showsDate = true }) => {
                         booking.provider?.name,
                     )}
                 </AppText>
+                {booking.suspended && (
+                    <AppText variant="labelMedium" color="warning">
+                        {t('bookings.suspended')}
+                    </AppText>
+                )}
             </Column>
         </Row>
     );

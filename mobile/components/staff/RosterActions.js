@@ -1,6 +1,6 @@
 import {
+    getRemainingCapacity,
     getStatusChangeError,
-    getWindowConflict,
     hasStarted,
     isGeneralStaff,
 } from '@kettlebook/domain';
@@ -21,7 +21,8 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
     const confirmAll = useChangeRosterStatus();
     const markAll = useChangeRosterStatus();
     const { id } = groupWindow;
-    const isBookable = !hasStarted(groupWindow, now) && !getWindowConflict(groupWindow);
+    const canAddMember = !hasStarted(groupWindow, now) && !groupWindow.suspended;
+    const isFull = getRemainingCapacity(groupWindow) === 0;
 
     const canApplyStatus = status =>
         bookingsQuery.hasNextPage ||
@@ -44,12 +45,12 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
                     question={{ title: t('windows.markAll'), message: t('windows.markAllMessage') }}
                 />
             )}
-            {isBookable && (
+            {canAddMember && (
                 <AppButton
                     variant="tonal"
                     isCompact
                     icon="plus"
-                    label={t('windows.addMember')}
+                    label={t(isFull ? 'waitlist.add' : 'windows.addMember')}
                     onPress={() => navigation.navigate('AddToRoster', { groupWindow })}
                 />
             )}

@@ -1,6 +1,9 @@
+import { isClinician } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useGym } from '../../src/hooks/useGym';
 import { useMenuLink } from '../../src/hooks/useMenuLink';
+import Callout from '../ui/Callout';
 import ItemSummary from '../ui/ItemSummary';
 import MenuCard from '../ui/MenuCard';
 import UserAvatar from '../ui/UserAvatar';
@@ -9,12 +12,24 @@ import BookingActionCard from './BookingActionCard';
 const StaffBookingDetails = ({ booking }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const { user } = useGym();
     const createLink = useMenuLink();
     const { member, groupWindowId, title, provider, start, end } = booking;
     const groupWindow = { id: groupWindowId, title, provider, start, end };
+    const links = [
+        groupWindowId &&
+            createLink('account-group-outline', 'windows.roster', 'Roster', { groupWindow }),
+        isClinician(user) &&
+            createLink('clipboard-plus-outline', 'medical.newRecord', 'MedicalRecordForm', {
+                member,
+            }),
+        booking.status !== 'cancelled' &&
+            createLink('calendar-plus-outline', 'bookings.bookAnother', 'Book', { member }),
+    ];
 
     return (
         <>
+            {booking.suspended && <Callout tone="warning" message={t('bookings.suspendedHint')} />}
             <BookingActionCard
                 booking={booking}
                 onPress={() => navigation.push('Member', { member })}>
@@ -25,15 +40,7 @@ const StaffBookingDetails = ({ booking }) => {
                     hasChevron
                 />
             </BookingActionCard>
-            {groupWindowId ? (
-                <MenuCard
-                    items={[
-                        createLink('account-group-outline', 'windows.roster', 'Roster', {
-                            groupWindow,
-                        }),
-                    ]}
-                />
-            ) : null}
+            {links.some(Boolean) && <MenuCard items={links} />}
         </>
     );
 };

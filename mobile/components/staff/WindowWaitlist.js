@@ -1,18 +1,21 @@
-import { isGeneralStaff } from '@kettlebook/domain';
+import { getWindowConflict, isGeneralStaff, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { useGym } from '../../src/hooks/useGym';
 import { useWindowWaitlist } from '../../src/hooks/waitlist';
+import { useNow } from '../../src/store/clockStore';
 import LeaveWaitlistButton from '../booking/LeaveWaitlistButton';
 import AppText from '../ui/AppText';
+import Callout from '../ui/Callout';
 import Card from '../ui/Card';
 import ItemSummary from '../ui/ItemSummary';
 import QueryError from '../ui/QueryError';
 
-const WindowWaitlist = ({ groupWindowId }) => {
+const WindowWaitlist = ({ groupWindow }) => {
     const { t } = useTranslation();
-    const { user } = useGym();
-    const waitlistQuery = useWindowWaitlist(groupWindowId);
+    const { user, settings } = useGym();
+    const isLate = isPastCancelDeadline(groupWindow, settings, useNow());
+    const waitlistQuery = useWindowWaitlist(groupWindow.id);
     const entries = useDisplayableData(waitlistQuery);
 
     if (!entries?.length) {
@@ -23,6 +26,9 @@ const WindowWaitlist = ({ groupWindowId }) => {
             <AppText variant="labelMedium" color="muted">
                 {t('waitlist.title')}
             </AppText>
+            {!getWindowConflict(groupWindow) && (
+                <Callout message={t(isLate ? 'waitlist.notifiedHint' : 'waitlist.skippedHint')} />
+            )}
             {entries.map(entry => (
                 <ItemSummary
                     key={entry.id}

@@ -6,9 +6,9 @@ import Card from './Card';
 import IconAction from './IconAction';
 import Row from './Row';
 
-const Stepper = ({ value, text = value, minValue, maxValue = Infinity, onChange }) => {
+const Stepper = ({ value, minValue, maxValue, onChange }) => {
     const { t } = useTranslation();
-    useAnnouncement(String(text));
+    useAnnouncement(String(value));
 
     return (
         <Card isFlush>
@@ -20,7 +20,7 @@ const Stepper = ({ value, text = value, minValue, maxValue = Infinity, onChange 
                     disabled={value <= minValue}
                     onPress={() => onChange(value - 1)}
                 />
-                <AppText variant="titleLarge">{text}</AppText>
+                <AppText variant="titleLarge">{value}</AppText>
                 <IconAction
                     icon="plus"
                     color="primary"

@@ -14,6 +14,7 @@ import UserAvatar from '../../components/ui/UserAvatar';
 import { useGym } from '../../src/hooks/useGym';
 import { useMenuLink } from '../../src/hooks/useMenuLink';
 import { useEmployees, useRoleGrants } from '../../src/hooks/users';
+import { joinDetails } from '../../src/utils/formatting';
 
 const EmployeeScreen = ({ route }) => {
     const { t } = useTranslation();
@@ -31,8 +32,8 @@ const EmployeeScreen = ({ route }) => {
                 <Card>
                     <ItemSummary
                         leading={<UserAvatar user={employee} size={64} />}
-                        title={t(`roles.${employee.role}`)}
-                        subtitle={employee.speciality}
+                        title={employee.name}
+                        subtitle={joinDetails(t(`roles.${employee.role}`), employee.speciality)}
                         trailing={<AccountStatusPill user={employee} />}
                     />
                     <Divider />

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ProviderField from '../../components/admin/ProviderField';
 import DateTimeField from '../../components/forms/DateTimeField';
@@ -12,10 +13,12 @@ import {
     toWindowValues,
     toWindowVariables,
 } from '../../src/forms/groupWindowForm';
+import { moveEndTime } from '../../src/forms/timeOfDay';
 import { useSaveGroupWindow } from '../../src/hooks/groupWindows';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
 import { useGym } from '../../src/hooks/useGym';
+import { useScreenDispatch } from '../../src/hooks/useScreenDispatch';
 
 /** Edits `groupWindow`, or creates a window on `date`. */
 const GroupWindowFormScreen = ({ route }) => {
@@ -23,6 +26,12 @@ const GroupWindowFormScreen = ({ route }) => {
     const { settings, gymTime } = useGym();
     const { groupWindow, date } = route.params;
     const isNew = !groupWindow;
+    const closeScreen = useCloseScreen();
+    const dispatch = useScreenDispatch();
+
+    const showInList = ({ start }) =>
+        dispatch(StackActions.popTo('GroupWindows', { date: gymTime.toDate(start) }));
+
     const form = useApiForm({
         schema: groupWindowFormSchema,
         defaultValues: isNew ? createBlankWindowValues(date) : toWindowValues(groupWindow, gymTime),
@@ -35,14 +44,22 @@ const GroupWindowFormScreen = ({ route }) => {
                       ...toWindowChanges(allValues, changedValues, settings.timezone),
                   },
         formFieldsByApiField: { start: 'startTime', end: 'endTime' },
-        onSuccess: useCloseScreen(),
+        onSuccess: isNew ? showInList : closeScreen,
     });
+
+    const keepDuration = newStartTime => {
+        if (!form.getFieldState('endTime').isTouched) {
+            form.setValue('endTime', moveEndTime(form.getValues(), newStartTime), {
+                shouldDirty: true,
+            });
+        }
+    };
 
     return (
         <FormScreen form={form} title={t(isNew ? 'windows.add' : 'windows.edit')}>
             <TextField name="title" label={t('windows.title')} />
             <DateTimeField name="date" label={t('windows.date')} />
-            <TimeRangeFields />
+            <TimeRangeFields onStartChange={keepDuration} />
             {isNew && (
                 <DateTimeField
                     name="repeatUntil"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateHeading from '../../components/booking/DateHeading';
 import DateStrip from '../../components/booking/DateStrip';
@@ -8,11 +9,18 @@ import Screen from '../../components/ui/Screen';
 import { useGroupWindows } from '../../src/hooks/groupWindows';
 import { useDateStrip } from '../../src/hooks/useDateStrip';
 
-const GroupWindowsScreen = ({ navigation }) => {
+const GroupWindowsScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
-    const strip = useDateStrip();
+    const strip = useDateStrip({ initialDate: route.params?.date });
     const date = strip.selectedDate;
     const windowsQuery = useGroupWindows(date);
+
+    // The form returns here with the date of the window that it created.
+    const [appliedParams, setAppliedParams] = useState(route.params);
+    if (route.params && route.params !== appliedParams) {
+        setAppliedParams(route.params);
+        strip.onSelect(route.params.date);
+    }
 
     return (
         <Screen title={t('book.groupWindows')}>

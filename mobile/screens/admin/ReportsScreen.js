@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import ExpiringReport from '../../components/admin/ExpiringReport';
 import ProviderReport from '../../components/admin/ProviderReport';
 import DateTimeField from '../../components/forms/DateTimeField';
+import AppText from '../../components/ui/AppText';
 import EqualColumns from '../../components/ui/EqualColumns';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
@@ -43,6 +44,9 @@ const ReportsScreen = () => {
                 <DateTimeField name="from" label={t('common.from')} />
                 <DateTimeField name="to" label={t('common.to')} />
             </EqualColumns>
+            <AppText variant="bodySmall" color="muted">
+                {t(`reports.intro.${subject}`)}
+            </AppText>
         </FormProvider>
     );
     const Report = subject === 'providers' ? ProviderReport : ExpiringReport;

@@ -20,16 +20,14 @@ const MySessionsScreen = ({ navigation }) => {
                 query={bookingsQuery}
                 renderItem={booking => <BookingCard booking={booking} />}
                 header={
-                    <>
-                        <SegmentedTabs
-                            values={SCOPES}
-                            selectedValue={scope}
-                            getLabel={value => t(`sessions.scope.${value}`)}
-                            onSelect={setScope}
-                        />
-                        {scope === 'upcoming' && <OwnWaitlist />}
-                    </>
+                    <SegmentedTabs
+                        values={SCOPES}
+                        selectedValue={scope}
+                        getLabel={value => t(`sessions.scope.${value}`)}
+                        onSelect={setScope}
+                    />
                 }
+                footer={scope === 'upcoming' && <OwnWaitlist />}
                 empty={{
                     icon: 'calendar-blank-outline',
                     title: t(`sessions.empty.${scope}`),

@@ -1,9 +1,13 @@
-import { adjustCreditBatchSchema } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
+import ChoiceField from '../../components/forms/ChoiceField';
 import DateTimeField from '../../components/forms/DateTimeField';
 import FormScreen from '../../components/forms/FormScreen';
-import StepperField from '../../components/forms/StepperField';
 import TextField from '../../components/forms/TextField';
+import {
+    ADJUSTMENT_DIRECTIONS,
+    createAdjustmentFormSchema,
+    toAdjustmentVariables,
+} from '../../src/forms/creditAdjustmentForm';
 import { useAdjustCreditBatch } from '../../src/hooks/credits';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
@@ -12,10 +16,10 @@ const AdjustBatchScreen = ({ route }) => {
     const { t } = useTranslation();
     const { id, remaining, total, validUntil } = route.params.batch;
     const form = useApiForm({
-        schema: adjustCreditBatchSchema,
-        defaultValues: { id, delta: 0, validUntil, reason: '' },
+        schema: createAdjustmentFormSchema({ remaining }),
+        defaultValues: { id, direction: 'add', delta: '', validUntil, reason: '' },
         mutation: useAdjustCreditBatch(),
-        toVariables: (allValues, changedValues) => ({ id, ...changedValues }),
+        toVariables: toAdjustmentVariables,
         onSuccess: useCloseScreen(),
     });
 
@@ -24,7 +28,15 @@ const AdjustBatchScreen = ({ route }) => {
             form={form}
             title={t('credits.adjust')}
             subtitle={t('credits.remaining', { remaining, total })}>
-            <StepperField name="delta" label={t('credits.delta')} minValue={-remaining} />
+            <ChoiceField
+                name="direction"
+                label={t('credits.change')}
+                options={ADJUSTMENT_DIRECTIONS.map(value => ({
+                    value,
+                    label: t(`credits.direction.${value}`),
+                }))}
+            />
+            <TextField name="delta" label={t('credits.total')} inputMode="numeric" isOptional />
             <DateTimeField name="validUntil" label={t('credits.validUntil')} />
             <TextField name="reason" label={t('common.reason')} hint={t('credits.reasonHint')} />
         </FormScreen>

@@ -1,6 +1,7 @@
 import { MAX_BOOKING_SERIES_WEEKS } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import CheckRow from '../../components/forms/CheckRow';
 import FieldFrame from '../../components/forms/FieldFrame';
 import AppButton from '../../components/ui/AppButton';
 import Card from '../../components/ui/Card';
@@ -20,9 +21,10 @@ const DEFAULT_WEEK_COUNT = 8;
 
 const BookingSeriesScreen = ({ route }) => {
     const { t } = useTranslation();
-    const { gymTime } = useGym();
+    const { settings, gymTime } = useGym();
     const { member, session } = route.params;
     const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
+    const [confirm, setConfirm] = useState(true);
     const createSeries = useCreateBookingSeries();
     const closeScreen = useCloseScreen();
 
@@ -60,7 +62,10 @@ const BookingSeriesScreen = ({ route }) => {
                     mutation={createSeries}
                     disabled={freeCount === 0}
                     onPress={() =>
-                        createSeries.submit({ ...series, weekCount }, { onSuccess: reportSuccess })
+                        createSeries.submit(
+                            { ...series, weekCount, confirm },
+                            { onSuccess: reportSuccess },
+                        )
                     }
                 />
             </>
@@ -80,6 +85,14 @@ const BookingSeriesScreen = ({ route }) => {
                         onChange={setWeekCount}
                     />
                 </FieldFrame>
+                {!settings.autoConfirm && (
+                    <CheckRow
+                        label={t('series.confirm')}
+                        hint={t('series.confirmHint')}
+                        isChecked={confirm}
+                        onChange={setConfirm}
+                    />
+                )}
                 <QueryContent query={previewQuery}>{renderPreview}</QueryContent>
             </ScrollContent>
         </Screen>

@@ -1,4 +1,4 @@
-import { cancelGroupWindowSchema } from '@kettlebook/domain';
+import { cancelGroupWindowSchema, hasStarted } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import SessionSummary from '../../components/booking/SessionSummary';
 import CheckField from '../../components/forms/CheckField';
@@ -9,10 +9,12 @@ import Card from '../../components/ui/Card';
 import { useCancelGroupWindow } from '../../src/hooks/groupWindows';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { useNow } from '../../src/store/clockStore';
 
 const CancelWindowScreen = ({ route }) => {
     const { t } = useTranslation();
     const { groupWindow } = route.params;
+    const isStarted = hasStarted(groupWindow, useNow());
     const form = useApiForm({
         schema: cancelGroupWindowSchema,
         defaultValues: { id: groupWindow.id, reason: '', includeFollowing: false },
@@ -33,7 +35,10 @@ const CancelWindowScreen = ({ route }) => {
             {groupWindow.seriesId ? (
                 <CheckField name="includeFollowing" label={t('windows.includeFollowing')} />
             ) : null}
-            <Callout tone="warning" message={t('windows.cancelHint')} />
+            <Callout
+                tone="warning"
+                message={t(isStarted ? 'windows.cancelStartedHint' : 'windows.cancelHint')}
+            />
         </FormScreen>
     );
 };

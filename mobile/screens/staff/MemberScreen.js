@@ -5,6 +5,7 @@ import CreditsSection from '../../components/clients/CreditsSection';
 import HistorySection from '../../components/clients/HistorySection';
 import OverviewSection from '../../components/clients/OverviewSection';
 import MedicalSection from '../../components/medical/MedicalSection';
+import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import { useGym } from '../../src/hooks/useGym';
@@ -16,7 +17,7 @@ const CLINICIAN_SECTIONS = { ...SECTIONS, medical: MedicalSection };
 const MemberScreen = ({ route }) => {
     const { t } = useTranslation();
     const [sectionName, setSectionName] = useState('overview');
-    const { data: client } = useClient(route.params.member.id);
+    const { data: client, error } = useClient(route.params.member.id);
     const member = client ?? route.params.member;
 
     const sections = isClinician(useGym().user) ? CLINICIAN_SECTIONS : SECTIONS;
@@ -34,7 +35,16 @@ const MemberScreen = ({ route }) => {
         <Screen
             title={member.name}
             subtitle={client && t('credits.count', { count: client.usableCredits })}>
-            <Section member={member} tabs={tabs} />
+            {error?.code === 'FORBIDDEN' ? (
+                <EmptyState
+                    icon="account-lock-outline"
+                    tone="muted"
+                    title={t('clients.forbidden')}
+                    message={t('clients.trainerScopeHint')}
+                />
+            ) : (
+                <Section member={member} tabs={tabs} />
+            )}
         </Screen>
     );
 };

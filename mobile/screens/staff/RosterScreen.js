@@ -45,11 +45,11 @@ const RosterScreen = ({ route }) => {
                 query={bookingsQuery}
                 renderItem={booking => <RosterCard booking={booking} />}
                 header={header}
-                footer={<WindowWaitlist groupWindowId={id} />}
+                footer={<WindowWaitlist groupWindow={groupWindow} />}
                 empty={{
                     icon: 'account-group-outline',
-                    title: t('windows.emptyRoster'),
-                    message: t('windows.emptyRosterHint'),
+                    title: t(cancelled ? 'bookings.empty' : 'windows.emptyRoster'),
+                    message: cancelled ? undefined : t('windows.emptyRosterHint'),
                 }}
             />
         </Screen>

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import DateHeading from '../../components/booking/DateHeading';
 import DateStrip from '../../components/booking/DateStrip';
-import StaffBookingCard from '../../components/staff/StaffBookingCard';
+import AgendaCard from '../../components/staff/AgendaCard';
 import ChoiceChips from '../../components/ui/ChoiceChips';
 import QueryList from '../../components/ui/QueryList';
 import Screen from '../../components/ui/Screen';
 import { useStaffBookings } from '../../src/hooks/bookings';
+import { useAgenda } from '../../src/hooks/useAgenda';
 import { useDateStrip } from '../../src/hooks/useDateStrip';
 import { PAGE_PADDING } from '../../src/theme';
 
@@ -17,6 +18,7 @@ const StaffBookingsScreen = () => {
     const strip = useDateStrip({ pastDayCount: DAYS_PER_WEEK });
     const [status, setStatus] = useState(undefined);
     const bookingsQuery = useStaffBookings({ date: strip.selectedDate, status });
+    const agendaQuery = useAgenda(bookingsQuery, strip.selectedDate);
 
     const statusOptions = [
         { value: undefined, label: t('bookings.anyStatus') },
@@ -27,8 +29,8 @@ const StaffBookingsScreen = () => {
         <Screen title={t('tabs.Bookings')}>
             <DateStrip {...strip} />
             <QueryList
-                query={bookingsQuery}
-                renderItem={booking => <StaffBookingCard booking={booking} />}
+                query={status ? bookingsQuery : agendaQuery}
+                renderItem={session => <AgendaCard session={session} />}
                 header={
                     <>
                         <DateHeading date={strip.selectedDate} onSelect={strip.onSelect} />

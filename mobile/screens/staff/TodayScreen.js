@@ -1,7 +1,6 @@
 import { isGeneralStaff } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
-import GroupWindowCard from '../../components/booking/GroupWindowCard';
-import StaffBookingCard from '../../components/staff/StaffBookingCard';
+import AgendaCard from '../../components/staff/AgendaCard';
 import NeedsActionCard from '../../components/today/NeedsActionCard';
 import SetupChecklist from '../../components/today/SetupChecklist';
 import TodaySummary from '../../components/today/TodaySummary';
@@ -10,25 +9,17 @@ import QueryContent from '../../components/ui/QueryContent';
 import QueryList from '../../components/ui/QueryList';
 import Screen from '../../components/ui/Screen';
 import SectionTitle from '../../components/ui/SectionTitle';
-import { useAgenda, useDashboard } from '../../src/hooks/dashboard';
+import { useBookings } from '../../src/hooks/bookings';
+import { useDashboard } from '../../src/hooks/dashboard';
+import { useAgenda } from '../../src/hooks/useAgenda';
 import { useGym, useToday } from '../../src/hooks/useGym';
 
-const TodayScreen = ({ navigation }) => {
+const TodayScreen = () => {
     const { t } = useTranslation();
     const { user } = useGym();
     const today = useToday();
     const dashboardQuery = useDashboard(today);
-    const agendaQuery = useAgenda(today);
-
-    const renderSession = session =>
-        session.member ? (
-            <StaffBookingCard booking={session} />
-        ) : (
-            <GroupWindowCard
-                groupWindow={session}
-                onPress={() => navigation.navigate('Roster', { groupWindow: session })}
-            />
-        );
+    const agendaQuery = useAgenda(useBookings({ date: today, type: 'trainer' }), today);
 
     const header = (
         <>
@@ -52,7 +43,8 @@ const TodayScreen = ({ navigation }) => {
         <Screen title={t('tabs.Today')}>
             <QueryList
                 query={agendaQuery}
-                renderItem={renderSession}
+                items={agendaQuery.data?.filter(session => session.status !== 'cancelled')}
+                renderItem={session => <AgendaCard session={session} />}
                 header={header}
                 empty={{
                     icon: 'weather-sunny',

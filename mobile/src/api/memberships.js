@@ -1,6 +1,7 @@
 import { apiClient, createRecord } from './client';
 
-export const fetchCurrentMembership = async () => (await apiClient.get('/membership')).membership;
+export const fetchCurrentMembership = async params =>
+    (await apiClient.get('/membership', { params })).membership;
 
 export const createMembership = (body, options) => createRecord('/memberships', body, options);
 

@@ -1,6 +1,6 @@
 import { apiClient, fetchItems } from './client';
 
-export const fetchOwnWaitlist = () => fetchItems('/waitlist');
+export const fetchMemberWaitlist = params => fetchItems('/waitlist', params);
 
 export const fetchWindowWaitlist = ({ id }) => fetchItems(`/group-windows/${id}/waitlist`);
 

@@ -1,3 +1,4 @@
+import { hasActiveMembership } from '@kettlebook/domain';
 import {
     createMembership,
     fetchCurrentMembership,
@@ -8,9 +9,23 @@ import {
 import { BOOKING_CHANGES } from '../sync/invalidation';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
+import { useToday } from './useGym';
 
-export const useCurrentMembership = () =>
-    useApiQuery({ resource: 'membership', request: fetchCurrentMembership, persistence: 'always' });
+/** @param {string} [memberId] Omitted for the signed-in member. */
+export const useCurrentMembership = memberId =>
+    useApiQuery({
+        resource: 'membership',
+        request: fetchCurrentMembership,
+        params: { memberId },
+        persistence: memberId ? 'recent' : 'always',
+    });
+
+/** True once it is known that the member has no active membership today. */
+export const useLacksMembership = memberId => {
+    const today = useToday();
+    const { data: membership } = useCurrentMembership(memberId);
+    return membership ? !hasActiveMembership([membership], today) : membership === null;
+};
 
 const useMembershipMutation = (request, successKey) =>
     useApiMutation({ request, successKey, changes: ['membership', ...BOOKING_CHANGES] });

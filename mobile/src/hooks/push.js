@@ -82,7 +82,6 @@ export const useSessionReminders = () => {
         }
         const reminders = bookings
             .map(booking => ({
-                id: `reminder-${booking.id}`,
                 title: t('notifications.member.bookingReminder'),
                 body: joinDetails(getSessionTitle(booking), gymTime.formatTimeRange(booking)),
                 bookingId: booking.id,

@@ -6,7 +6,7 @@ import { RequestError } from '../utils/requestError';
 export const useAffectedBookingsPrompt = request => {
     const { t } = useTranslation();
 
-    const requestDecision = ({ bookings, canKeep }) => {
+    const requestDecision = ({ bookings, membersWithoutEmail, canKeep }) => {
         const count = bookings.length;
         const cancelAction = {
             label: t('affected.cancel', { count }),
@@ -17,7 +17,7 @@ export const useAffectedBookingsPrompt = request => {
         return openDialog({
             title: t('affected.title', { count }),
             message: t('affected.message'),
-            bookings,
+            affected: { bookings, membersWithoutEmail },
             actions: canKeep ? [cancelAction, keepAction] : [cancelAction],
             dismissLabel: t('affected.goBack'),
         });

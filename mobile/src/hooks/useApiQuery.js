@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { deduplicateById } from '../utils/records';
 
 /**
  * @typedef {object} ApiQueryOptions Also takes TanStack Query's options.
@@ -18,9 +19,7 @@ export const useApiQuery = ({ resource, request, params = {}, persistence, ...op
     });
 
 // An insert between two page requests shifts a row into both pages.
-const mergePages = ({ pages }) => [
-    ...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values(),
-];
+const mergePages = ({ pages }) => deduplicateById(pages.flatMap(page => page.items));
 
 /**
  * For a paged list. `data` is the items of every loaded page.

@@ -14,6 +14,7 @@ import {
 import { useIsOffline } from '../store/connectionStore';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
+import { useDuplicateMemberPrompt } from './useDuplicateMemberPrompt';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
@@ -49,7 +50,7 @@ const USER_CHANGES = ['member', 'employees'];
 
 export const useCreateUser = () =>
     useApiMutation({
-        request: createUser,
+        request: useDuplicateMemberPrompt(createUser),
         changes: USER_CHANGES,
         successKey: user => (canBeInvited(user) ? 'users.addedAndInvited' : 'users.added'),
     });

@@ -1,39 +1,28 @@
-import { isMember } from '@kettlebook/domain';
 import {
-    fetchOwnWaitlist,
+    fetchMemberWaitlist,
     fetchWindowWaitlist,
     joinWaitlist,
     leaveWaitlist,
 } from '../api/waitlist';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
-import { useGym } from './useGym';
 
-export const useOwnWaitlist = () =>
+/** @param {string} [memberId] Omitted for the signed-in member. */
+export const useMemberWaitlist = memberId =>
     useApiQuery({
         resource: 'waitlist',
-        request: fetchOwnWaitlist,
-        persistence: 'always',
-        enabled: isMember(useGym().user),
+        request: fetchMemberWaitlist,
+        params: { memberId },
+        persistence: memberId ? 'recent' : 'always',
     });
 
-export const useWindowWaitlist = (id, options) =>
+export const useWindowWaitlist = id =>
     useApiQuery({
         resource: 'waitlist',
         request: fetchWindowWaitlist,
         params: { id },
         persistence: 'recent',
-        ...options,
     });
-
-/** Without `memberId`, the entry is the signed-in member's. */
-export const useWaitlistEntry = ({ groupWindowId, memberId }) => {
-    const ownEntries = useOwnWaitlist().data;
-    const windowEntries = useWindowWaitlist(groupWindowId, { enabled: Boolean(memberId) }).data;
-    return memberId
-        ? windowEntries?.find(entry => entry.memberId === memberId)
-        : ownEntries?.find(entry => entry.groupWindowId === groupWindowId);
-};
 
 export const useJoinWaitlist = () =>
     useApiMutation({

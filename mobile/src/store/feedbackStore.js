@@ -4,7 +4,7 @@ import { create } from 'zustand';
  * @typedef {object} DialogRequest
  * @property {string} title
  * @property {string} [message]
- * @property {import('@kettlebook/domain/records.js').Booking[]} [bookings] Listed under the message.
+ * @property {object} [affected] AffectedBookingList's props. It is shown under the message.
  * @property {{label: string, value: unknown, isDestructive?: boolean}[]} actions
  * @property {string} [dismissLabel]
  */

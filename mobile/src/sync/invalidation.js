@@ -13,6 +13,8 @@ const RESOURCES_BY_CHANGE = {
     schedule: [
         'availability',
         'timeOff',
+        'bookings',
+        'booking',
         'waitlist',
         'report',
         'dashboard',
@@ -29,6 +31,7 @@ const RESOURCES_BY_CHANGE = {
         'roleGrants',
         'providers',
         'bookings',
+        'booking',
         'setupProgress',
         ...SLOT_RESOURCES,
         ...WINDOW_RESOURCES,

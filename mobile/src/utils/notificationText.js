@@ -15,6 +15,12 @@ export const describeNotification = ({ kind, details, memberName }, { user, gymT
     if (kind === 'deletionRequested') {
         return { title: t('notifications.employee.deletionRequested'), body: memberName };
     }
+    if (kind === 'timeOffAdded') {
+        return {
+            title: t('notifications.employee.timeOffAdded'),
+            body: joinDetails(details.providerName, gymTime.formatInterval(details)),
+        };
+    }
     const time = gymTime.formatDateTime(details.start);
     return isMember(user)
         ? {

@@ -21,9 +21,9 @@ export const createWeightSeries = weights => {
         firstDate: first.date,
         latestKg: values.at(-1),
         changeKg: roundToHundredths(values.at(-1) - first.weightKg),
-        axisRange: [
-            Math.floor(Math.min(...values) - MIN_AXIS_PADDING_KG),
-            Math.ceil(Math.max(...values) + MIN_AXIS_PADDING_KG),
-        ],
+        axisRange: {
+            min: Math.floor(Math.min(...values) - MIN_AXIS_PADDING_KG),
+            max: Math.ceil(Math.max(...values) + MIN_AXIS_PADDING_KG),
+        },
     };
 };

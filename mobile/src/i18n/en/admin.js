@@ -53,12 +53,17 @@ export const windows = {
     emptyRoster: 'Nobody has booked yet',
     emptyRosterHint: 'Members appear here when they book, or when you add them.',
     addMember: 'Add member',
+    alreadyOnRoster: '{{name}} is already on the roster',
     confirmAll: 'Confirm all',
     markAll: 'Mark all attended',
-    markAllMessage: 'Everyone who is confirmed is marked as attended. Mark any no-shows first.',
+    markAllMessage:
+        'Everyone who is confirmed is marked as attended, and this can’t be undone. Confirm tentative bookings and mark no-shows first.',
     rosterUpdated: 'Roster updated',
     cancel: 'Cancel window',
-    cancelHint: 'Its bookings are cancelled, credits are returned and the members are told.',
+    cancelHint:
+        'Its bookings are cancelled, credits are returned and members with an e-mail are told.',
+    cancelStartedHint:
+        'Bookings that are marked attended or no-show stay, and their credits stay spent. The others are cancelled, with credits returned.',
     includeFollowing: 'Also cancel the rest of the series',
     isCancelled: 'This window was cancelled.',
     cancelled: 'Group window cancelled',
@@ -89,6 +94,7 @@ export const reports = {
     noHours: 'No weekly hours in these dates',
     ends: 'Ends {{date}}',
     intro: {
+        providers: 'A group window is one session. Attendance counts each member in it.',
         memberships: 'Memberships that end in these dates and haven’t been renewed.',
         credits: 'Unused credits that expire in these dates.',
     },

@@ -1,7 +1,13 @@
 export const book = {
     forMember: 'For {{name}}',
-    needsMembership: 'You need an active membership to book. Please ask at reception.',
-    needsCredits: 'You have no credits to book with. Please ask at reception.',
+    needsMembership: {
+        member: 'You need an active membership to book. Please ask at reception.',
+        employee: 'This member needs an active membership before they can book.',
+    },
+    needsCredits: {
+        member: 'You have no credits to book with. Please ask at reception.',
+        employee: 'This member needs credits before they can book.',
+    },
     groupWindows: 'Group windows',
     groupWindowsHint: 'Classes and open sessions with others',
     oneToOne: 'One-to-one',
@@ -22,11 +28,14 @@ export const book = {
     confirmTitle: 'Confirm your booking',
     confirmForTitle: 'Book for {{name}}',
     confirm: 'Confirm booking',
+    submitForMember: 'Book session',
     usesCredit: 'Uses 1 credit',
     batch: 'From the batch that expires {{expiry}} ({{remaining}} of {{total}} left)',
     cancelUntil: 'Free to cancel until {{deadline}}',
-    deadlinePassed:
-        'The cancellation deadline has passed, so only the gym can cancel this booking.',
+    deadlinePassed: {
+        member: 'The cancellation deadline has passed, so only the gym can cancel this booking.',
+        employee: 'The cancellation deadline has passed, so the member can’t cancel this themself.',
+    },
     offline: 'You’re offline. Booking needs a connection.',
     outcomeUnknown:
         'The connection dropped. We’ll check this booking when you’re back online, and you won’t be charged twice.',
@@ -38,8 +47,8 @@ export const book = {
             confirmed: 'All set. See you there.',
         },
         employee: {
-            tentative: 'The time is held. The booking still needs confirming.',
-            confirmed: 'The booking is confirmed.',
+            tentative: 'The time is held for {{name}}. The booking still needs confirming.',
+            confirmed: '{{name}}’s booking is confirmed.',
         },
     },
     confirmNow: 'Confirm now',
@@ -73,6 +82,8 @@ export const sessions = {
     creditReturned: 'The credit went back to its batch.',
     creditBatchExpired: 'The credit wasn’t returned because its batch had expired.',
     creditNotReturned: 'The credit wasn’t returned.',
+    noShowHint:
+        'You were marked as a no-show, so the credit stays spent. If that’s a mistake, please tell reception.',
     cancelReason: 'Reason for cancelling',
 };
 
@@ -80,12 +91,18 @@ export const waitlist = {
     title: 'Waitlist',
     join: 'Join waitlist',
     joinTitle: 'Join the waitlist?',
+    add: 'Add to waitlist',
+    addTitle: 'Add {{name}} to the waitlist?',
     joinMessage:
         'If a place frees before {{deadline}}, the first in line is booked and 1 credit is used. After that, we only send word that a place is open.',
     joinLateMessage:
         'If a place frees, we send word to everyone in line, and the first to book gets it.',
     joined: 'Added to the waitlist',
     position: 'No. {{position}} in line',
+    skippedHint:
+        'When a place opened, these members had no valid membership or credit, or another session at that time. Once that is put right, use Add member.',
+    notifiedHint:
+        'This close to the start, nobody is booked automatically. They can take the place themselves, or you can use Add member.',
     leave: 'Leave waitlist',
     leaveTitle: 'Give up this place in line?',
     remove: 'Remove',
@@ -97,7 +114,8 @@ export const reschedule = {
     current: 'Now {{time}}',
     question: 'Move to {{time}}?',
     needsConfirming: 'The gym will need to confirm the new time.',
-    swapsCredit: 'Its credit expires before then, so it goes back and a later batch pays.',
+    swapsCredit:
+        'The credit that paid for it expires before that date. It is returned, and one that lasts longer is used.',
     costsCredit: 'Its credit has expired and won’t come back, so this uses another credit.',
     move: 'Move session',
     moved: 'Session moved',
@@ -106,8 +124,10 @@ export const reschedule = {
 export const series = {
     title: 'Repeat weekly',
     weekCount: 'Number of weeks',
+    confirm: 'Confirm them now',
+    confirmHint: 'Otherwise each one is tentative.',
     result: {
-        free: 'Free',
+        free: 'Available',
         SLOT_TAKEN: 'Taken',
         NO_VALID_CREDITS: 'No credit',
         NO_ACTIVE_MEMBERSHIP: 'No membership',

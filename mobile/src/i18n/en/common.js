@@ -6,6 +6,7 @@ export const common = {
     done: 'Done',
     notNow: 'Not now',
     save: 'Save',
+    checkFields: 'Check the details marked above.',
     retry: 'Retry',
     loading: 'Loading',
     loadFailed: 'Couldn’t load this',

@@ -23,6 +23,7 @@ export const notifications = {
         bookingCreated: 'New booking',
         seriesBooked: 'New weekly booking',
         waitlistBooked: 'New booking from the waitlist',
+        timeOffAdded: 'Time off added',
         deletionRequested: 'Deletion requested',
     },
     optionalMail: 'E-mail me confirmations and reminders',

@@ -41,7 +41,7 @@ export const onboarding = {
     step: 'Step {{step}} of {{stepCount}}',
     continue: 'Continue',
     detailsTitle: 'About you',
-    detailsIntro: 'Welcome to {{gymName}}. Three quick steps and you’re ready to book.',
+    detailsIntro: 'Welcome to {{gymName}}. Three quick steps set up your profile.',
     photoTitle: 'Your photo',
     photoIntro:
         'A photo helps trainers and reception recognise you. It’s optional, and other members never see it.',
@@ -49,5 +49,5 @@ export const onboarding = {
     declarationTitle: 'Health declaration',
     accept: 'I accept the health declaration',
     finish: 'Finish',
-    completed: 'You’re all set',
+    completed: 'Your profile is set up',
 };

@@ -48,6 +48,12 @@ export const bookings = {
     cancel: 'Cancel',
     cancelBooking: 'Cancel booking',
     reasonHint: 'Members see this, in the app and by e-mail.',
+    callMember: '{{name}} has no e-mail and won’t be told. Call {{phone}}.',
+    unreachableMember: '{{name}} has no e-mail or phone number, and won’t be told.',
+    suspended: 'Provider away or gym closed',
+    suspendedHint:
+        'The provider is away or the gym is closed at this time. Arrange cover, or move or cancel the booking.',
+    bookAnother: 'Book another session',
     restoreCredit: 'Restore the credit',
 };
 
@@ -63,25 +69,26 @@ export const affected = {
     goBack: 'Go back',
 };
 
-const CLINICIAN_EMPTY_HINT = 'Members who book with you appear here. Search to find anyone else.';
-
 export const clients = {
     search: 'Name, phone or number',
     empty: 'No clients yet',
-    emptyHint: {
-        staff: 'Add your first member above.',
-        trainer: 'Members appear here once they book with you.',
-        doctor: CLINICIAN_EMPTY_HINT,
-        physio: CLINICIAN_EMPTY_HINT,
-    },
+    noMembersHint: 'Add your first member above.',
+    noClientsHint: 'Members appear here once they book with you.',
+    clinicianHint: 'These are your clients. Search to find any member.',
+    trainerScopeHint:
+        'You see only members who have a booking with you. Reception can book anyone else.',
+    forbidden: 'You don’t have permission to see this member',
     noMatch: 'Nobody found',
     noMatchHint: 'Check the spelling, or try part of the phone number.',
     memberNo: 'No. {{memberNo}}',
     newMember: 'New member',
+    duplicateTitle: 'Already a member?',
+    duplicateMessage: '{{name}}, no. {{memberNo}}, has the same phone number.',
+    addAnyway: 'Add anyway',
     section: { overview: 'Overview', credits: 'Credits', history: 'History', medical: 'Medical' },
     noHistoryHint: 'This member’s sessions appear here.',
     declarationAccepted: 'Health declaration accepted',
-    notOnboarded: 'Has not finished onboarding',
+    notOnboarded: 'Health declaration not accepted yet',
 };
 
 export const users = {

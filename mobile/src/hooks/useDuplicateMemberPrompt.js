@@ -1,0 +1,30 @@
+import { isMember } from '@kettlebook/domain';
+import { useTranslation } from 'react-i18next';
+import { fetchClients } from '../api/users';
+import { requestConfirmation } from '../store/feedbackStore';
+import { RequestError } from '../utils/requestError';
+
+const findMemberByPhone = async phone =>
+    (await fetchClients({ q: phone })).items.find(client => client.phone === phone);
+
+/** Wraps `createUser`: asks before adding a member with another's phone number, which a family may share. */
+export const useDuplicateMemberPrompt = createUser => {
+    const { t } = useTranslation();
+
+    const confirmDuplicate = ({ name, memberNo }) =>
+        requestConfirmation({
+            title: t('clients.duplicateTitle'),
+            message: t('clients.duplicateMessage', { name, memberNo }),
+            confirmLabel: t('clients.addAnyway'),
+            dismissLabel: t('common.keepEditing'),
+            isDestructive: false,
+        });
+
+    return async (user, options) => {
+        const existingMember = isMember(user) && (await findMemberByPhone(user.phone));
+        if (existingMember && !(await confirmDuplicate(existingMember))) {
+            throw new RequestError('ABORTED');
+        }
+        return createUser(user, options);
+    };
+};
