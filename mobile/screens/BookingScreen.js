@@ -29,9 +29,14 @@ const BookingScreen = ({ route }) => {
                                     <CancellationOutcome booking={booking} />
                                 )}
                             </Card>
-                            {!isMember(user) && <StaffBookingDetails booking={booking} />}
-                            <RescheduleButton booking={booking} />
-                            {isMember(user) && <MemberBookingActions booking={booking} />}
+                            {isMember(user) ? (
+                                <>
+                                    <RescheduleButton booking={booking} />
+                                    <MemberBookingActions booking={booking} />
+                                </>
+                            ) : (
+                                <StaffBookingDetails booking={booking} />
+                            )}
                         </>
                     )}
                 </QueryContent>

@@ -102,12 +102,12 @@ describe('the form of a new group window', () => {
         expect(screen.getByRole('button', { name: 'To: 21:00' })).toBeOnTheScreen();
     });
 
-    test('points from Save to the invalid fields', async () => {
+    test('reports invalid fields in a toast', async () => {
         await openForm();
 
         await tapButton('Save');
 
-        expect(await screen.findByText('Check the details marked above.')).toBeOnTheScreen();
+        expect(await screen.findByText('Check the details marked in red')).toBeOnTheScreen();
     });
 
     test("returns to the list on the window's date", async () => {

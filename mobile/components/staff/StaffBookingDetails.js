@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
 import { useMenuLink } from '../../src/hooks/useMenuLink';
+import RescheduleButton from '../booking/RescheduleButton';
 import Callout from '../ui/Callout';
 import ItemSummary from '../ui/ItemSummary';
 import MenuCard from '../ui/MenuCard';
@@ -40,6 +41,7 @@ const StaffBookingDetails = ({ booking }) => {
                     hasChevron
                 />
             </BookingActionCard>
+            <RescheduleButton booking={booking} />
             {links.some(Boolean) && <MenuCard items={links} />}
         </>
     );

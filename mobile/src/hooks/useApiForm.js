@@ -2,7 +2,9 @@ import { toNestErrors } from '@hookform/resolvers';
 import { toFieldErrors, toGymDate } from '@kettlebook/domain';
 import { useContext, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { toServerTime } from '../store/clockStore';
+import { displayToast } from '../store/feedbackStore';
 import { GymContext } from './useGym';
 
 // The Joi resolver of @hookform/resolvers drops each error's `limit`, which the messages need.
@@ -42,6 +44,7 @@ export const useApiForm = ({
     formFieldsByApiField = {},
     onSuccess,
 }) => {
+    const { t } = useTranslation();
     const form = useSchemaForm({ schema, defaultValues });
     const { dirtyFields } = form.formState;
     const [submitError, setSubmitError] = useState(null);
@@ -52,6 +55,9 @@ export const useApiForm = ({
         onSuccess?.(result, variables);
     };
 
+    // In a long form, the invalid field can be off screen.
+    const reportInvalidFields = () => displayToast(t('common.checkFields'));
+
     const handleError = error => {
         const fieldErrors = Object.entries(error.details?.fields ?? {})
             .map(([name, fieldError]) => [formFieldsByApiField[name] ?? name, fieldError])
@@ -61,10 +67,12 @@ export const useApiForm = ({
         );
         if (fieldErrors.length === 0) {
             setSubmitError(error);
+        } else {
+            reportInvalidFields();
         }
     };
 
-    const submit = form.handleSubmit(async values => {
+    const submitValues = async values => {
         setSubmitError(null);
         const changedValues = Object.fromEntries(
             Object.entries(values).filter(([name]) => dirtyFields[name]),
@@ -73,7 +81,8 @@ export const useApiForm = ({
         if (variables) {
             await mutation.submit(variables, { onSuccess: handleSuccess, onError: handleError });
         }
-    });
+    };
+    const submit = form.handleSubmit(submitValues, reportInvalidFields);
 
     return { ...form, mutation, submit, submitError, isSavedRef };
 };
