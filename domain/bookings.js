@@ -50,3 +50,6 @@ export const getCancellationError = (booking, { user, settings, now }) => {
 /** A one-to-one booking can be moved by whoever could cancel it. */
 export const getRescheduleError = (booking, options) =>
     booking.type === 'trainer' ? getCancellationError(booking, options) : 'INVALID_TRANSITION';
+
+/** A booking that has started is excluded, because it may have taken place before the suspension. */
+export const needsRearranging = (booking, now) => booking.suspended && !hasStarted(booking, now);

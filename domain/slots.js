@@ -76,10 +76,12 @@ export const isIntervalFree = ({ start, end }, busyIntervals) =>
 
 export const getRemainingCapacity = groupWindow => groupWindow.capacity - groupWindow.bookedCount;
 
+export const isWindowFull = groupWindow => getRemainingCapacity(groupWindow) <= 0;
+
 /** @returns {'SLOT_TAKEN' | 'WINDOW_FULL' | null} Null if the window can take another booking. */
 export const getWindowConflict = groupWindow => {
     if (groupWindow.suspended) {
         return 'SLOT_TAKEN';
     }
-    return getRemainingCapacity(groupWindow) > 0 ? null : 'WINDOW_FULL';
+    return isWindowFull(groupWindow) ? 'WINDOW_FULL' : null;
 };

@@ -4,11 +4,8 @@ import { PG_MIGRATE_LOCK_ID, runner as runSqlMigrations } from 'node-pg-migrate'
 import { DatabaseUnavailableError } from './connection.js';
 import { createPool } from './pool.js';
 
-/**
- * Applies pending migrations. One lock covers both schemas, so processes can start together.
- * @param {number} [count] How many of the pending SQL migrations to apply.
- */
-export const migrateDatabase = async (databaseUrl, logger, count = Infinity) => {
+/** Applies pending migrations. One lock covers both schemas, so processes can start together. */
+export const migrateDatabase = async (databaseUrl, logger) => {
     const pool = createPool(databaseUrl, { logger });
     const client = await pool.connect().catch(error => {
         throw new DatabaseUnavailableError(error);
@@ -20,7 +17,6 @@ export const migrateDatabase = async (databaseUrl, logger, count = Infinity) => 
             dbClient: client,
             dir: path.join(import.meta.dirname, 'migrations'),
             direction: 'up',
-            count,
             migrationsTable: 'schema_migrations',
             noLock: true,
             singleTransaction: true,

@@ -51,6 +51,18 @@ test('the feed is an iCalendar file with one event per booking', async () => {
     ]);
 });
 
+test('a long title is folded into lines of at most 75 octets', async () => {
+    const member = await gym.createMember();
+    await gym.bookWindow(member, await gym.createWindow({ title: '瑜'.repeat(80) }));
+
+    const lines = (await fetchFeedText(await enableCalendar(member))).split('\r\n');
+
+    assert.deepEqual(
+        lines.filter(line => Buffer.byteLength(line) > 75),
+        [],
+    );
+});
+
 for (const lineBreak of ['\r\n', '\n', '\r']) {
     test(`${JSON.stringify(lineBreak)} in the gym's name or a title starts no new property`, async () => {
         const text = `Yoga${lineBreak}URL:injected`;

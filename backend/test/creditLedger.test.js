@@ -132,3 +132,30 @@ test('a change of expiry records the new date', async () => {
         null,
     ]);
 });
+
+test('a move within the batch shows the new start', async () => {
+    const { id } = await gym.bookSlot(member, trainer, '2027-03-03T10:00:00Z');
+
+    await expectSuccess(
+        member.post(`/bookings/${id}/reschedule`, { start: '2027-03-05T10:00:00Z' }),
+    );
+
+    assert.deepEqual(
+        await readItemValues(member.get(`/credits/${member.batch.id}/ledger`), 'sessionStart'),
+        ['2027-03-05T10:00:00.000Z', null],
+    );
+});
+
+test("the ledger route hides the start of another provider's session", async () => {
+    await gym.bookSlot(
+        member,
+        await gym.createProvider({ role: 'doctor' }),
+        '2027-03-04T10:00:00Z',
+    );
+    await gym.bookSlot(member, trainer, '2027-03-03T10:00:00Z');
+
+    assert.deepEqual(
+        await readItemValues(trainer.get(`/credits/${member.batch.id}/ledger`), 'sessionStart'),
+        ['2027-03-03T10:00:00.000Z', null, null],
+    );
+});

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { runner as runSqlMigrations } from 'node-pg-migrate';
 import { createLogger } from '../app/logger.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { createPool } from '../database/pool.js';
@@ -25,6 +27,18 @@ const SCHEMA_9_ROWS = `
     INSERT INTO credit_ledger (batch_id, kind, delta, booking_id, created_at)
     SELECT credit_batch_id, 'booking', -1, id, updated_at FROM bookings`;
 
+const applyFirstMigrations = async (pool, migrationCount) => {
+    const dbClient = await pool.connect();
+    await runSqlMigrations({
+        dbClient,
+        dir: path.join(import.meta.dirname, '../database/migrations'),
+        direction: 'up',
+        count: migrationCount,
+        migrationsTable: 'schema_migrations',
+        log: () => {},
+    }).finally(() => dbClient.release());
+};
+
 describe('a database that was written before migration 010', () => {
     let database;
     let pool;
@@ -32,7 +46,7 @@ describe('a database that was written before migration 010', () => {
     before(async () => {
         database = await createTemporaryDatabase('test');
         pool = createPool(database.url, { logger });
-        await migrateDatabase(database.url, logger, 9);
+        await applyFirstMigrations(pool, 9);
         await pool.query(SCHEMA_9_ROWS);
         await migrateDatabase(database.url, logger);
     });

@@ -40,11 +40,11 @@ test("the preview gives each week's result at the same local time", async () => 
 });
 
 test('the preview marks the weeks after the membership ends', async () => {
-    const leavingMember = await gym.createMember({ hasMembership: false });
-    await gym.createMembership(leavingMember, { endDate: '2027-03-31' });
+    const shortTermMember = await gym.createMember({ hasMembership: false });
+    await gym.createMembership(shortTermMember, { endDate: '2027-03-31' });
 
     const { items } = await expectSuccess(
-        gym.staff.get('/booking-series/preview', { ...series, memberId: leavingMember.id }),
+        gym.staff.get('/booking-series/preview', { ...series, memberId: shortTermMember.id }),
     );
 
     assert.deepEqual(

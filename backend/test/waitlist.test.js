@@ -175,6 +175,18 @@ test("general Staff list a member's entries", async () => {
     );
 });
 
+test("a provider sees a member's entry for a window that they lead", async () => {
+    const { id: memberId } = await createWaitingMember();
+    const physio = await gym.createUser('physio');
+    await expectSuccess(
+        gym.staff.patch(`/group-windows/${groupWindow.id}`, { providerId: physio.id }),
+    );
+
+    assert.deepEqual(await readItemValues(physio.get('/waitlist', { memberId }), 'groupWindowId'), [
+        groupWindow.id,
+    ]);
+});
+
 test("a provider does not see a member's entry for a window that they do not lead", async () => {
     const { id: memberId } = await createWaitingMember();
     const physio = await gym.createUser('physio');

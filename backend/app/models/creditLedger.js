@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { includeIf, queryPage } from './fragments.js';
 
 /**
- * A batch's ledger, newest first.
+ * A batch's ledger, newest first. A booking that has moved to another batch keeps its earlier start here.
  * @param {{providerScope?: string}} query Hides the sessions of every other provider.
  */
 export const findLedgerPage = (db, { batchId, providerScope, page }) =>
@@ -10,7 +10,8 @@ export const findLedgerPage = (db, { batchId, providerScope, page }) =>
         db,
         sql`SELECT credit_ledger.id, kind, delta, reason, credit_ledger.created_at AS "createdAt",
                 valid_until AS "validUntil",
-                CASE WHEN bookings.id IS NOT NULL THEN session_starts_at END AS "sessionStart",
+                CASE WHEN bookings.credit_batch_id <> batch_id THEN session_starts_at
+                    ELSE bookings.starts_at END AS "sessionStart",
                 coalesce(group_windows.title, provider.name) AS "sessionTitle"
             FROM credit_ledger
             LEFT JOIN bookings ON bookings.id = booking_id

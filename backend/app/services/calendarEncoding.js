@@ -10,6 +10,9 @@ import ICAL from 'ical.js';
  * @property {'TENTATIVE' | 'CONFIRMED' | 'CANCELLED'} status
  */
 
+// RFC 5545 allows 75 octets a line, and ical.js does not count a continuation's leading space.
+ICAL.foldLength = 74;
+
 // A jCal property (RFC 7265) is [name, parameters, type, value]. ical.js escapes LF, but not CR.
 const toTextProperty = (name, text) => [name, {}, 'text', text.replace(/\r\n?/g, '\n')];
 
