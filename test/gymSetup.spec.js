@@ -79,3 +79,17 @@ test('an empty gym is set up through the screens and takes its first booking', a
 
     await expect(memberApp.getText('Confirmed')).toBeVisible();
 });
+
+test('a form scrolls to a time field that the server refuses', async ({ gym, openApp }) => {
+    const app = await openApp(gym.staff, { viewport: { width: 320, height: 400 } });
+    await app.tapTab('Profile');
+    for (const name of ['Admin', 'Group windows', 'New group window']) {
+        await app.tapButton(name);
+    }
+    await app.pickValues({ From: '06:00' });
+    await app.fillFields({ Title: 'Yoga', Places: '12' });
+
+    await app.tapButton('Save');
+
+    await expect(app.getText('Choose a time in the future.')).toBeInViewport();
+});

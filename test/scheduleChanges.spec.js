@@ -50,9 +50,9 @@ test('staff preview and book a standing appointment', async ({ gym, openApp }) =
     await app.tapTab(/Wednesday 3 March/);
     await app.tapButton('10:00');
     await app.tapButton('Repeat weekly');
-    await expect(app.getText(/^(Available|Taken|No credit)$/)).toHaveText([
+    await expect(app.getText(/^(Available|Unavailable|No credit)$/)).toHaveText([
         'Available',
-        'Taken',
+        'Unavailable',
         'Available',
         'Available',
         ...Array(4).fill('No credit'),

@@ -6,6 +6,7 @@ import DialogHost from '../components/app/DialogHost';
 import PushIntegration from '../components/app/PushIntegration';
 import ToastHost from '../components/app/ToastHost';
 import Column from '../components/ui/Column';
+import DoubleTapGuard from '../components/ui/DoubleTapGuard';
 import { useAnnouncement } from '../src/hooks/useAnnouncement';
 import { useServices } from '../src/services';
 import { useIsOffline } from '../src/store/connectionStore';
@@ -19,6 +20,7 @@ const NavigationFrame = ({ isSignedIn = false, children }) => {
     const { pushService } = useServices();
     const [isReady, setIsReady] = useState(false);
     const isDialogOpen = useFeedbackStore(state => state.dialog !== null);
+    const feedbackCount = useFeedbackStore(state => state.feedbackCount);
 
     return (
         <NavigationContainer
@@ -31,6 +33,7 @@ const NavigationFrame = ({ isSignedIn = false, children }) => {
             {isReady && isSignedIn && pushService && <PushIntegration />}
             <ToastHost />
             <DialogHost />
+            {feedbackCount > 0 && <DoubleTapGuard key={feedbackCount} />}
         </NavigationContainer>
     );
 };

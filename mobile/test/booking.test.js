@@ -86,7 +86,7 @@ test('a refusal that arrives after the sheet was closed is shown as a toast', as
     expect(await screen.findByText(/overlaps a session/)).toBeOnTheScreen();
 });
 
-test('without a membership, the sheet says so and blocks the booking', async () => {
+test('without a membership, the sheet shows the reason and disables booking', async () => {
     await openConfirmSheet({ 'GET /membership': { membership: null } });
 
     expect(await screen.findByText(/need an active membership/)).toBeOnTheScreen();

@@ -16,7 +16,7 @@ const createFakePushService = () => {
         register: async () => {},
         onMessage: jest.fn(),
         show: async notification => notificationsById.set(notification.id, notification),
-        cancel: async id => notificationsById.delete(id),
+        cancel: jest.fn(async id => notificationsById.delete(id)),
     };
 };
 
@@ -60,6 +60,17 @@ test('when an earlier booking is cancelled, the later one keeps exactly one remi
     await emitMessage({ isOpened: false });
 
     await waitFor(() => expect(listReminders(notificationsById)).toEqual([REMINDER]));
+});
+
+test('a reminder that may have been delivered is withdrawn before its id is reused', async () => {
+    const { backend, emitMessage, notificationsById, services } = await renderWithPush();
+    const [reminderId] = notificationsById.keys();
+    services.pushService.cancel.mockClear();
+
+    backend.setResponse('GET /bookings', toList({ ...BOOKING, id: 'another' }));
+    await emitMessage({ isOpened: false });
+
+    await waitFor(() => expect(services.pushService.cancel).toHaveBeenCalledWith(reminderId));
 });
 
 test('signing out withdraws every reminder', async () => {
@@ -118,7 +129,7 @@ test('a row opens the booking that it is about', async () => {
     expect(await screen.findByText('Wednesday 3 March 2027')).toBeOnTheScreen();
 });
 
-test("a provider's time off opens the group windows of its first day", async () => {
+test("a provider's time off opens the bookings of its first day", async () => {
     const details = { providerName: TRAINER.name, start: CLOSURE.start, end: CLOSURE.end };
     await renderApp(STAFF, {
         'GET /notifications': toList({ ...NOTIFICATION, kind: 'timeOffAdded', details }),

@@ -49,7 +49,7 @@ describe('adding a member', () => {
     });
 });
 
-test('selecting a member who is already booked says so', async () => {
+test('selecting a member who is already booked shows a toast', async () => {
     await openRoster({}, { 'GET /bookings': toList(BOOKING) });
     await tapButton('Add member');
 

@@ -53,3 +53,11 @@ test.each(['Past', 'All'])('the %s segment lists that scope', async segment => {
 
     expect(await screen.findByText('Attended')).toBeOnTheScreen();
 });
+
+test('a no-show explains that its credit stays spent', async () => {
+    await renderApp(MEMBER, { 'GET /bookings/:id': { ...BOOKING, status: 'no_show' } });
+
+    await tapButton(/Tentative/);
+
+    expect(await screen.findByText(/no-show, so the credit stays spent/)).toBeOnTheScreen();
+});

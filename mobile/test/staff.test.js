@@ -90,6 +90,17 @@ test('hours are copied to the chosen days', async () => {
     ]);
 });
 
+test('saving invalid hours shows a toast', async () => {
+    await openAdminScreen('Weekly hours');
+    await tapButton(/Theo/);
+    await tapButton(/Monday/);
+    await pickValue('To', '06:00');
+
+    await tapButton('Save');
+
+    expect(await screen.findByText('Not saved: some hours need correcting')).toBeOnTheScreen();
+});
+
 test('a timezone change is explained before it is saved', async () => {
     const { backend } = await openAdminScreen('Gym settings');
 
@@ -161,7 +172,7 @@ test('the actions on a booking are disabled offline', async () => {
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
 });
 
-test('a trainer who opens a former client reads why they cannot', async () => {
+test('a 403 on a former client explains which members a trainer can open', async () => {
     await renderApp(TRAINER, { 'GET /clients/:id': createApiError('FORBIDDEN') });
     await tapButton(/Mia Member/);
 
@@ -181,7 +192,7 @@ describe("a new member with another member's phone number", () => {
         return app;
     };
 
-    test('is not added before a question', async () => {
+    test('requires a confirmation', async () => {
         const { backend } = await saveDuplicate();
 
         expect(await screen.findByText(/Mia Member, no. 100001, has the same/)).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { canBookWithProvider, getRemainingCapacity, hasStarted } from '@kettlebook/domain';
+import { canBookWithProvider, hasStarted, isWindowFull } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../src/hooks/bookings';
@@ -38,7 +38,7 @@ const BookableWindowList = ({ date, isDateKnown, preloadedSessions, member, head
             return <GroupWindowCard groupWindow={groupWindow} isBooked onPress={openBooking} />;
         }
 
-        const isFull = getRemainingCapacity(groupWindow) === 0;
+        const isFull = isWindowFull(groupWindow);
         return (
             <GroupWindowCard
                 groupWindow={groupWindow}

@@ -1,6 +1,7 @@
 import { isMember } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useChangeBookingStatus } from '../../src/hooks/bookings';
+import { useAudience } from '../../src/hooks/useAudience';
 import { useGym } from '../../src/hooks/useGym';
 import { useIsMountedRef } from '../../src/hooks/useIsMountedRef';
 import { describeError } from '../../src/utils/requestError';
@@ -15,7 +16,7 @@ const BookingResult = ({ booking, onClose }) => {
     const changeStatus = useChangeBookingStatus();
     const isOpenRef = useIsMountedRef();
     const isTentative = booking.status === 'tentative';
-    const messageKey = `book.result.${isMember(user) ? 'member' : 'employee'}`;
+    const messageKey = `book.result.${useAudience()}`;
 
     // A late response must not close the next sheet.
     const closeIfOpen = () => isOpenRef.current && onClose();

@@ -1,5 +1,6 @@
 import { getCancelDeadline, isMember, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
+import { useAudience } from '../../src/hooks/useAudience';
 import { useGym } from '../../src/hooks/useGym';
 import { useNow } from '../../src/store/clockStore';
 import { formatDate } from '../../src/utils/formatting';
@@ -12,10 +13,10 @@ const BookingTerms = ({ session, batch, lacksMembership }) => {
     const { t } = useTranslation();
     const { user, settings, gymTime } = useGym();
     const now = useNow();
-    const reader = isMember(user) ? 'member' : 'employee';
+    const audience = useAudience();
 
     if (lacksMembership) {
-        return <Callout tone="error" message={t(`book.needsMembership.${reader}`)} />;
+        return <Callout tone="error" message={t(`book.needsMembership.${audience}`)} />;
     }
     if (!batch) {
         return (
@@ -40,7 +41,7 @@ const BookingTerms = ({ session, batch, lacksMembership }) => {
                 })}
             />
             {isPastCancelDeadline(session, settings, now) ? (
-                <Callout tone="warning" message={t(`book.deadlinePassed.${reader}`)} />
+                <Callout tone="warning" message={t(`book.deadlinePassed.${audience}`)} />
             ) : (
                 <DetailRow icon="backup-restore" text={t('book.cancelUntil', { deadline })} />
             )}

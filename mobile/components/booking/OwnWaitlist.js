@@ -7,6 +7,7 @@ import SectionTitle from '../ui/SectionTitle';
 import LeaveWaitlistButton from './LeaveWaitlistButton';
 import SessionCard from './SessionCard';
 
+/** Goes above the member's bookings, so it ends with their title. */
 const OwnWaitlist = () => {
     const { t } = useTranslation();
     const waitlistQuery = useMemberWaitlist();
@@ -31,6 +32,7 @@ const OwnWaitlist = () => {
                     <LeaveWaitlistButton entry={entry} label={t('waitlist.leave')} />
                 </SessionCard>
             ))}
+            <SectionTitle title={t('book.alreadyBooked')} />
         </>
     );
 };

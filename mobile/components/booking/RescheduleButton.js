@@ -13,9 +13,9 @@ const RescheduleButton = ({ booking }) => {
     const { user, settings } = useGym();
     const now = useNow();
     const isOffline = useIsOffline();
-    const hasProviderLeft = useProviders().data?.every(({ id }) => id !== booking.providerId);
+    const isProviderInactive = useProviders().data?.every(({ id }) => id !== booking.providerId);
 
-    if (hasProviderLeft || getRescheduleError(booking, { user, settings, now })) {
+    if (isProviderInactive || getRescheduleError(booking, { user, settings, now })) {
         return null;
     }
     return (

@@ -1,5 +1,5 @@
 import { MAX_DATE, MIN_DATE } from '@kettlebook/domain';
-import { useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toClockTime, toEndTime } from '../../src/forms/timeOfDay';
@@ -10,6 +10,7 @@ import Column from '../ui/Column';
 import IconAction from '../ui/IconAction';
 import Row from '../ui/Row';
 import FieldFrame from './FieldFrame';
+import { FormScrollContext } from './FormScrollView';
 import PickerButton from './PickerButton';
 
 const DEFAULT_TIME = '09:00';
@@ -34,6 +35,13 @@ const DateTimeField = ({
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const isDate = mode === 'date';
 
+    // The form focuses its first invalid field. A picker has no focus, so it scrolls into view.
+    const frameRef = useRef(null);
+    const scrollToView = useContext(FormScrollContext);
+    useImperativeHandle(field.ref, () => ({
+        focus: () => frameRef.current && scrollToView(frameRef.current),
+    }));
+
     const confirmValue = value => {
         setIsPickerOpen(false);
         onChange?.(value, field.value);
@@ -42,7 +50,7 @@ const DateTimeField = ({
     };
 
     return (
-        <FieldFrame {...frameProps} error={fieldState.error}>
+        <FieldFrame ref={frameRef} {...frameProps} error={fieldState.error}>
             <Row gap={4}>
                 <Column fill>
                     <PickerButton

@@ -8,13 +8,13 @@ import Column from '../ui/Column';
  * A control's label above it, and its error or hint below.
  * @param {{error?: import('@kettlebook/domain').FieldError}} props
  */
-const FieldFrame = ({ label, isOptional = false, hint, error, children }) => {
+const FieldFrame = ({ ref, label, isOptional = false, hint, error, children }) => {
     const { t } = useTranslation();
     const errorText = error && describeFieldError(error, t);
     useAnnouncement(errorText);
 
     return (
-        <Column gap={4}>
+        <Column ref={ref} gap={4}>
             {label ? (
                 <AppText variant="labelMedium" color="muted">
                     {isOptional ? t('common.optionalLabel', { label }) : label}

@@ -37,7 +37,7 @@ const NotificationCard = ({ notification, isNew }) => {
         if (details.bookingId) {
             navigation.push('Booking', { id: details.bookingId });
         } else if (kind === 'timeOffAdded') {
-            navigation.navigate('GroupWindows', { date: gym.gymTime.toDate(details.start) });
+            navigation.push('Bookings', { date: gym.gymTime.toDate(details.start) });
         } else if (details.start) {
             navigation.navigate('ChooseTime', {
                 provider: null,

@@ -15,9 +15,7 @@ const AffectedBookingList = ({ bookings, membersWithoutEmail }) => {
 
     return (
         <>
-            {membersWithoutEmail.map(({ id, name, phone }) => (
-                <PhoneCallout key={id} name={name} phone={phone} />
-            ))}
+            {membersWithoutEmail.length > 0 && <PhoneCallout members={membersWithoutEmail} />}
             {bookings.slice(0, MAX_LISTED_COUNT).map(booking => (
                 <DetailRow
                     key={booking.id}

@@ -1,5 +1,7 @@
+import { needsRearranging } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
+import { useNow } from '../../src/store/clockStore';
 import { joinDetails } from '../../src/utils/formatting';
 import BookingStatusPill from '../booking/BookingStatusPill';
 import AppText from '../ui/AppText';
@@ -11,6 +13,7 @@ import UserAvatar from '../ui/UserAvatar';
 const BookingSummaryRow = ({ booking, showsDate = true }) => {
     const { t } = useTranslation();
     const { gymTime } = useGym();
+    const now = useNow();
 
     return (
         <Row>
@@ -31,7 +34,7 @@ const BookingSummaryRow = ({ booking, showsDate = true }) => {
                         booking.provider?.name,
                     )}
                 </AppText>
-                {booking.suspended && (
+                {needsRearranging(booking, now) && (
                     <AppText variant="labelMedium" color="warning">
                         {t('bookings.suspended')}
                     </AppText>

@@ -1,15 +1,17 @@
 import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../src/utils/formatting';
 import Callout from '../ui/Callout';
 
-/** For a member without an e-mail, whom no notification of a cancellation reaches. */
-const PhoneCallout = ({ name, phone }) => {
-    const { t } = useTranslation();
-    const message = phone
-        ? t('bookings.callMember', { name, phone: formatIncompletePhoneNumber(phone) })
-        : t('bookings.unreachableMember', { name });
+const describeMember = ({ name, phone }) =>
+    joinDetails(name, phone && formatIncompletePhoneNumber(phone));
 
-    return <Callout tone="warning" message={message} />;
+/** For members without an e-mail, who receive no notification of a cancellation. */
+const PhoneCallout = ({ members }) => {
+    const { t } = useTranslation();
+    const lines = [t('bookings.noEmail'), ...members.map(describeMember)];
+
+    return <Callout tone="warning" message={lines.join('\n')} />;
 };
 
 export default PhoneCallout;

@@ -1,9 +1,4 @@
-import {
-    getRemainingCapacity,
-    getStatusChangeError,
-    hasStarted,
-    isGeneralStaff,
-} from '@kettlebook/domain';
+import { getStatusChangeError, hasStarted, isGeneralStaff, isWindowFull } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useChangeRosterStatus } from '../../src/hooks/groupWindows';
@@ -22,7 +17,7 @@ const RosterActions = ({ groupWindow, bookingsQuery }) => {
     const markAll = useChangeRosterStatus();
     const { id } = groupWindow;
     const canAddMember = !hasStarted(groupWindow, now) && !groupWindow.suspended;
-    const isFull = getRemainingCapacity(groupWindow) === 0;
+    const isFull = isWindowFull(groupWindow);
 
     const canApplyStatus = status =>
         bookingsQuery.hasNextPage ||

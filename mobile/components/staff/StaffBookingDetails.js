@@ -1,8 +1,9 @@
-import { isClinician } from '@kettlebook/domain';
+import { isClinician, needsRearranging } from '@kettlebook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGym } from '../../src/hooks/useGym';
 import { useMenuLink } from '../../src/hooks/useMenuLink';
+import { useNow } from '../../src/store/clockStore';
 import RescheduleButton from '../booking/RescheduleButton';
 import Callout from '../ui/Callout';
 import ItemSummary from '../ui/ItemSummary';
@@ -14,6 +15,7 @@ const StaffBookingDetails = ({ booking }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { user } = useGym();
+    const now = useNow();
     const createLink = useMenuLink();
     const { member, groupWindowId, title, provider, start, end } = booking;
     const groupWindow = { id: groupWindowId, title, provider, start, end };
@@ -30,7 +32,9 @@ const StaffBookingDetails = ({ booking }) => {
 
     return (
         <>
-            {booking.suspended && <Callout tone="warning" message={t('bookings.suspendedHint')} />}
+            {needsRearranging(booking, now) && (
+                <Callout tone="warning" message={t('bookings.suspendedHint')} />
+            )}
             <BookingActionCard
                 booking={booking}
                 onPress={() => navigation.push('Member', { member })}>

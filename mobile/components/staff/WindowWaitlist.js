@@ -1,4 +1,4 @@
-import { getWindowConflict, isGeneralStaff, isPastCancelDeadline } from '@kettlebook/domain';
+import { getRemainingCapacity, isGeneralStaff, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { useGym } from '../../src/hooks/useGym';
@@ -14,7 +14,8 @@ import QueryError from '../ui/QueryError';
 const WindowWaitlist = ({ groupWindow }) => {
     const { t } = useTranslation();
     const { user, settings } = useGym();
-    const isLate = isPastCancelDeadline(groupWindow, settings, useNow());
+    const isPastDeadline = isPastCancelDeadline(groupWindow, settings, useNow());
+    const hasFreeCapacity = getRemainingCapacity(groupWindow) > 0 && !groupWindow.suspended;
     const waitlistQuery = useWindowWaitlist(groupWindow.id);
     const entries = useDisplayableData(waitlistQuery);
 
@@ -26,8 +27,10 @@ const WindowWaitlist = ({ groupWindow }) => {
             <AppText variant="labelMedium" color="muted">
                 {t('waitlist.title')}
             </AppText>
-            {!getWindowConflict(groupWindow) && (
-                <Callout message={t(isLate ? 'waitlist.notifiedHint' : 'waitlist.skippedHint')} />
+            {hasFreeCapacity && (
+                <Callout
+                    message={t(isPastDeadline ? 'waitlist.notifiedHint' : 'waitlist.skippedHint')}
+                />
             )}
             {entries.map(entry => (
                 <ItemSummary

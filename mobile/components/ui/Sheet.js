@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_PADDING, useThemedStyles } from '../../src/theme';
 import AppText from './AppText';
 import Column from './Column';
+import DoubleTapGuard from './DoubleTapGuard';
 import IconAction from './IconAction';
 import Row from './Row';
 
@@ -74,6 +75,7 @@ const Sheet = ({ title, onClose, children }) => {
                         </Column>
                     </BottomSheetScrollView>
                 </BottomSheet>
+                <DoubleTapGuard key={title} />
             </GestureHandlerRootView>
         </Modal>
     );

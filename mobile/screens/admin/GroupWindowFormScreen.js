@@ -29,7 +29,7 @@ const GroupWindowFormScreen = ({ route }) => {
     const closeScreen = useCloseScreen();
     const dispatch = useScreenDispatch();
 
-    const showInList = ({ start }) =>
+    const openWindowList = ({ start }) =>
         dispatch(StackActions.popTo('GroupWindows', { date: gymTime.toDate(start) }));
 
     const form = useApiForm({
@@ -44,12 +44,12 @@ const GroupWindowFormScreen = ({ route }) => {
                       ...toWindowChanges(allValues, changedValues, settings.timezone),
                   },
         formFieldsByApiField: { start: 'startTime', end: 'endTime' },
-        onSuccess: isNew ? showInList : closeScreen,
+        onSuccess: isNew ? openWindowList : closeScreen,
     });
 
     const keepDuration = newStartTime => {
         if (!form.getFieldState('endTime').isTouched) {
-            form.setValue('endTime', moveEndTime(form.getValues(), newStartTime), {
+            form.setValue('endTime', moveEndTime(form.formState.defaultValues, newStartTime), {
                 shouldDirty: true,
             });
         }
@@ -58,7 +58,11 @@ const GroupWindowFormScreen = ({ route }) => {
     return (
         <FormScreen form={form} title={t(isNew ? 'windows.add' : 'windows.edit')}>
             <TextField name="title" label={t('windows.title')} />
-            <DateTimeField name="date" label={t('windows.date')} />
+            <DateTimeField
+                name="date"
+                label={t('windows.date')}
+                onChange={() => form.clearErrors('startTime')}
+            />
             <TimeRangeFields onStartChange={keepDuration} />
             {isNew && (
                 <DateTimeField

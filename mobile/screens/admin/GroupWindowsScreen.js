@@ -11,7 +11,7 @@ import { useDateStrip } from '../../src/hooks/useDateStrip';
 
 const GroupWindowsScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
-    const strip = useDateStrip({ initialDate: route.params?.date });
+    const strip = useDateStrip();
     const date = strip.selectedDate;
     const windowsQuery = useGroupWindows(date);
 

@@ -12,6 +12,7 @@ import { WEEKDAYS_FROM_MONDAY, describeShifts, toRuleValues } from '../../src/fo
 import { useAvailability, useSaveAvailability } from '../../src/hooks/providers';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
+import { displayToast } from '../../src/store/feedbackStore';
 import { formatWeekday } from '../../src/utils/formatting';
 
 const WeeklyHoursForm = ({ provider, rules }) => {
@@ -21,6 +22,8 @@ const WeeklyHoursForm = ({ provider, rules }) => {
         defaultValues: { id: provider.id, rules: rules.map(toRuleValues) },
         mutation: useSaveAvailability(),
         onSuccess: useCloseScreen(),
+        // The form cannot scroll to a collapsed day, or to an overlap, which belongs to no field.
+        onInvalid: () => displayToast(t('hours.invalid')),
     });
 
     return (

@@ -20,14 +20,16 @@ const MySessionsScreen = ({ navigation }) => {
                 query={bookingsQuery}
                 renderItem={booking => <BookingCard booking={booking} />}
                 header={
-                    <SegmentedTabs
-                        values={SCOPES}
-                        selectedValue={scope}
-                        getLabel={value => t(`sessions.scope.${value}`)}
-                        onSelect={setScope}
-                    />
+                    <>
+                        <SegmentedTabs
+                            values={SCOPES}
+                            selectedValue={scope}
+                            getLabel={value => t(`sessions.scope.${value}`)}
+                            onSelect={setScope}
+                        />
+                        {scope === 'upcoming' && <OwnWaitlist />}
+                    </>
                 }
-                footer={scope === 'upcoming' && <OwnWaitlist />}
                 empty={{
                     icon: 'calendar-blank-outline',
                     title: t(`sessions.empty.${scope}`),

@@ -1,4 +1,4 @@
-import { getRemainingCapacity } from '@kettlebook/domain';
+import { isWindowFull } from '@kettlebook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,6 +8,7 @@ import Screen from '../../components/ui/Screen';
 import { useBookings } from '../../src/hooks/bookings';
 import { useGroupWindow } from '../../src/hooks/groupWindows';
 import { useWaitlistPrompt } from '../../src/hooks/useWaitlistPrompt';
+import { useWindowWaitlist } from '../../src/hooks/waitlist';
 import { displayToast } from '../../src/store/feedbackStore';
 
 /** Books the selected member or, once the window is full, adds them to its waitlist. */
@@ -15,9 +16,10 @@ const AddToRosterScreen = ({ route }) => {
     const { t } = useTranslation();
     const { data: groupWindow } = useGroupWindow(route.params.groupWindow);
     const { data: roster = [] } = useBookings({ groupWindowId: groupWindow.id });
+    const { data: waitlist = [] } = useWindowWaitlist(groupWindow.id);
     const joinWaitlist = useWaitlistPrompt(groupWindow);
     const [member, setMember] = useState(null);
-    const isFull = getRemainingCapacity(groupWindow) === 0;
+    const isFull = isWindowFull(groupWindow);
 
     const selectMember = client => {
         Keyboard.dismiss();
@@ -25,7 +27,9 @@ const AddToRosterScreen = ({ route }) => {
             roster.some(({ memberId, status }) => memberId === client.id && status !== 'cancelled')
         ) {
             displayToast(t('windows.alreadyOnRoster', { name: client.name }));
-        } else if (isFull) {
+        } else if (isFull && waitlist.some(({ memberId }) => memberId === client.id)) {
+            displayToast(t('waitlist.alreadyWaiting', { name: client.name }));
+        } else if (isFull && !joinWaitlist.isDisabled) {
             joinWaitlist.submit(client);
         } else {
             setMember(client);

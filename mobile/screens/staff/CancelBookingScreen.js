@@ -34,7 +34,7 @@ const CancelBookingScreen = ({ route }) => {
             <Card>
                 <BookingSummaryRow booking={booking} />
             </Card>
-            {member && !member.email && <PhoneCallout name={member.name} phone={member.phone} />}
+            {member && !member.email && <PhoneCallout members={[member]} />}
             <CancellationReasonField />
             {canRestoreCredit(booking, today) ? (
                 <CheckField name="restoreCredit" label={t('bookings.restoreCredit')} />

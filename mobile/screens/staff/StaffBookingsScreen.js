@@ -11,14 +11,17 @@ import Screen from '../../components/ui/Screen';
 import { useStaffBookings } from '../../src/hooks/bookings';
 import { useAgenda } from '../../src/hooks/useAgenda';
 import { useDateStrip } from '../../src/hooks/useDateStrip';
+import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { PAGE_PADDING } from '../../src/theme';
 
-const StaffBookingsScreen = () => {
+const StaffBookingsScreen = ({ route }) => {
     const { t } = useTranslation();
-    const strip = useDateStrip({ pastDayCount: DAYS_PER_WEEK });
+    const strip = useDateStrip({ initialDate: route.params?.date, pastDayCount: DAYS_PER_WEEK });
     const [status, setStatus] = useState(undefined);
     const bookingsQuery = useStaffBookings({ date: strip.selectedDate, status });
     const agendaQuery = useAgenda(bookingsQuery, strip.selectedDate);
+    // The bookings stay usable when the windows cannot be loaded.
+    const isAgendaAvailable = useDisplayableData(agendaQuery) || agendaQuery.isLoading;
 
     const statusOptions = [
         { value: undefined, label: t('bookings.anyStatus') },
@@ -29,7 +32,7 @@ const StaffBookingsScreen = () => {
         <Screen title={t('tabs.Bookings')}>
             <DateStrip {...strip} />
             <QueryList
-                query={status ? bookingsQuery : agendaQuery}
+                query={!status && isAgendaAvailable ? agendaQuery : bookingsQuery}
                 renderItem={session => <AgendaCard session={session} />}
                 header={
                     <>

@@ -11,7 +11,6 @@ import {
 import { BOOKING_CHANGES } from '../sync/invalidation';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery, usePagedQuery, useRecordQuery } from './useApiQuery';
-import { useRetainedBookings } from './useRetainedBookings';
 
 export const useBookings = (params, options) =>
     usePagedQuery({
@@ -23,13 +22,7 @@ export const useBookings = (params, options) =>
     });
 
 /** General Staff receive an event for every booking, so their long lists refetch only while in view. */
-export const useStaffBookings = params => {
-    const bookingsQuery = useBookings(params, { subscribed: useIsFocused() });
-    return {
-        ...bookingsQuery,
-        data: useRetainedBookings(bookingsQuery.data, JSON.stringify(params)),
-    };
-};
+export const useStaffBookings = params => useBookings(params, { subscribed: useIsFocused() });
 
 export const useBooking = (id, listedBooking) =>
     useRecordQuery({ resource: 'booking', request: fetchBooking, id, listedRecord: listedBooking });
@@ -62,7 +55,6 @@ export const useChangeBookingStatus = () =>
     useApiMutation({
         request: changeBookingStatus,
         changes: ['booking'],
-        meta: { retainsBooking: true },
         updateCache: replaceCachedBooking,
         successKey: booking => `bookings.changed.${booking.status}`,
     });

@@ -2,9 +2,7 @@ import { toNestErrors } from '@hookform/resolvers';
 import { toFieldErrors, toGymDate } from '@kettlebook/domain';
 import { useContext, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toServerTime } from '../store/clockStore';
-import { displayToast } from '../store/feedbackStore';
 import { GymContext } from './useGym';
 
 // The Joi resolver of @hookform/resolvers drops each error's `limit`, which the messages need.
@@ -43,8 +41,8 @@ export const useApiForm = ({
     toVariables = values => values,
     formFieldsByApiField = {},
     onSuccess,
+    onInvalid,
 }) => {
-    const { t } = useTranslation();
     const form = useSchemaForm({ schema, defaultValues });
     const { dirtyFields } = form.formState;
     const [submitError, setSubmitError] = useState(null);
@@ -55,9 +53,6 @@ export const useApiForm = ({
         onSuccess?.(result, variables);
     };
 
-    // In a long form, the invalid field can be off screen.
-    const reportInvalidFields = () => displayToast(t('common.checkFields'));
-
     const handleError = error => {
         const fieldErrors = Object.entries(error.details?.fields ?? {})
             .map(([name, fieldError]) => [formFieldsByApiField[name] ?? name, fieldError])
@@ -67,12 +62,10 @@ export const useApiForm = ({
         );
         if (fieldErrors.length === 0) {
             setSubmitError(error);
-        } else {
-            reportInvalidFields();
         }
     };
 
-    const submitValues = async values => {
+    const submit = form.handleSubmit(async values => {
         setSubmitError(null);
         const changedValues = Object.fromEntries(
             Object.entries(values).filter(([name]) => dirtyFields[name]),
@@ -81,8 +74,7 @@ export const useApiForm = ({
         if (variables) {
             await mutation.submit(variables, { onSuccess: handleSuccess, onError: handleError });
         }
-    };
-    const submit = form.handleSubmit(submitValues, reportInvalidFields);
+    }, onInvalid);
 
     return { ...form, mutation, submit, submitError, isSavedRef };
 };

@@ -43,10 +43,9 @@ const useIdempotentRequest = request => {
  * @param {string[]} [options.changes] What it outdates; see sync/invalidation.js.
  * @param {string | ((result: any) => string)} [options.successKey] The toast's translation key.
  * @param {(queryClient: object, result: any) => void} [options.updateCache]
- * @param {{retainsBooking?: boolean}} [options.meta] See useRetainedBookings.js.
  * @returns {ApiMutation}
  */
-export const useApiMutation = ({ request, changes = [], successKey, updateCache, meta }) => {
+export const useApiMutation = ({ request, changes = [], successKey, updateCache }) => {
     const { t } = useTranslation();
     const queryClient = useQueryClient();
     const isOffline = useIsOffline();
@@ -55,7 +54,6 @@ export const useApiMutation = ({ request, changes = [], successKey, updateCache,
 
     const { mutateAsync, isPending, data, error } = useMutation({
         mutationFn: useIdempotentRequest(useAffectedBookingsPrompt(request)),
-        meta,
         onSuccess: result => {
             updateCache?.(queryClient, result);
             if (successKey) {

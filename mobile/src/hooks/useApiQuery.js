@@ -1,5 +1,4 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { deduplicateById } from '../utils/records';
 
 /**
  * @typedef {object} ApiQueryOptions Also takes TanStack Query's options.
@@ -19,7 +18,9 @@ export const useApiQuery = ({ resource, request, params = {}, persistence, ...op
     });
 
 // An insert between two page requests shifts a row into both pages.
-const mergePages = ({ pages }) => deduplicateById(pages.flatMap(page => page.items));
+const mergePages = ({ pages }) => [
+    ...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values(),
+];
 
 /**
  * For a paged list. `data` is the items of every loaded page.

@@ -9,13 +9,13 @@ import { useJoinWaitlist } from './waitlist';
 export const useWaitlistPrompt = groupWindow => {
     const { t } = useTranslation();
     const { settings, gymTime } = useGym();
-    const isLate = isPastCancelDeadline(groupWindow, settings, useNow());
+    const isPastDeadline = isPastCancelDeadline(groupWindow, settings, useNow());
     const joinWaitlist = useJoinWaitlist();
 
     const confirmAndJoin = async member => {
         const isConfirmed = await requestConfirmation({
             title: member ? t('waitlist.addTitle', { name: member.name }) : t('waitlist.joinTitle'),
-            message: t(isLate ? 'waitlist.joinLateMessage' : 'waitlist.joinMessage', {
+            message: t(isPastDeadline ? 'waitlist.joinLateMessage' : 'waitlist.joinMessage', {
                 deadline: gymTime.formatDateTime(getCancelDeadline(groupWindow, settings)),
             }),
             confirmLabel: t(member ? 'waitlist.add' : 'waitlist.join'),

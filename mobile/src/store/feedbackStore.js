@@ -9,21 +9,26 @@ import { create } from 'zustand';
  * @property {string} [dismissLabel]
  */
 
-export const useFeedbackStore = create(() => ({ toast: null, dialog: null }));
+/** `feedbackCount` rises when a toast appears and when a dialog opens or closes. */
+export const useFeedbackStore = create(() => ({ toast: null, dialog: null, feedbackCount: 0 }));
 
-let toastCount = 0;
+const updateFeedback = feedback =>
+    useFeedbackStore.setState(({ feedbackCount }) => ({
+        ...feedback,
+        feedbackCount: feedbackCount + 1,
+    }));
 
-export const displayToast = message => {
-    toastCount += 1;
-    useFeedbackStore.setState({ toast: { id: toastCount, message } });
-};
+export const displayToast = message =>
+    updateFeedback({ toast: { id: useFeedbackStore.getState().feedbackCount, message } });
 
 export const dismissToast = () => useFeedbackStore.setState({ toast: null });
 
 export const closeDialog = value => {
     const { dialog } = useFeedbackStore.getState();
-    useFeedbackStore.setState({ dialog: null });
-    dialog?.resolve(value);
+    if (dialog) {
+        updateFeedback({ dialog: null });
+        dialog.resolve(value);
+    }
 };
 
 /**
@@ -32,7 +37,7 @@ export const closeDialog = value => {
  */
 export const openDialog = request => {
     closeDialog();
-    return new Promise(resolve => useFeedbackStore.setState({ dialog: { ...request, resolve } }));
+    return new Promise(resolve => updateFeedback({ dialog: { ...request, resolve } }));
 };
 
 export const requestConfirmation = async ({ confirmLabel, isDestructive = true, ...request }) =>

@@ -1,19 +1,20 @@
 import { Mutex } from 'async-mutex';
 
 const MAX_REMINDER_COUNT = 20;
-// Fixed ids, so that a reminder which an earlier launch scheduled is replaced or withdrawn.
+// Fixed ids, so that a reminder which an earlier launch scheduled can be withdrawn.
 const REMINDER_IDS = Array.from({ length: MAX_REMINDER_COUNT }, (_, index) => `reminder-${index}`);
 
 const updateMutex = new Mutex();
 
-const applyReminders = (pushService, reminders) =>
-    Promise.all(
-        REMINDER_IDS.map((id, index) =>
-            reminders[index]
-                ? pushService.show({ ...reminders[index], id })
-                : pushService.cancel(id),
-        ),
+// Cancels first, because scheduling an id again does not withdraw its delivered notification.
+const applyReminders = async (pushService, reminders) => {
+    await Promise.all(REMINDER_IDS.map(id => pushService.cancel(id)));
+    await Promise.all(
+        reminders
+            .slice(0, MAX_REMINDER_COUNT)
+            .map((reminder, index) => pushService.show({ ...reminder, id: REMINDER_IDS[index] })),
     );
+};
 
 /**
  * Makes `reminders` the only scheduled ones. Calls run in order, so a sync cannot outlast a sign-out.

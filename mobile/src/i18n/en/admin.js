@@ -17,6 +17,7 @@ export const hours = {
     copy: 'Copy to other days',
     copyHint: 'These days get {{day}}’s hours in place of their own.',
     applyCopy: 'Copy',
+    invalid: 'Not saved: some hours need correcting',
     saved: 'Hours saved',
 };
 

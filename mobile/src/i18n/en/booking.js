@@ -97,6 +97,7 @@ export const waitlist = {
         'If a place frees before {{deadline}}, the first in line is booked and 1 credit is used. After that, we only send word that a place is open.',
     joinLateMessage:
         'If a place frees, we send word to everyone in line, and the first to book gets it.',
+    alreadyWaiting: '{{name}} is already on the waitlist',
     joined: 'Added to the waitlist',
     position: 'No. {{position}} in line',
     skippedHint:
@@ -128,7 +129,7 @@ export const series = {
     confirmHint: 'Otherwise each one is tentative.',
     result: {
         free: 'Available',
-        SLOT_TAKEN: 'Taken',
+        SLOT_TAKEN: 'Unavailable',
         NO_VALID_CREDITS: 'No credit',
         NO_ACTIVE_MEMBERSHIP: 'No membership',
         MEMBER_OVERLAP: 'Already booked',

@@ -6,7 +6,6 @@ export const common = {
     done: 'Done',
     notNow: 'Not now',
     save: 'Save',
-    checkFields: 'Check the details marked in red',
     retry: 'Retry',
     loading: 'Loading',
     loadFailed: 'Couldn’t load this',

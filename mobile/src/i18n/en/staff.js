@@ -48,11 +48,10 @@ export const bookings = {
     cancel: 'Cancel',
     cancelBooking: 'Cancel booking',
     reasonHint: 'Members see this, in the app and by e-mail.',
-    callMember: '{{name}} has no e-mail and won’t be told. Call {{phone}}.',
-    unreachableMember: '{{name}} has no e-mail or phone number, and won’t be told.',
+    noEmail: 'No e-mail, so they won’t be told. Please call:',
     suspended: 'Provider away or gym closed',
     suspendedHint:
-        'The provider is away or the gym is closed at this time. Arrange cover, or move or cancel the booking.',
+        'The provider is away or the gym is closed at this time. Arrange cover, or contact the member.',
     bookAnother: 'Book another session',
     restoreCredit: 'Restore the credit',
 };
