@@ -1,4 +1,5 @@
 import { isMember } from '@kettlebook/domain';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchClients } from '../api/users';
 import { requestConfirmation } from '../store/feedbackStore';
@@ -10,6 +11,8 @@ const findMemberByPhone = async phone =>
 /** Wraps `createUser`: asks before adding a member with another's phone number, which a family may share. */
 export const useDuplicateMemberPrompt = createUser => {
     const { t } = useTranslation();
+    // A retry is not checked again, because it could find the member that its first attempt created.
+    const checkedKeyRef = useRef(null);
 
     const confirmDuplicate = ({ name, memberNo }) =>
         requestConfirmation({
@@ -21,10 +24,12 @@ export const useDuplicateMemberPrompt = createUser => {
         });
 
     return async (user, options) => {
-        const existingMember = isMember(user) && (await findMemberByPhone(user.phone));
+        const needsCheck = isMember(user) && options.idempotencyKey !== checkedKeyRef.current;
+        const existingMember = needsCheck && (await findMemberByPhone(user.phone));
         if (existingMember && !(await confirmDuplicate(existingMember))) {
             throw new RequestError('ABORTED');
         }
+        checkedKeyRef.current = options.idempotencyKey;
         return createUser(user, options);
     };
 };
