@@ -118,3 +118,15 @@ test('SIGTERM finishes the booking in flight before the server exits with 0', as
     assert.equal(response.status, 201);
     assert.equal(await exitCodePromise, 0);
 });
+
+test('SIGTERM to `npm start` reaches the server, which exits with 0', async () => {
+    const server = await startServerProcess(gym.environment, [
+        'npm',
+        'start',
+        '--silent',
+        '--prefix',
+        '..',
+    ]);
+
+    assert.equal(await server.stop('SIGTERM'), 0);
+});

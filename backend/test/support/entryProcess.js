@@ -10,8 +10,8 @@ const BACKEND_DIRECTORY = path.join(import.meta.dirname, '../..');
 // Only bounds a process that would otherwise outlive its test.
 const TIMEOUT_MS = 120000;
 
-const spawnEntry = (args, environment) =>
-    spawn(process.execPath, args, {
+const spawnCommand = ([executable, ...args], environment) =>
+    spawn(executable, args, {
         cwd: BACKEND_DIRECTORY,
         env: { ...process.env, ...environment },
         timeout: TIMEOUT_MS,
@@ -20,7 +20,7 @@ const spawnEntry = (args, environment) =>
 
 /** Runs an entry point until it exits. An undefined value in `environment` unsets the variable. */
 export const runEntry = async (args, { environment, stdin }) => {
-    const child = spawnEntry(args, environment);
+    const child = spawnCommand([process.execPath, ...args], environment);
     child.stdin.end(stdin);
     const [stdout, stderr, [exitCode]] = await Promise.all([
         text(child.stdout),
@@ -31,9 +31,12 @@ export const runEntry = async (args, { environment, stdin }) => {
 };
 
 /** Starts server.js and waits until it listens. `stop(signal)` resolves to the exit code. */
-export const startServerProcess = async environment => {
-    const child = spawnEntry(['server.js'], { LOG_LEVEL: 'info', ...environment });
-    const closePromise = once(child, 'close');
+export const startServerProcess = async (
+    environment,
+    command = [process.execPath, 'server.js'],
+) => {
+    const child = spawnCommand(command, { LOG_LEVEL: 'info', ...environment });
+    const exitPromise = once(child, 'exit');
     const stderrPromise = text(child.stderr);
     const logLines = [];
     createInterface(child.stdout).on('line', line => logLines.push(line));
@@ -48,7 +51,7 @@ export const startServerProcess = async environment => {
         url: `http://127.0.0.1:${port}`,
         stop: async (signal = 'SIGTERM') => {
             child.kill(signal);
-            const [exitCode] = await closePromise;
+            const [exitCode] = await exitPromise;
             return exitCode;
         },
     };
