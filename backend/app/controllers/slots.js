@@ -19,16 +19,19 @@ export const listFreeSlots = async ({ providerId, date }, context) => {
     return { items: slots.map(serializeSlot) };
 };
 
-const findFirstAvailableIndex = days => days.findIndex(day => day.freeCount > 0);
+/** The app opens on the first available date, so if that is not the first date, it gets its `sessions`. */
+const attachOpeningSessions = async (days, loadSessions) => {
+    const availableIndex = days.findIndex(day => day.freeCount > 0);
+    if (availableIndex > 0) {
+        days[availableIndex].sessions = await loadSessions(availableIndex);
+    }
+    return days;
+};
 
 const listProviderDays = async ({ providerId, dates }, context) => {
     const slotsByDate = await listFreeSlotsByDate({ providerId, dates }, context);
     const days = dates.map((date, index) => ({ date, freeCount: slotsByDate[index].length }));
-    const availableIndex = findFirstAvailableIndex(days);
-    if (availableIndex > 0) {
-        days[availableIndex].sessions = slotsByDate[availableIndex].map(serializeSlot);
-    }
-    return days;
+    return attachOpeningSessions(days, index => slotsByDate[index].map(serializeSlot));
 };
 
 const listWindowDays = async (dates, context) => {
@@ -46,19 +49,13 @@ const listWindowDays = async (dates, context) => {
         date,
         freeCount: freeDates.filter(freeDate => freeDate === date).length,
     }));
-    const availableIndex = findFirstAvailableIndex(days);
-    if (availableIndex > 0) {
-        days[availableIndex].sessions = (
-            await listGroupWindows({ date: dates[availableIndex] }, context)
-        ).items;
-    }
-    return days;
+    return attachOpeningSessions(
+        days,
+        async index => (await listGroupWindows({ date: dates[index] }, context)).items,
+    );
 };
 
-/**
- * For the date strip: counts each date's free slots or, without `providerId`, its free group windows.
- * The app opens on the first available date, so if that is not `from`, it includes its `sessions`.
- */
+/** For the date strip: counts each date's free slots or, without `providerId`, its free group windows. */
 export const listBookingDays = async ({ providerId, from }, context) => {
     const dates = listDates(from ?? context.today, BOOKING_DAY_COUNT);
     const items = providerId

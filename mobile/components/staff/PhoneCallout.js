@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../src/utils/formatting';
 import Callout from '../ui/Callout';
 
-const describeMember = ({ name, phone }) =>
-    joinDetails(name, phone && formatIncompletePhoneNumber(phone));
+const NO_BREAK_SPACE = '\u00a0';
+
+const formatUnbrokenPhone = phone =>
+    formatIncompletePhoneNumber(phone).replace(/ /g, NO_BREAK_SPACE);
+
+const describeMember = ({ name, phone }) => joinDetails(name, phone && formatUnbrokenPhone(phone));
 
 /** For members without an e-mail, who receive no notification of a cancellation. */
 const PhoneCallout = ({ members }) => {

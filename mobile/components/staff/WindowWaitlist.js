@@ -1,4 +1,4 @@
-import { getRemainingCapacity, isGeneralStaff, isPastCancelDeadline } from '@kettlebook/domain';
+import { isGeneralStaff, isPastCancelDeadline } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import { useDisplayableData } from '../../src/hooks/useDisplayableData';
 import { useGym } from '../../src/hooks/useGym';
@@ -11,11 +11,10 @@ import Card from '../ui/Card';
 import ItemSummary from '../ui/ItemSummary';
 import QueryError from '../ui/QueryError';
 
-const WindowWaitlist = ({ groupWindow }) => {
+const WindowWaitlist = ({ groupWindow, hasFreeCapacity }) => {
     const { t } = useTranslation();
     const { user, settings } = useGym();
     const isPastDeadline = isPastCancelDeadline(groupWindow, settings, useNow());
-    const hasFreeCapacity = getRemainingCapacity(groupWindow) > 0 && !groupWindow.suspended;
     const waitlistQuery = useWindowWaitlist(groupWindow.id);
     const entries = useDisplayableData(waitlistQuery);
 

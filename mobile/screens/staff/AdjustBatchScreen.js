@@ -8,6 +8,7 @@ import {
     createAdjustmentFormSchema,
     toAdjustmentVariables,
 } from '../../src/forms/creditAdjustmentForm';
+import { createTranslatedOptions } from '../../src/forms/translatedOptions';
 import { useAdjustCreditBatch } from '../../src/hooks/credits';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
@@ -31,10 +32,7 @@ const AdjustBatchScreen = ({ route }) => {
             <ChoiceField
                 name="direction"
                 label={t('credits.change')}
-                options={ADJUSTMENT_DIRECTIONS.map(value => ({
-                    value,
-                    label: t(`credits.direction.${value}`),
-                }))}
+                options={createTranslatedOptions(ADJUSTMENT_DIRECTIONS, 'credits.direction', t)}
             />
             <TextField name="delta" label={t('credits.total')} inputMode="numeric" isOptional />
             <DateTimeField name="validUntil" label={t('credits.validUntil')} />

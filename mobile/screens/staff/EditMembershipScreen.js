@@ -5,6 +5,7 @@ import MembershipSummary from '../../components/clients/MembershipSummary';
 import ChoiceField from '../../components/forms/ChoiceField';
 import FormScreen from '../../components/forms/FormScreen';
 import NewerVersionCard from '../../components/forms/NewerVersionCard';
+import { createTranslatedOptions } from '../../src/forms/translatedOptions';
 import { useUpdateMembership } from '../../src/hooks/memberships';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
@@ -40,10 +41,7 @@ const EditMembershipScreen = ({ route }) => {
             <ChoiceField
                 name="status"
                 label={t('bookings.status')}
-                options={EDITABLE_STATUSES.map(value => ({
-                    value,
-                    label: t(`membership.status.${value}`),
-                }))}
+                options={createTranslatedOptions(EDITABLE_STATUSES, 'membership.status', t)}
             />
             {newerRecord && (
                 <NewerVersionCard>

@@ -7,6 +7,7 @@ import OverviewSection from '../../components/clients/OverviewSection';
 import MedicalSection from '../../components/medical/MedicalSection';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
+import ScrollContent from '../../components/ui/ScrollContent';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import { useGym } from '../../src/hooks/useGym';
 import { useClient } from '../../src/hooks/users';
@@ -36,12 +37,14 @@ const MemberScreen = ({ route }) => {
             title={member.name}
             subtitle={client && t('credits.count', { count: client.usableCredits })}>
             {error?.code === 'FORBIDDEN' ? (
-                <EmptyState
-                    icon="account-lock-outline"
-                    tone="muted"
-                    title={t('clients.forbidden')}
-                    message={t('clients.trainerScopeHint')}
-                />
+                <ScrollContent>
+                    <EmptyState
+                        icon="account-lock-outline"
+                        tone="muted"
+                        title={t('clients.forbidden')}
+                        message={t('clients.trainerScopeHint')}
+                    />
+                </ScrollContent>
             ) : (
                 <Section member={member} tabs={tabs} />
             )}

@@ -1,3 +1,4 @@
+import { getWindowConflict } from '@kettlebook/domain';
 import { useTranslation } from 'react-i18next';
 import SessionSummary from '../../components/booking/SessionSummary';
 import RosterActions from '../../components/staff/RosterActions';
@@ -45,7 +46,12 @@ const RosterScreen = ({ route }) => {
                 query={bookingsQuery}
                 renderItem={booking => <RosterCard booking={booking} />}
                 header={header}
-                footer={<WindowWaitlist groupWindow={groupWindow} />}
+                footer={
+                    <WindowWaitlist
+                        groupWindow={groupWindow}
+                        hasFreeCapacity={isLoaded && !getWindowConflict(groupWindow)}
+                    />
+                }
                 empty={{
                     icon: 'account-group-outline',
                     title: t(cancelled ? 'bookings.empty' : 'windows.emptyRoster'),

@@ -8,6 +8,7 @@ import AgendaCard from '../../components/staff/AgendaCard';
 import ChoiceChips from '../../components/ui/ChoiceChips';
 import QueryList from '../../components/ui/QueryList';
 import Screen from '../../components/ui/Screen';
+import { createTranslatedOptions } from '../../src/forms/translatedOptions';
 import { useStaffBookings } from '../../src/hooks/bookings';
 import { useAgenda } from '../../src/hooks/useAgenda';
 import { useDateStrip } from '../../src/hooks/useDateStrip';
@@ -25,7 +26,7 @@ const StaffBookingsScreen = ({ route }) => {
 
     const statusOptions = [
         { value: undefined, label: t('bookings.anyStatus') },
-        ...BOOKING_STATUSES.map(value => ({ value, label: t(`sessions.status.${value}`) })),
+        ...createTranslatedOptions(BOOKING_STATUSES, 'sessions.status', t),
     ];
 
     return (

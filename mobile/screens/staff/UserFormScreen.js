@@ -7,6 +7,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
 import PersonalFields from '../../components/profile/PersonalFields';
 import { toPersonalValues } from '../../src/forms/personalForm';
+import { createTranslatedOptions } from '../../src/forms/translatedOptions';
 import { useApiForm } from '../../src/hooks/useApiForm';
 import { useCloseScreen } from '../../src/hooks/useCloseScreen';
 import { useGym } from '../../src/hooks/useGym';
@@ -64,7 +65,7 @@ const UserFormScreen = ({ route }) => {
                 <ChoiceField
                     name="role"
                     label={t('users.role')}
-                    options={EMPLOYEE_ROLES.map(value => ({ value, label: t(`roles.${value}`) }))}
+                    options={createTranslatedOptions(EMPLOYEE_ROLES, 'roles', t)}
                 />
             )}
             <PersonalFields isDobOptional isOwnProfile={false} />

@@ -5,16 +5,10 @@ import {
     fetchLedger,
 } from '../api/credits';
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery, usePagedQuery } from './useApiQuery';
+import { useMemberQuery, usePagedQuery } from './useApiQuery';
 
-/** @param {string} [memberId] Omitted for the signed-in member. */
 export const useCreditBatches = memberId =>
-    useApiQuery({
-        resource: 'credits',
-        request: fetchCreditBatches,
-        params: { memberId },
-        persistence: memberId ? 'recent' : 'always',
-    });
+    useMemberQuery({ resource: 'credits', request: fetchCreditBatches, memberId });
 
 export const useLedger = id =>
     usePagedQuery({

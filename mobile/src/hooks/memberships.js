@@ -8,17 +8,11 @@ import {
 } from '../api/memberships';
 import { BOOKING_CHANGES } from '../sync/invalidation';
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
+import { useMemberQuery } from './useApiQuery';
 import { useToday } from './useGym';
 
-/** @param {string} [memberId] Omitted for the signed-in member. */
 export const useCurrentMembership = memberId =>
-    useApiQuery({
-        resource: 'membership',
-        request: fetchCurrentMembership,
-        params: { memberId },
-        persistence: memberId ? 'recent' : 'always',
-    });
+    useMemberQuery({ resource: 'membership', request: fetchCurrentMembership, memberId });
 
 /** True once it is known that the member has no active membership today. */
 export const useLacksMembership = memberId => {

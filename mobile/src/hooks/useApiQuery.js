@@ -17,6 +17,10 @@ export const useApiQuery = ({ resource, request, params = {}, persistence, ...op
         ...options,
     });
 
+/** A query about one member. Without `memberId` it is the signed-in member's, and is always kept offline. */
+export const useMemberQuery = ({ memberId, ...options }) =>
+    useApiQuery({ params: { memberId }, persistence: memberId ? 'recent' : 'always', ...options });
+
 // An insert between two page requests shifts a row into both pages.
 const mergePages = ({ pages }) => [
     ...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values(),

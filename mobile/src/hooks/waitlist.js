@@ -5,16 +5,10 @@ import {
     leaveWaitlist,
 } from '../api/waitlist';
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
+import { useApiQuery, useMemberQuery } from './useApiQuery';
 
-/** @param {string} [memberId] Omitted for the signed-in member. */
 export const useMemberWaitlist = memberId =>
-    useApiQuery({
-        resource: 'waitlist',
-        request: fetchMemberWaitlist,
-        params: { memberId },
-        persistence: memberId ? 'recent' : 'always',
-    });
+    useMemberQuery({ resource: 'waitlist', request: fetchMemberWaitlist, memberId });
 
 export const useWindowWaitlist = id =>
     useApiQuery({

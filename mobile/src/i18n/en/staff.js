@@ -48,7 +48,7 @@ export const bookings = {
     cancel: 'Cancel',
     cancelBooking: 'Cancel booking',
     reasonHint: 'Members see this, in the app and by e-mail.',
-    noEmail: 'No e-mail, so they won’t be told. Please call:',
+    noEmail: 'No e-mail. Please call:',
     suspended: 'Provider away or gym closed',
     suspendedHint:
         'The provider is away or the gym is closed at this time. Arrange cover, or contact the member.',
@@ -59,7 +59,7 @@ export const bookings = {
 export const affected = {
     title_one: 'This affects 1 booking',
     title_other: 'This affects {{count}} bookings',
-    message: 'If you cancel, credits are returned and the members are told.',
+    message: 'If you cancel, credits are returned and members with an e-mail are told.',
     more: 'And {{number}} more',
     cancel_one: 'Cancel the booking',
     cancel_other: 'Cancel them all',
