@@ -5,6 +5,7 @@ import { startDevBackend } from '../../backend/dev/devBackend.js';
 import { createAppDriver } from '../appDriver.js';
 import { buildBrowserApp, serveBrowserBuild } from '../browserApp.js';
 import { PHONE_CONTEXT_OPTIONS, getLaunchOptions } from '../chromium.js';
+import { EDITED_RESPONSE_SCENES } from './editedResponseScenes.js';
 import { MEDICAL_SCENES } from './medicalScenes.js';
 import { MEMBER_SCENES } from './memberScenes.js';
 import { STAFF_SCENES } from './staffScenes.js';
@@ -64,9 +65,12 @@ const captureScene = async (scene, { browser, appUrl }) => {
 };
 
 const namePattern = new RegExp(process.argv[2] ?? '');
-const pendingScenes = [...MEMBER_SCENES, ...STAFF_SCENES, ...MEDICAL_SCENES].filter(scene =>
-    namePattern.test(scene.name),
-);
+const pendingScenes = [
+    ...MEMBER_SCENES,
+    ...STAFF_SCENES,
+    ...MEDICAL_SCENES,
+    ...EDITED_RESPONSE_SCENES,
+].filter(scene => namePattern.test(scene.name));
 
 if (pendingScenes.length === 0) {
     throw new Error(`No scene name matches ${namePattern}`);

@@ -1,3 +1,4 @@
+import { OPEN_MEMBER } from './screenPaths.js';
 import { fillFields, tapTab } from './steps.js';
 
 const OPEN_MEDICAL = [
@@ -11,7 +12,11 @@ const OPEN_MEDICAL = [
 export const MEDICAL_SCENES = [
     { name: 'physio-today', login: 'physio', steps: [] },
     { name: 'physio-clients', login: 'physio', steps: [tapTab('Clients')] },
-    { name: 'physio-booking', login: 'physio', steps: [/Needs action/, /One-to-one/] },
+    {
+        name: 'physio-booking',
+        login: 'physio',
+        steps: [...OPEN_MEMBER, tapTab('History'), /One-to-one/],
+    },
     { name: 'medical-tab', login: 'physio', steps: OPEN_MEDICAL },
     { name: 'medical-form', login: 'physio', steps: [...OPEN_MEDICAL, 'Edit'] },
     { name: 'medical-photo', login: 'physio', steps: [...OPEN_MEDICAL, 'Photo 1 of 2'] },

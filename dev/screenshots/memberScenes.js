@@ -1,4 +1,5 @@
 import { DEMO_PASSWORD } from '../../backend/dev/demoGym/people.js';
+import { OPEN_SESSION, OPEN_SLOTS } from './screenPaths.js';
 import {
     failRequests,
     fillFields,
@@ -9,15 +10,12 @@ import {
 } from './steps.js';
 
 const ENTER_DETAILS = [app => app.pickValues({ 'Date of birth': '1994-05-20' }), 'Continue'];
-const OPEN_SLOTS = [tapTab('Book'), /Marcus Bell/, tapTab(/Monday.*has room/)];
-const OPEN_SESSION = [
-    tapTab('Sessions'),
-    app =>
-        app
-            .getButton(/One-to-one/)
-            .last()
-            .click(),
-];
+
+const tapLastAvailableDay = app =>
+    app
+        .getTab(/has room/)
+        .last()
+        .click();
 
 /** @type {import('./capture.js').Scene[]} */
 export const MEMBER_SCENES = [
@@ -65,6 +63,12 @@ export const MEMBER_SCENES = [
     },
     { name: 'home-frozen', login: 'felix', steps: [] },
     { name: 'book-frozen', login: 'felix', steps: [tapTab('Book')] },
+    { name: 'book-confirm-frozen', login: 'felix', steps: [...OPEN_SLOTS, /^\d\d:\d\d$/] },
+    {
+        name: 'reschedule-credit',
+        login: 'member',
+        steps: [...OPEN_SESSION, 'Reschedule', tapLastAvailableDay, /^\d\d:\d\d$/],
+    },
     { name: 'state-empty', login: 'felix', steps: [tapTab('Sessions')] },
     {
         name: 'book-done',
@@ -72,11 +76,7 @@ export const MEMBER_SCENES = [
         steps: [
             tapTab('Book'),
             /Priya Nair/,
-            app =>
-                app
-                    .getTab(/has room/)
-                    .last()
-                    .click(),
+            tapLastAvailableDay,
             /^\d\d:\d\d$/,
             'Confirm booking',
         ],

@@ -1,11 +1,13 @@
 import { addDays, toGymDate } from '../../domain/index.js';
-import { editResponses, fillFields, pickValues, tapTab, waitForText } from './steps.js';
-
-const OPEN_MEMBER = [tapTab('Clients'), /Amara Cole/];
-const OPEN_ADMIN = [tapTab('Profile'), 'Admin'];
-const OPEN_ROSTER = [...OPEN_ADMIN, 'Group windows', /places left/];
-const OPEN_HOURS = [...OPEN_ADMIN, 'Weekly hours', /Marcus Bell/];
-const OPEN_TIME_OFF = [...OPEN_ADMIN, 'Time off and closures'];
+import {
+    OPEN_ADMIN,
+    OPEN_FULL_ROSTER,
+    OPEN_HOURS,
+    OPEN_MEMBER,
+    OPEN_ROSTER,
+    OPEN_TIME_OFF,
+} from './screenPaths.js';
+import { fillFields, pickValues, tapTab, waitForText } from './steps.js';
 
 const pickDistantDate = async app => {
     await app.tapButton('Choose another date');
@@ -13,32 +15,22 @@ const pickDistantDate = async app => {
     await app.tapButton('OK');
 };
 
-const suspendBooking = booking => ({ ...booking, suspended: true });
-const SUSPEND_BOOKINGS = [
-    editResponses(/\/bookings\?/, page => ({ ...page, items: page.items.map(suspendBooking) })),
-    editResponses(/\/bookings\//, suspendBooking),
-];
-
-const duplicateItems = ({ items }) => ({
-    items: [...items, ...items.map(item => ({ ...item, id: `${item.id}-copy` }))],
-});
-
 const STEPS_BY_NAME = {
     today: [],
     'needs-action': [/Needs action/],
     bookings: [tapTab('Bookings')],
     booking: [/Needs action/, /Tentative/],
     'booking-cancel': [/Needs action/, 'Cancel'],
-    'booking-cancel-no-email': [
-        editResponses(/\/clients\//, client => ({ ...client, email: null })),
-        /Needs action/,
-        'Cancel',
-    ],
-    'needs-action-suspended': [...SUSPEND_BOOKINGS, /Needs action/],
-    'booking-suspended': [...SUSPEND_BOOKINGS, /Needs action/, /Tentative/],
     clients: [tapTab('Clients')],
     'clients-empty': [tapTab('Clients'), fillFields({ 'Name, phone or number': 'zzz' })],
     'new-member': [tapTab('Clients'), 'New member'],
+    'new-member-duplicate': [
+        tapTab('Clients'),
+        'New member',
+        fillFields({ 'Full name': 'Amara Cole', Phone: '07700 900206' }),
+        'Save',
+    ],
+    'book-no-membership': [tapTab('Clients'), /Noah Patel/, 'Book a session'],
     member: OPEN_MEMBER,
     'member-credits': [...OPEN_MEMBER, tapTab('Credits')],
     'member-history': [...OPEN_MEMBER, tapTab('History')],
@@ -68,18 +60,12 @@ const STEPS_BY_NAME = {
     'employee-new': [...OPEN_ADMIN, 'Staff accounts', 'New staff account'],
     'hours-providers': [...OPEN_ADMIN, 'Weekly hours'],
     hours: [...OPEN_HOURS, /Monday/],
-    'roster-waitlist': [/Needs action/, /Olympic/, 'Roster'],
-    'roster-waitlist-add': [/Needs action/, /Olympic/, 'Roster', 'Add to waitlist', /Alexandra/],
+    'roster-waitlist': OPEN_FULL_ROSTER,
+    'roster-waitlist-add': [...OPEN_FULL_ROSTER, 'Add to waitlist', /Alexandra/],
     'hours-invalid': [...OPEN_HOURS, /Sunday/, pickValues({ To: '06:00' }), 'Save'],
     'hours-copy': [...OPEN_HOURS, /Monday/, 'Copy to other days'],
     'time-off': OPEN_TIME_OFF,
     'time-off-add': [...OPEN_TIME_OFF, 'Add time off'],
-    'provider-search': [
-        editResponses(/\/providers$/, duplicateItems),
-        ...OPEN_TIME_OFF,
-        'Add time off',
-        /^Who is away/,
-    ],
     windows: [...OPEN_ADMIN, 'Group windows'],
     'window-new': [...OPEN_ADMIN, 'Group windows', 'New group window'],
     roster: OPEN_ROSTER,
